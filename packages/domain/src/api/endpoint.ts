@@ -7,8 +7,9 @@ import type { ProblemCode } from './problems';
  * - `public`: anyone. Read-only catalogue role; the reply may be cached.
  * - `guest`: anyone, and a signed-in customer is recognised. May write.
  * - `customer`: needs a token, and runs under that customer's row security.
+ * - `signed`: a vendor or an operator, whose signature or secret the handler checks. Runs as the owner.
  */
-export type Access = 'public' | 'guest' | 'customer';
+export type Access = 'public' | 'guest' | 'customer' | 'signed';
 
 /** One route's contract. The server's validation, the OpenAPI document and the app's client all read it. */
 export interface Endpoint {

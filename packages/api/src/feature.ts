@@ -1,0 +1,8 @@
+import type { Route } from './http/route';
+import type { Job } from './jobs/job';
+
+/** What each folder in `features/` offers. */
+export interface Feature {
+  routes: Route[];
+  jobs?: Job[];
+}

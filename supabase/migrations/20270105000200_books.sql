@@ -1,0 +1,114 @@
+create type shop.book_format as enum ('print', 'ebook');
+create type shop.age_band as enum ('0-5', '6-9', '10-13', '14-17', 'adult');
+
+-- Lower-case words without accents or punctuation. ё becomes е, but й is a letter of its own.
+create function shop.fold(original text) returns text
+language sql immutable strict parallel safe
+return btrim(regexp_replace(
+  regexp_replace(
+    replace(replace(replace(
+      translate(
+        replace(lower(normalize(original, nfkd) collate pg_c_utf8), U&'и\0306', 'й'),
+        'øłđı''’‘ʼ`', 'oldi'
+      ),
+      'ß', 'ss'), 'æ', 'ae'), 'œ', 'oe'),
+    '[\u0300-\u036f\u00ad]', '', 'g'
+  ),
+  '[^[:alnum:]]+', ' ', 'g'
+));
+
+grant execute on function shop.fold to shop_catalogue, anon, authenticated;
+
+-- One edition in one format. Books are hidden, never deleted: orders and libraries refer to them.
+create table shop.books (
+  id uuid primary key default gen_random_uuid(),
+  work_id uuid not null default null,
+  isbn text collate "C" not null unique check (isbn ~ '^97[89][0-9]{10}$'),
+  title text not null check (btrim(title) <> ''),
+  authors text[] not null default '{}' check (array_position(authors, null) is null),
+  format shop.book_format not null default 'print',
+  language text check (language ~ '^[a-z]{2,3}$'),
+  year integer,
+  publisher text,
+  pages integer check (pages > 0),
+  series text,
+  series_number double precision,
+  age_band shop.age_band,
+  subjects text[] not null default '{}',
+  genres text[] not null default '{}',
+  description text,
+  quotes text[] not null default '{}',
+  cover_url text,
+  popularity integer not null default 0 check (popularity >= 0),
+  work text,
+  price_cents integer not null check (price_cents between 0 and 10000000),
+  old_price_cents integer check (old_price_cents between 0 and 10000000),
+  stock_qty integer check (stock_qty >= 0),
+  hidden boolean not null default false,
+  created_at timestamptz not null default now()
+) with (fillfactor = 90);
+
+comment on column shop.books.work is 'The feed''s own name for the work, if it has one.';
+comment on column shop.books.work_id is 'Shared by the formats and editions of one text. Set once, on insert.';
+comment on column shop.books.subjects is 'Subjects as suppliers wrote them. `genres` follows from them.';
+comment on column shop.books.price_cents is 'The plain price, VAT included. What is charged is in price_periods.';
+comment on column shop.books.stock_qty is 'Copies counted in the warehouse, sold but unshipped ones included.';
+
+create index books_by_work on shop.books (work_id);
+call shop.make_public('shop.books');
+
+create function shop.assign_work() returns trigger
+language plpgsql set search_path = '' as $$
+declare
+  title text := nullif(shop.fold(new.title), '');
+  author text := nullif(shop.fold(new.authors[1]), '');
+begin
+  -- A missing author makes the second choice null, so such books never merge.
+  new.work_id := coalesce(
+    md5('named|' || nullif(btrim(new.work), ''))::uuid,
+    md5(title || '|' || author || '|' || coalesce(new.language, ''))::uuid,
+    new.id
+  );
+  return new;
+end
+$$;
+
+create trigger assign_work before insert on shop.books
+for each row when (new.work_id is null) execute function shop.assign_work();
+
+-- Price periods and search rows are derived from several rows at once, so their writers take turns.
+-- The lock comes before any row lock, which rules out deadlocks among them. Checkout never takes it.
+create function shop.lock_catalogue() returns void
+language sql set search_path = ''
+return pg_advisory_xact_lock(hashtext('shop.catalogue'));
+
+create function shop.lock_catalogue_first() returns trigger
+language plpgsql set search_path = '' as $$
+begin
+  perform shop.lock_catalogue();
+  return null;
+end
+$$;
+
+create trigger lock_catalogue_first
+before insert or update of
+  title, authors, format, language, series, subjects, popularity, price_cents, old_price_cents, hidden
+on shop.books for each statement execute function shop.lock_catalogue_first();
+
+-- Reviews are pooled by work, and their triggers keep these counts.
+create table shop.work_ratings (
+  work_id uuid primary key,
+  star_counts integer[] not null check (cardinality(star_counts) = 5),
+  rating_count integer not null generated always as (
+    star_counts[1] + star_counts[2] + star_counts[3] + star_counts[4] + star_counts[5]
+  ) stored,
+  rating_avg double precision generated always as (
+    round(
+      (star_counts[1] + 2 * star_counts[2] + 3 * star_counts[3] + 4 * star_counts[4] + 5 * star_counts[5])::numeric
+        / nullif(star_counts[1] + star_counts[2] + star_counts[3] + star_counts[4] + star_counts[5], 0),
+      2
+    )
+  ) stored
+);
+
+call shop.make_public('shop.work_ratings');

@@ -1,0 +1,99 @@
+-- Whoever edits a book, an offer or a tier, the price periods follow.
+create function shop.reprice_edited_books() returns trigger
+language plpgsql security definer set search_path = '' as $$
+begin
+  -- A set difference, since transition tables have no index and a cached join plan can turn quadratic.
+  perform shop.reprice(array(
+    select id from (
+      select id, price_cents, old_price_cents, format from new_books
+      except all
+      select id, price_cents, old_price_cents, format from old_books
+    ) edited
+  ));
+  return null;
+end
+$$;
+
+create trigger reprice_edited_books after update on shop.books
+referencing old table as old_books new table as new_books
+for each statement execute function shop.reprice_edited_books();
+
+create function shop.reprice_edited_offers() returns trigger
+language plpgsql security definer set search_path = '' as $$
+begin
+  perform shop.reprice(array(
+    select distinct book_id from shop.offer_books
+    where offer_id in (
+      select id from (
+        select id, percent_off, starts_at, ends_at from new_offers
+        except
+        select id, percent_off, starts_at, ends_at from old_offers
+      ) edited
+    )
+  ));
+  return null;
+end
+$$;
+
+create trigger reprice_edited_offers after update on shop.offers
+referencing old table as old_offers new table as new_offers
+for each statement execute function shop.reprice_edited_offers();
+
+create function shop.reprice_offer_books() returns trigger
+language plpgsql security definer set search_path = '' as $$
+begin
+  if tg_op = 'INSERT' then
+    perform shop.reprice(array(select distinct book_id from added));
+  elsif tg_op = 'DELETE' then
+    perform shop.reprice(array(select distinct book_id from removed));
+  else
+    perform shop.reprice(array(select book_id from added union select book_id from removed));
+  end if;
+  return null;
+end
+$$;
+
+create trigger reprice_added after insert on shop.offer_books
+referencing new table as added for each statement execute function shop.reprice_offer_books();
+
+create trigger reprice_removed after delete on shop.offer_books
+referencing old table as removed for each statement execute function shop.reprice_offer_books();
+
+create trigger reprice_moved after update on shop.offer_books
+referencing old table as removed new table as added for each statement execute function shop.reprice_offer_books();
+
+-- At commit, so that a table being replaced is never seen half done. Later rows' calls find nothing to do.
+create function shop.reprice_ebooks_once() returns trigger
+language plpgsql security definer set search_path = '' as $$
+declare
+  tiers constant text := shop.tier_prices()::text;
+begin
+  if current_setting('shop.priced_tiers', true) is distinct from tiers then
+    perform set_config('shop.priced_tiers', tiers, true);
+    perform shop.reprice(array(select id from shop.books where format = 'ebook'));
+  end if;
+  return null;
+end
+$$;
+
+create constraint trigger reprice_ebooks after insert or update or delete on shop.price_tiers
+deferrable initially deferred for each row execute function shop.reprice_ebooks_once();
+
+-- Moves periods that ran out by themselves into history. Returns whether more are waiting.
+create function shop.retire_price_periods() returns boolean
+language plpgsql set search_path = '' as $$
+declare
+  batch constant integer := 5000;
+  retired integer;
+begin
+  update shop.price_periods set is_over = true
+  where (book_id, starts_at) in (
+    select book_id, starts_at from shop.price_periods
+    -- A minute's grace, for readers whose statement began before the period ended.
+    where not is_over and ends_at < 'infinity' and ends_at < now() - interval '1 minute'
+    limit batch for update skip locked
+  );
+  get diagnostics retired = row_count;
+  return retired = batch;
+end
+$$;

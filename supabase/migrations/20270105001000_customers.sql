@@ -1,0 +1,36 @@
+create type shop.locale as enum ('et', 'en', 'ru');
+
+create table shop.customers (
+  id uuid primary key references auth.users on delete cascade,
+  email text,
+  display_name text not null default '',
+  locale shop.locale not null default 'et',
+  notify_wishlist boolean not null default true,
+  notify_offers boolean not null default false,
+  created_at timestamptz not null default now()
+);
+
+alter table shop.customers enable row level security;
+create policy own_row on shop.customers to authenticated using (id = (select auth.uid()));
+grant select, update (display_name, locale, notify_wishlist, notify_offers) on shop.customers to authenticated;
+
+-- The sign-up form's metadata is whatever the caller sent, so nothing in it may fail the insert.
+create function shop.follow_auth_user() returns trigger
+language plpgsql security definer set search_path = '' as $$
+declare
+  form constant jsonb := new.raw_user_meta_data;
+begin
+  insert into shop.customers (id, email, display_name, locale)
+  values (
+    new.id,
+    new.email,
+    left(btrim(coalesce(form ->> 'displayName', '')), 50),
+    case when form ->> 'locale' in ('en', 'ru') then form ->> 'locale' else 'et' end::shop.locale
+  )
+  on conflict (id) do update set email = excluded.email;
+  return null;
+end
+$$;
+
+create trigger follow_auth_user after insert or update of email on auth.users
+for each row execute function shop.follow_auth_user();
