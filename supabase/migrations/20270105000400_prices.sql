@@ -23,7 +23,7 @@ comment on column shop.price_periods.offer_id is 'No foreign key: history outliv
 comment on column shop.price_periods.plain_cents is 'The price with no offer.';
 comment on column shop.price_periods.is_marked_down is 'Whether the book had an old price above its plain one.';
 comment on column shop.price_periods.plain_ceiling_cents is 'The most that may be struck out beside the plain price.';
-comment on column shop.price_periods.is_over is 'Keeps history out of the indexes that readers use.';
+comment on column shop.price_periods.is_over is 'Set some hours after the end, to keep history out of readers'' indexes.';
 
 create index price_periods_open on shop.price_periods (book_id) where not is_over;
 create index price_periods_ending on shop.price_periods (ends_at) where not is_over and ends_at < 'infinity';
@@ -142,8 +142,8 @@ begin
   moment := clock_timestamp();
 
   delete from shop.price_periods where book_id = any (book_ids) and not is_over and starts_at >= moment;
-  update shop.price_periods set ends_at = least(ends_at, moment), is_over = true
-  where book_id = any (book_ids) and not is_over;
+  update shop.price_periods set ends_at = moment
+  where book_id = any (book_ids) and not is_over and ends_at > moment;
 
   while cardinality(book_ids) > 0 loop
     perform shop.append_price_periods(book_ids);

@@ -79,7 +79,14 @@ $$;
 create constraint trigger reprice_ebooks after insert or update or delete on shop.price_tiers
 deferrable initially deferred for each row execute function shop.reprice_ebooks_once();
 
--- Moves periods that ran out by themselves into history. Returns whether more are waiting.
+-- For this long, a customer paging through the Sale keeps the order that its first page had.
+create function shop.paging_window() returns interval
+language sql immutable parallel safe
+return interval '2 hours';
+
+grant execute on function shop.paging_window to shop_catalogue;
+
+-- Moves ended periods into history. Returns whether more are waiting.
 create function shop.retire_price_periods() returns boolean
 language plpgsql set search_path = '' as $$
 declare
@@ -89,8 +96,7 @@ begin
   update shop.price_periods set is_over = true
   where (book_id, starts_at) in (
     select book_id, starts_at from shop.price_periods
-    -- A minute's grace, for readers whose statement began before the period ended.
-    where not is_over and ends_at < 'infinity' and ends_at < now() - interval '1 minute'
+    where not is_over and ends_at < 'infinity' and ends_at < now() - shop.paging_window()
     limit batch for update skip locked
   );
   get diagnostics retired = row_count;

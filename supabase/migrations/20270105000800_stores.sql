@@ -50,3 +50,27 @@ create table shop.store_stock (
 
 create index store_stock_by_store on shop.store_stock (store_id);
 call shop.make_public('shop.store_stock');
+
+create function shop.store_directory() returns json
+language plpgsql stable set search_path = '' as $$
+begin
+  return array_to_json(array(
+    select json_build_object(
+      'id', id, 'name', name, 'town', town, 'addressLine', address_line, 'phone', phone, 'lat', lat, 'lng', lng,
+      'hours', array(
+        select json_build_object('day', day, 'open', left(opens::text, 5), 'close', left(closes::text, 5))
+        from shop.store_hours where store_id = stores.id order by day
+      ),
+      'holidays', array(
+        select json_build_object('date', date, 'open', left(opens::text, 5), 'close', left(closes::text, 5))
+        from shop.store_holidays
+        where store_id = stores.id and date between current_date - 1 and current_date + 60
+        order by date
+      )
+    )
+    from shop.stores where not hidden order by name
+  ));
+end
+$$;
+
+grant execute on function shop.store_directory to shop_catalogue;

@@ -20,7 +20,13 @@ begin
           where work_id = more.work_id and id <> book and not hidden
           order by format = more.format, popularity desc, id
           limit 12
-        )) as editions
+        )) as editions,
+        array(
+          select store_id from shop.store_stock join shop.stores on stores.id = store_id
+          where book_id = book and qty > 0 and not stores.hidden
+        ) as shelves,
+        shop.articles_about(more.work_id) as articles,
+        '[]'::json as "alsoBought"
       from shop.book_cards card
       join shop.books more on more.id = card.id
       left join shop.work_ratings rating on rating.work_id = more.work_id

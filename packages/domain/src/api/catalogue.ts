@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { ageBands, formats } from '../books';
 import { genres } from '../genres';
 import { endpoint } from './endpoint';
-import { cents, id, idParams, instant } from './fields';
+import { cents, id, idParams, instant, staffText } from './fields';
 
 /** One edition in one format, as every list shows it. */
 export const bookSchema = z
@@ -25,6 +25,13 @@ export const bookSchema = z
 
 export type Book = z.infer<typeof bookSchema>;
 
+export const articleLinkSchema = z.object({
+  id,
+  kind: z.enum(['news', 'review']),
+  title: staffText,
+  publishedAt: instant,
+});
+
 export const bookDetailsSchema = bookSchema
   .extend({
     description: z.string().nullable(),
@@ -41,6 +48,9 @@ export const bookDetailsSchema = bookSchema
     starCounts: z.array(z.int()).describe('How many reviews gave one star, two stars, and so on.'),
     offer: z.object({ id, endsAt: instant, appOnly: z.boolean() }).nullable(),
     editions: z.array(bookSchema).describe('The other formats and editions of the same work.'),
+    shelves: z.array(id).describe('The stores that have it on the shelf.'),
+    articles: z.array(articleLinkSchema).describe('What the editors have written about the work.'),
+    alsoBought: z.array(bookSchema),
   })
   .meta({ id: 'BookDetails' });
 

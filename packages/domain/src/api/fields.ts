@@ -1,12 +1,17 @@
 import { z } from 'zod';
 
+import { locales } from '../locales';
+
 /** Any UUID-shaped value: work ids are hashes, so they carry no version digit. */
 export const id = z.guid();
 export const idParams = z.object({ id });
 export const bookIdParams = z.object({ bookId: id });
 
 export const cents = z.int().min(0);
-export const instant = z.iso.datetime({ offset: true });
+/** Postgres has no year zero, and no offset past 15:59. */
+export const instant = z.iso
+  .datetime({ offset: true })
+  .refine((value) => !/^0000|[+-](1[6-9]|2\d):\d\d$/.test(value), 'Out of range');
 
 // Postgres stores neither NUL nor half of a surrogate pair.
 const UNSTORABLE = /[\0\p{Surrogate}]/u;
@@ -18,6 +23,26 @@ export function text(maxLength: number): z.ZodString {
     .max(maxLength)
     .refine((value) => !UNSTORABLE.test(value), 'Contains characters that are not text');
 }
+
+/** Staff's text travels in all its languages, so one cached reply serves every reader. See `inLocale`. */
+export const staffText = z.partialRecord(z.enum(locales), z.string());
+
+/** Several values in one query parameter, split by commas. */
+export function commaList<Item extends z.ZodType<string, string>>(
+  item: Item,
+): z.ZodPipe<z.ZodPipe<z.ZodString, z.ZodTransform<string[], string>>, z.ZodArray<Item>> {
+  return z
+    .string()
+    .max(500)
+    .transform((list) => list.split(',').filter(Boolean))
+    .pipe(z.array(item));
+}
+
+export const languagesQuery = z.object({
+  languages: commaList(z.string().regex(/^[a-z]{2,3}$/))
+    .optional()
+    .describe('Only books in these languages, such as `et,ru`. Without it, all.'),
+});
 
 export const pageQuery = z.object({
   limit: z.coerce.number<number>().int().min(1).max(100).default(20),
