@@ -1,0 +1,92 @@
+import { parseIsbn } from '@bookstore/domain/isbn';
+
+import { type Archive, openArchive, resolveLink } from './archive';
+import { EpubError } from './epub-error';
+import { type Element, findAll, hasToken, type Markup, ownText, parseMarkup } from './markup';
+
+export const CONTAINER = 'META-INF/container.xml';
+export const ENCRYPTION = 'META-INF/encryption.xml';
+
+/** These only scramble a font's first bytes, and any reading system can undo them. */
+const FONT_OBFUSCATION = ['http://www.idpf.org/2008/embedding', 'http://ns.adobe.com/pdf/enc#RC'];
+
+interface ManifestItem {
+  element: Element;
+  /** Its name in the archive; null for a remote or missing file. */
+  name: string | null;
+  mediaType: string;
+}
+
+export interface Section {
+  itemref: Element;
+  name: string;
+  mediaType: string;
+  isLinear: boolean;
+  isFixedLayout: boolean;
+}
+
+export interface Epub {
+  archive: Archive;
+  packageName: string;
+  packageDocument: Markup;
+  manifest: ManifestItem[];
+  spine: Section[];
+  /** The ISBNs among the book's own identifiers. */
+  isbns: string[];
+}
+
+async function refuseDrm(archive: Archive): Promise<void> {
+  if (!archive.has(ENCRYPTION)) return;
+  const methods = findAll(parseMarkup(await archive.read(ENCRYPTION)).root, 'encryptionmethod');
+  if (methods.some(({ attributes }) => !FONT_OBFUSCATION.includes(attributes.Algorithm ?? ''))) {
+    throw new EpubError('drm', 'The book is locked with DRM. Ask the publisher for an unlocked file.');
+  }
+}
+
+async function findPackage(archive: Archive): Promise<string> {
+  if (!archive.has(CONTAINER)) throw new EpubError('not_an_epub', 'The file is a zip, but not an EPUB.');
+  const [rootfile] = findAll(parseMarkup(await archive.read(CONTAINER)).root, 'rootfile');
+  const target = resolveLink(archive, '', rootfile?.attributes['full-path'] ?? '');
+  if (!target) throw new EpubError('damaged', 'The book has no package document.');
+  return target.name;
+}
+
+function readSpine(root: Element, manifest: ManifestItem[]): Section[] {
+  const items = new Map(manifest.map((item) => [item.element.attributes.id, item]));
+  const layout = findAll(root, 'meta').find(({ attributes }) => attributes.property === 'rendition:layout');
+  const isFixedBook = layout !== undefined && ownText(layout) === 'pre-paginated';
+
+  const spine = findAll(root, 'itemref').map((itemref) => {
+    const { idref, linear, properties } = itemref.attributes;
+    const item = items.get(idref);
+    if (!item?.name) {
+      const chapter = item?.element.attributes.href ?? idref;
+      throw new EpubError('damaged', `The chapter ${chapter} is missing from the book.`);
+    }
+    const isFixedLayout = isFixedBook
+      ? !hasToken(properties, 'rendition:layout-reflowable')
+      : hasToken(properties, 'rendition:layout-pre-paginated');
+    return { itemref, name: item.name, mediaType: item.mediaType, isLinear: linear !== 'no', isFixedLayout };
+  });
+  if (spine.length === 0) throw new EpubError('damaged', 'The book has no chapters.');
+  return spine;
+}
+
+/** Reads a book's structure, and throws an `EpubError` unless every file in it is whole and unlocked. */
+export async function openEpub(bytes: Buffer): Promise<Epub> {
+  const archive = await openArchive(bytes);
+  const packageName = await findPackage(archive);
+  await refuseDrm(archive);
+  for (const name of archive.names) await archive.read(name);
+
+  const packageDocument = parseMarkup(await archive.read(packageName));
+  const manifest = findAll(packageDocument.root, 'item').map((element) => {
+    const { href, 'media-type': mediaType = '' } = element.attributes;
+    return { element, mediaType, name: href ? (resolveLink(archive, packageName, href)?.name ?? null) : null };
+  });
+  const isbns = findAll(packageDocument.root, 'identifier').flatMap(
+    (identifier) => parseIsbn(ownText(identifier).replace(/^urn:/i, '')) ?? [],
+  );
+  const spine = readSpine(packageDocument.root, manifest);
+  return { archive, packageName, packageDocument, manifest, spine, isbns };
+}
