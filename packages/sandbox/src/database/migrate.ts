@@ -1,0 +1,80 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import pg from 'pg';
+
+import { packageRoot } from '../package-root';
+import { withClient } from './client';
+
+export const migrationsFolder = join(packageRoot, 'supabase', 'migrations');
+
+interface Migration {
+  file: string;
+  version: string;
+  name: string;
+}
+
+export function listMigrations(): Migration[] {
+  return readdirSync(migrationsFolder)
+    .sort()
+    .flatMap((file) => {
+      const [, version, name] = /^(\d+)_(.+)\.sql$/.exec(file) ?? [];
+      return version && name ? [{ file, version, name }] : [];
+    });
+}
+
+/** The Supabase CLI keeps the same table, so either tool can carry on where the other stopped. */
+const HISTORY = `
+  create schema if not exists supabase_migrations;
+  create table if not exists supabase_migrations.schema_migrations (
+    version text primary key, statements text[], name text
+  )`;
+
+async function pendingMigrations(client: pg.Client): Promise<Migration[]> {
+  const { rows } = await client.query<{ version: string }>(
+    'select version from supabase_migrations.schema_migrations',
+  );
+  const applied = new Set(rows.map(({ version }) => version));
+  const known = listMigrations();
+  const newer = [...applied].find((version) => known.every((migration) => migration.version < version));
+  if (newer) {
+    throw new Error(`The database is newer than this program (it has migration ${newer}); upgrade bookstore.`);
+  }
+  return known.filter(({ version }) => !applied.has(version));
+}
+
+async function apply(client: pg.Client, { file, version, name }: Migration): Promise<void> {
+  const statements = readFileSync(join(migrationsFolder, file), 'utf8');
+  await client.query(statements).catch((cause: pg.DatabaseError) => {
+    const line = cause.position && `:${statements.slice(0, Number(cause.position)).split('\n').length}`;
+    throw new Error(`Migration ${file}${line ?? ''} failed: ${cause.message}`, { cause });
+  });
+  await client.query(
+    'insert into supabase_migrations.schema_migrations (version, name, statements) values ($1, $2, $3)',
+    [version, name, [statements]],
+  );
+}
+
+/**
+ * Applies the migrations that a database lacks, each in its own transaction, and gives their file names.
+ * A migration cannot hold a secret, so the catalogue role gets its password here.
+ */
+export async function migrate(url: string, cataloguePassword?: string): Promise<string[]> {
+  return withClient(url, async (client) => {
+    const applied: string[] = [];
+    for (;;) {
+      // Servers that are deployed together take turns.
+      await client.query(`begin; select pg_advisory_xact_lock(hashtext('bookstore migrate')); ${HISTORY}`);
+      const [next] = await pendingMigrations(client);
+      if (!next) break;
+      await apply(client, next);
+      await client.query('commit');
+      applied.push(next.file);
+    }
+    if (cataloguePassword) {
+      await client.query(`alter role shop_catalogue login password ${pg.escapeLiteral(cataloguePassword)}`);
+    }
+    await client.query('commit');
+    return applied;
+  });
+}

@@ -1,0 +1,42 @@
+import { mkdirSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { Hono } from 'hono';
+
+import { API_PATH, type Gateway } from '../gateway';
+import { readJson, writeJson } from '../json-file';
+import { obey, type Fault } from './faults';
+import { standInNames, starters, type StandInName, type StandIns } from './registry';
+import type { Saved, StandIn } from './stand-in';
+
+export const STAND_INS_PATH = '/sandbox/vendors';
+
+export type Faults = Partial<Record<StandInName, Fault | null>>;
+
+async function loadSaved<Value>(path: string, create: () => Value | Promise<Value>): Promise<Saved<Value>> {
+  const stored = readJson<Value>(path);
+  const saved: Saved<Value> = { value: stored ?? (await create()), save: () => writeJson(path, saved.value) };
+  if (stored === undefined) saved.save();
+  return saved;
+}
+
+export async function startStandIns(gateway: Gateway, root: string, faults: Faults): Promise<StandIns> {
+  const start = async (name: StandInName): Promise<[StandInName, StandIn]> => {
+    const path = `${STAND_INS_PATH}/${name}`;
+    const folder = join(root, name);
+    mkdirSync(folder, { recursive: true });
+    const fault = (): Fault | null => faults[name] ?? null;
+
+    const standIn: StandIn = await starters[name]({
+      url: gateway.url + path,
+      shopUrl: gateway.url,
+      apiUrl: gateway.url + API_PATH,
+      folder,
+      saved: (file, create) => loadSaved(join(folder, `${file}.json`), create),
+      fault,
+    });
+    if (standIn.routes) gateway.mount(path, new Hono().use(obey(fault)).route(path, standIn.routes).fetch);
+    return [name, standIn];
+  };
+  return Object.fromEntries(await Promise.all(standInNames.map(start))) as StandIns;
+}
