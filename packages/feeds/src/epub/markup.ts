@@ -112,7 +112,9 @@ export function removeAttribute({ source }: Markup, element: Element, attribute:
 export function applyEdits({ source }: Markup, edits: Edit[]): Buffer {
   let result = '';
   let cursor = 0;
-  for (const { start, end, replacement = '' } of edits.toSorted((a, b) => a.start - b.start || b.end - a.end)) {
+  for (const { start, end, replacement = '' } of edits.toSorted(
+    (a, b) => a.start - b.start || b.end - a.end,
+  )) {
     if (start < cursor) continue;
     result += source.slice(cursor, start) + replacement;
     cursor = end;

@@ -82,7 +82,11 @@ export async function openEpub(bytes: Buffer): Promise<Epub> {
   const packageDocument = parseMarkup(await archive.read(packageName));
   const manifest = findAll(packageDocument.root, 'item').map((element) => {
     const { href, 'media-type': mediaType = '' } = element.attributes;
-    return { element, mediaType, name: href ? (resolveLink(archive, packageName, href)?.name ?? null) : null };
+    return {
+      element,
+      mediaType,
+      name: href ? (resolveLink(archive, packageName, href)?.name ?? null) : null,
+    };
   });
   const isbns = findAll(packageDocument.root, 'identifier').flatMap(
     (identifier) => parseIsbn(ownText(identifier).replace(/^urn:/i, '')) ?? [],

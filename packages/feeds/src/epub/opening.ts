@@ -105,7 +105,8 @@ export async function chooseOpening(
   contents: string[],
 ): Promise<{ excerpts: Excerpt[]; share: number }> {
   const sections: Measured[] = [];
-  for (const section of epub.spine) sections.push(await measure(epub, section, contents.includes(section.name)));
+  for (const section of epub.spine)
+    sections.push(await measure(epub, section, contents.includes(section.name)));
   const total = sections.reduce((sum, { length }) => sum + length, 0);
   const allowance = Math.ceil(total * SAMPLE_SHARE);
 

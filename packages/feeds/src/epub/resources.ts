@@ -21,7 +21,9 @@ function linksOfUsedRules(css: string, usedNames: Set<string>): string[] {
       const isUsed = heading
         .slice(heading.lastIndexOf(';') + 1)
         .split(',')
-        .some((selector) => (selector.match(/[.#][\p{L}\p{N}_-]+/gu) ?? []).every((name) => usedNames.has(name)));
+        .some((selector) =>
+          (selector.match(/[.#][\p{L}\p{N}_-]+/gu) ?? []).every((name) => usedNames.has(name)),
+        );
       return cssLinks([...outer, heading, isUsed ? declarations : ''].join(' '));
     });
 }

@@ -1,7 +1,16 @@
 import { zipSync } from 'fflate';
 
 import { resolveLink } from './archive';
-import { applyEdits, type Edit, type Element, findAll, hasToken, type Markup, parseMarkup, removeAttribute } from './markup';
+import {
+  applyEdits,
+  type Edit,
+  type Element,
+  findAll,
+  hasToken,
+  type Markup,
+  parseMarkup,
+  removeAttribute,
+} from './markup';
 import { CONTAINER, ENCRYPTION, type Epub } from './open';
 import { chooseOpening } from './opening';
 import { findResources } from './resources';
@@ -27,7 +36,9 @@ function pageOf(markup: Markup, cut: Edit | null): Page {
 
 function contentsFiles({ manifest }: Epub): string[] {
   return manifest
-    .filter(({ element, mediaType }) => hasToken(element.attributes.properties, 'nav') || /dtbncx/.test(mediaType))
+    .filter(
+      ({ element, mediaType }) => hasToken(element.attributes.properties, 'nav') || /dtbncx/.test(mediaType),
+    )
     .flatMap(({ name }) => name ?? []);
 }
 
@@ -54,14 +65,16 @@ function packageEdits(epub: Epub, kept: Set<string>, sectionCount: number): Edit
   const { packageDocument, manifest, spine } = epub;
   const dropped = manifest.filter(({ name }) => name === null || !kept.has(name)).map((item) => item.element);
   const droppedIds = new Set(dropped.map(({ attributes }) => attributes.id ?? ''));
-  const isDropped = (id: string | undefined): boolean => id !== undefined && droppedIds.has(id.replace('#', ''));
+  const isDropped = (id: string | undefined): boolean =>
+    id !== undefined && droppedIds.has(id.replace('#', ''));
 
   return [
     ...dropped,
     ...spine.slice(sectionCount).map(({ itemref }) => itemref),
     ...['guide', 'collection', 'bindings'].flatMap((name) => findAll(packageDocument.root, name)),
     ...findAll(packageDocument.root, 'meta').filter(
-      ({ attributes }) => isDropped(attributes.refines) || (attributes.name === 'cover' && isDropped(attributes.content)),
+      ({ attributes }) =>
+        isDropped(attributes.refines) || (attributes.name === 'cover' && isDropped(attributes.content)),
     ),
     ...manifest.flatMap(({ element }) =>
       ['fallback', 'media-overlay']
