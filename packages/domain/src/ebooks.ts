@@ -4,7 +4,10 @@ const MEGABYTE = 1024 * 1024;
 export const MAX_EPUB_BYTES = 300 * MEGABYTE;
 
 /** The largest file inside an EPUB, unpacked. A phone holds one such file in memory at a time. */
-export const MAX_EPUB_ENTRY_BYTES = 50 * MEGABYTE;
+export const MAX_EPUB_ENTRY_BYTES = 64 * MEGABYTE;
+
+/** The largest chapter, style sheet or other text file inside an EPUB, unpacked. */
+export const MAX_EPUB_TEXT_BYTES = 16 * MEGABYTE;
 
 /** The part of a book that anyone may read. */
 export const SAMPLE_SHARE = 0.1;

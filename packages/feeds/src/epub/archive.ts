@@ -3,13 +3,14 @@ import { unescape } from 'node:querystring';
 import { buffer } from 'node:stream/consumers';
 import { crc32 } from 'node:zlib';
 
-import { MAX_EPUB_BYTES, MAX_EPUB_ENTRY_BYTES } from '@bookstore/domain/ebooks';
+import { MAX_EPUB_BYTES, MAX_EPUB_ENTRY_BYTES, MAX_EPUB_TEXT_BYTES } from '@bookstore/domain/ebooks';
 import { type Entry, fromBufferPromise, type ZipFile } from 'yauzl';
 
 import { EpubError } from './epub-error';
 
 const MAX_ENTRIES = 20_000;
 const MAX_UNPACKED_BYTES = 4 * MAX_EPUB_BYTES;
+const TEXT_FILE = /\.(?:x?html?|xml|opf|ncx|css)$/i;
 
 export interface Archive {
   names: string[];
@@ -36,7 +37,7 @@ async function listEntries(zip: ZipFile): Promise<Map<string, Entry>> {
     // Names in an EPUB are UTF-8 even when the zip does not say so.
     const name = entry.fileNameRaw.toString('utf8');
     if (entry.isEncrypted()) throw new EpubError('drm', 'The file is locked with a password.');
-    refuseOver(MAX_EPUB_ENTRY_BYTES, entry.uncompressedSize, name);
+    refuseOver(TEXT_FILE.test(name) ? MAX_EPUB_TEXT_BYTES : MAX_EPUB_ENTRY_BYTES, entry.uncompressedSize, name);
     refuseOver(MAX_UNPACKED_BYTES, (unpacked += entry.uncompressedSize), 'The unpacked book');
     if (!name.endsWith('/')) entries.set(name, entry);
   }
