@@ -1,4 +1,3 @@
-import { ValueError } from '../problems';
 import type { Column } from '../table/header';
 import { readIsbn } from '../values/isbn';
 import { readLanguage } from '../values/language';
@@ -14,13 +13,6 @@ function column<Value>(read: (text: string) => Value, name: string, otherNames =
 }
 
 const readNames = (text: string) => readList(text, readLine);
-
-function readPrice(text: string): number {
-  const cents = readCents(text);
-  if (cents === 0)
-    throw new ValueError('would give the book away. To leave its price alone, leave the cell empty.');
-  return cents;
-}
 
 /** Stock systems write a missing old price as zero. */
 function readOldPrice(text: string): number | null {
@@ -70,7 +62,7 @@ export const fieldColumns: { [Field in keyof Required<BookFields>]: Column<Requi
     'genre, subjects, žanrid, žanr, zanrid, zanr, kategooria, жанры, жанр, категория',
   ),
   format: column(readFormat, 'format', 'formaat, vorming, формат'),
-  priceCents: column(readPrice, 'price', 'retail price, hind, müügihind, jaehind, цена, розничная цена'),
+  priceCents: column(readCents, 'price', 'retail price, hind, müügihind, jaehind, цена, розничная цена'),
   oldPriceCents: {
     ...column(
       readOldPrice,

@@ -23,17 +23,11 @@ export interface Table<Spec extends Columns> {
 }
 
 const SPREADSHEET_ERROR = /^#(?:N\/A|REF!|VALUE!|DIV\/0!|NAME\?|NUM!|NULL!|Н\/Д|ЗНАЧ!|ССЫЛКА!|ИМЯ\?|#{3,})$/;
-/** A second row inside one cell: a new line that starts with an ISBN and a delimiter. */
-const SWALLOWED_ROW = /\n"?97[89][\d-]{10,14}"?[,;\t]/;
 
 /** Why a text file's row does not line up with its header, if it does not. */
 function misalignment(cells: string[], header: Header): string | undefined {
   const { delimiter } = header.sheet;
-  if (!delimiter) return undefined;
-  if (cells.some((cell) => SWALLOWED_ROW.test(cell))) {
-    return 'A quotation mark is not closed, so the next rows ran into this one. Close or double it.';
-  }
-  if (cells.length <= header.cells.length) return undefined;
+  if (!delimiter || cells.length <= header.cells.length) return undefined;
 
   const hasExtraValues = cells.slice(header.cells.length).some((cell) => cell.trim() !== '');
   const row = cells.join(',');

@@ -1,6 +1,6 @@
 import { ValueError } from '../problems';
 
-const MAX_PRICE_CENTS = 10_000_00;
+const MAX_PRICE_CENTS = 100_000_00;
 const EURO = /^(?:€|eur(?:o)?)\s*|\s*(?:€|eur(?:o|os|ot)?|евро)\.?$/i;
 const OTHER_CURRENCY = /[$£₽¥]|(?<!\p{L})(?:usd|gbp|rub|sek|eek|kr|руб)/iu;
 const DATE = /^\d{4}-\d\d-\d\d|^\d\d?([./])\d\d?\1\d{2,4}$|^\d\d?[.-]\s?\p{L}{3,}|^\p{L}{3,5}[.-]\d\d$/u;

@@ -5,7 +5,7 @@ import { foldName } from '../table/header';
 export function tidy(text: string): string {
   return text
     .replace(/\r\n?|[\v\f]/g, '\n')
-    .replace(/[^\P{Cc}\t\n]/gu, '')
+    .replace(/[^\P{Cc}\t\n]|\p{Cs}/gu, '')
     .normalize('NFC')
     .trim();
 }
@@ -17,8 +17,14 @@ export function readParagraphs(text: string, maxLength = MAX_TEXT_LENGTH): strin
   return text;
 }
 
+/** The next row inside a cell: a new line that starts with an ISBN and a delimiter. */
+const SWALLOWED_ROW = /\n"?97[89][\d-]{10,14}"?[,;\t]/;
+
 /** A name or a title. A break typed in its cell only wraps it there. */
 export function readLine(text: string): string {
+  if (SWALLOWED_ROW.test(text)) {
+    throw new ValueError('opens a quotation mark and runs on into the next rows. Close or remove the mark.');
+  }
   return readParagraphs(text, 1000)
     .split(/[\n\t]/)
     .map((part) => part.trim())
