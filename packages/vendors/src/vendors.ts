@@ -1,13 +1,16 @@
 import { adyen } from './adyen';
+import { appStore } from './app-store';
 import { expoPush } from './expo-push';
 import { googleBooks } from './google-books';
+import { googlePlay } from './google-play';
 import { klevu } from './klevu';
 import { omniva } from './omniva';
 import { type Environment, parseSettings } from './settings';
 import { smtp } from './smtp';
+import { storage } from './storage';
 import type { Vendor } from './vendor';
 
-const required = { adyen, expoPush, omniva, smtp };
+const required = { adyen, appStore, expoPush, googlePlay, omniva, smtp, storage };
 /** The shop works without these. */
 const optional = { googleBooks, klevu };
 
