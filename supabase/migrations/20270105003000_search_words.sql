@@ -8,17 +8,16 @@ grant execute on function extensions.levenshtein_less_equal(text, text, integer)
 create function shop.sound_of(word text) returns text
 language sql immutable strict parallel safe
 return regexp_replace(
-  regexp_replace(
+  -- The glide before a vowel is written in some spellings and not in others, and ё is often printed as е.
+  regexp_replace(regexp_replace(
     regexp_replace(
       replace(replace(replace(replace(replace(
         translate(word, 'абвгдежзийклмнопрстуфхцчшщыэюяіїєjywqьъ', 'abvgdezziiklmnoprstufhssssieuaiieiivk'),
         'zh', 'z'), 'kh', 'h'), 'ph', 'f'), 'ck', 'k'), 'x', 'ks'),
       '(?:t*[sc]h?)+', 's', 'g'
     ),
-    -- The glide before a vowel is written in some spellings and not in others, and ё is often printed as е.
-    'i+o', 'e', 'g'
-  ),
-  'i+(?=[aeu])|([^0-9])(?=\1)', '', 'g'
+    'i+o', 'e', 'g'), 'i+([aeu])', '\1', 'g'),
+  '([^0-9])\1+', '\1', 'g'
 );
 
 -- The ways that a typed word may sound: people disagree on what c, ch, j, x and w stand for.

@@ -28,7 +28,7 @@ begin
   return array_to_json(array(
     select json_build_array(
       book.id, book.work_id, book.title, book.authors, book.series, book.format, book.year, book.popularity,
-      book.price_cents, book.stock_qty, folded.heading, folded.title, folded.authors, folded.series
+      book.price_cents, book.stock_qty, json_build_array(folded.heading, folded.title, folded.authors, folded.series)
     )
     from (select distinct unnest(book_ids)) as wanted (id)
     cross join lateral (select * from shop.search_rows where book_id = wanted.id limit 1) folded
@@ -128,7 +128,7 @@ begin
     gathered := gathered || kept;
   end loop;
 
-  return json_build_object('candidates', shop.candidates_of(gathered), 'isCut', is_cut);
+  return json_build_object('rows', shop.candidates_of(gathered), 'isCut', is_cut);
 end
 $$;
 

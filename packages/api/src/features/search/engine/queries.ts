@@ -1,0 +1,83 @@
+import type { SearchFilters } from '@bookstore/domain/api/search';
+import { sql } from 'kysely';
+
+import { type Database, valueOf } from '../../../database/database';
+import { allOf, conditionOf, facetCondition, facetsOf, type Plan, probeOf } from './plan';
+import type { Candidate } from './rank';
+import type { WordEntry } from './terms';
+
+/** How hard to look for slips: in rare words, in all words, or for several in one word. */
+export const reaches = { rare: 0, all: 1, far: 2 } as const;
+
+export interface Vocabulary {
+  words: WordEntry[];
+  facets: Record<string, number>;
+}
+
+export function lookUpWords(
+  db: Database,
+  query: string,
+  filters: SearchFilters,
+  reach: keyof typeof reaches,
+): Promise<Vocabulary> {
+  const facets = [...facetsOf(filters), ...facetsOf({})].flat();
+  return valueOf(db, sql`shop.look_up_words(${query}, ${facets}, ${reaches[reach]})`);
+}
+
+/** How many rows each source of candidates may read, and how many it may give. */
+export interface Depth {
+  scan: number;
+  keep: number;
+}
+
+/** Rows travel as arrays, which halves the time that Postgres spends writing them. */
+type CandidateRow = [
+  id: string,
+  workId: string,
+  title: string,
+  authors: string[],
+  series: string | null,
+  format: Candidate['format'],
+  year: number | null,
+  popularity: number,
+  priceCents: number,
+  stockQty: number | null,
+  folded: [heading: string, title: string, authors: string[], series: string | null],
+];
+
+function candidateOf(row: CandidateRow): Candidate {
+  const [id, workId, title, authors, series, format, year, popularity, priceCents, stockQty, text] = row;
+  const folded = { heading: text[0], title: text[1], authors: text[2], series: text[3] };
+  return { id, workId, title, authors, series, format, year, popularity, priceCents, stockQty, folded };
+}
+
+export async function gatherCandidates(
+  db: Database,
+  { headings, beginning, readings }: Plan,
+  filters: SearchFilters,
+  facetCounts: Vocabulary['facets'],
+  depth: Depth,
+): Promise<{ candidates: Candidate[]; isCut: boolean }> {
+  if (readings.length + headings.length === 0) return { candidates: [], isCut: false };
+
+  const facets = facetsOf(filters).map((either) => facetCondition(either, facetCounts));
+  const conditions = readings.map((terms) => [...terms.map(conditionOf), ...facets]);
+  const probes = conditions.map(probeOf);
+  // The readings share one budget.
+  const [scan, keep] = [depth.scan, depth.keep].map((most) => Math.ceil(most / Math.sqrt(readings.length || 1)));
+
+  const { rows, isCut } = await valueOf(
+    db,
+    sql<{ rows: CandidateRow[]; isCut: boolean }>`shop.search_candidates(
+      ${headings}, ${beginning}, ${conditions.map(allOf)},
+      ${probes.map(({ query }) => query)}, ${probes.map(({ books }) => books)}, ${allOf(facets)},
+      ${saleFilter(filters)}, ${scan}, ${keep}
+    )`,
+  );
+  return { candidates: rows.map(candidateOf), isCut };
+}
+
+/** A `shop.sale_filter`, as Postgres reads one from text. */
+export function saleFilter({ minPriceCents, maxPriceCents, inStock }: SearchFilters): string {
+  return `(${[minPriceCents, maxPriceCents, inStock === 'true' || undefined].join()})`;
+}

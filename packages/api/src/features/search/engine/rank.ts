@@ -1,0 +1,132 @@
+import type { Format } from '@bookstore/domain/books';
+
+import { COMPLETION_COST, type Term } from './terms';
+
+export interface Candidate {
+  id: string;
+  workId: string;
+  title: string;
+  authors: string[];
+  series: string | null;
+  format: Format;
+  year: number | null;
+  popularity: number;
+  priceCents: number;
+  stockQty: number | null;
+  folded: { heading: string; title: string; authors: string[]; series: string | null };
+}
+
+export interface Match {
+  book: Candidate;
+  score: number;
+  /** For each term, the book's word that it matched. */
+  words: (string | undefined)[];
+  /** Whether the title is, or begins with, the terms that matched. */
+  titleFit: 'whole' | 'beginning' | 'none';
+  /** The author whose name holds every term. */
+  author: string | undefined;
+  isSeries: boolean;
+  namesAnAuthor: boolean;
+}
+
+/** A whole title outweighs everything that is not about the words; popularity reaches about 3. */
+const WEIGHT = {
+  slip: 6,
+  missingWord: 9,
+  wholeTitle: 9,
+  titleBeginning: 4,
+  author: 6,
+  series: 4,
+  titleCovered: 2,
+  surnameAndTitle: 1.5,
+  sameAccents: 3.5,
+  tenfoldPopularity: 0.45,
+  inStock: 0.3,
+  printed: 0.01,
+};
+
+/** What it costs to take this word for the term; Infinity when it is another word. */
+function costOf(term: Term, word: string | undefined): number {
+  if (word === undefined) return Infinity;
+  if (word === term.typed) return 0;
+  if (term.isUnfinished && word.startsWith(term.typed)) return COMPLETION_COST;
+  return term.variants.find((variant) => variant.word === word)?.cost ?? Infinity;
+}
+
+function bestWord(term: Term, words: string[]): string | undefined {
+  let best: string | undefined;
+  for (const word of words) if (costOf(term, word) < costOf(term, best)) best = word;
+  return best;
+}
+
+/** Whether each term has a word of its own in the name. */
+function holdsAll(name: string[], terms: Term[]): boolean {
+  return terms.length > 0 && terms.length <= name.length && terms.every((term) => bestWord(term, name));
+}
+
+/** "Tõde" typed so should come before "Tode", though both fold to the same word. */
+function hasSameAccents({ title, authors }: Candidate, accentedWords: string[]): boolean {
+  if (accentedWords.length === 0) return false;
+  const written = [title, ...authors].join(' ').normalize().toLowerCase();
+  return accentedWords.every((word) => written.includes(word));
+}
+
+function matchOf(book: Candidate, terms: Term[], accentedWords: string[]): Match {
+  const title = book.folded.title.split(' ');
+  const headingLength = book.folded.heading.split(' ').length;
+  const names = book.folded.authors.map((name) => name.split(' '));
+  const series = book.folded.series?.split(' ') ?? [];
+  const allWords = [...title, ...names.flat(), ...series];
+
+  const anywhere = terms.map((term) => bestWord(term, allWords));
+  const matched = terms.filter((_, index) => anywhere[index] !== undefined);
+  const inOrder = matched.length > 0 && matched.every((term, index) => costOf(term, title[index]) < Infinity);
+  const words = inOrder ? terms.map((term) => title[matched.indexOf(term)]) : anywhere;
+  const cost = matched.reduce((sum, term) => sum + costOf(term, words[terms.indexOf(term)]), 0);
+
+  const last = terms.at(-1);
+  const isLastWhole = !last?.isUnfinished || costOf(last, words.at(-1)) !== COMPLETION_COST;
+  const isWhole = inOrder && isLastWhole && [headingLength, title.length].includes(matched.length);
+  const author = book.authors[names.findIndex((name) => holdsAll(name, terms))];
+  const isSeries = holdsAll(series, terms);
+  const covered = title.slice(0, headingLength).filter((word) => words.includes(word)).length;
+  const namesAnAuthor = !inOrder && names.some((name) => name.some((word) => words.includes(word)));
+
+  const fit = Math.max(
+    isWhole ? WEIGHT.wholeTitle : 0,
+    inOrder ? WEIGHT.titleBeginning : 0,
+    author && isLastWhole ? WEIGHT.author : 0,
+    author ? WEIGHT.titleBeginning / 2 : 0,
+    isSeries ? WEIGHT.series : 0,
+    namesAnAuthor && covered > 0 ? WEIGHT.surnameAndTitle : 0,
+  );
+  const score =
+    fit -
+    WEIGHT.slip * cost -
+    WEIGHT.missingWord * (terms.length - matched.length) +
+    (WEIGHT.titleCovered * covered) / headingLength +
+    (hasSameAccents(book, accentedWords) ? WEIGHT.sameAccents : 0) +
+    WEIGHT.tenfoldPopularity * Math.log10(1 + book.popularity) +
+    (book.stockQty === 0 ? 0 : WEIGHT.inStock) +
+    (book.format === 'print' ? WEIGHT.printed : 0);
+
+  const titleFit = isWhole ? 'whole' : inOrder ? 'beginning' : 'none';
+  return { book, score, words, titleFit, author, isSeries, namesAnAuthor };
+}
+
+export function isComplete({ words }: Match): boolean {
+  return !words.includes(undefined);
+}
+
+/** The best first. Books that lack a word are left out when the query plainly means one that has them all. */
+export function rank(candidates: Candidate[], terms: Term[], query: string): Match[] {
+  const typedWords = query.normalize().toLowerCase().match(/\p{L}+/gu) ?? [];
+  const accentedWords = typedWords.filter((word) => /[^a-zа-я]/.test(word));
+  const matches = candidates
+    .map((book) => matchOf(book, terms, accentedWords))
+    .sort((a, b) => b.score - a.score || (a.book.id < b.book.id ? -1 : 1));
+
+  const [best] = matches;
+  const isPlain = best && isComplete(best) && (best.titleFit !== 'none' || best.namesAnAuthor || best.isSeries);
+  return isPlain ? matches.filter(isComplete) : matches;
+}

@@ -1,0 +1,103 @@
+import { isCyrillic } from './keyboard';
+import { slipsBetween } from './slips';
+
+type KnownWord = [word: string, books: number, sound: string];
+
+/** What `shop.look_up_words` knows of one typed word. */
+export interface WordEntry {
+  word: string;
+  sounds: string[];
+  books: number;
+  /** For the last word: the books with a word that begins so, counted over its first completions. */
+  booksBegun: number;
+  hasMoreCompletions: boolean;
+  alike: KnownWord[];
+  near: KnownWord[];
+  far: KnownWord[];
+}
+
+/** A catalogue word that a typed word may stand for. */
+export interface Variant {
+  word: string;
+  books: number;
+  /** 0 for the word as typed, and about 1 for each slip. */
+  cost: number;
+  isCorrection: boolean;
+}
+
+export interface Term {
+  typed: string;
+  /** The likeliest first. */
+  variants: Variant[];
+  /** Whether it also stands for every word that it begins. */
+  isUnfinished: boolean;
+  /** Whether the catalogue has it as typed, whole or begun. */
+  isKnown: boolean;
+  /** About how many books it matches. */
+  books: number;
+}
+
+export const COMPLETION_COST = 0.15;
+const OTHER_ALPHABET_COST = 0.2;
+const OTHER_SPELLING_COST = 0.6;
+const MOST_VARIANTS = 16;
+/** Completions past the counted ones are guessed at. */
+const UNCOUNTED_FACTOR = 8;
+
+function slipsAllowed(typed: string): number {
+  if (/\d/.test(typed)) return 0;
+  return typed.length < 6 ? 1 : 2;
+}
+
+function soundCost(entry: WordEntry, [word, , sound]: KnownWord, isLast: boolean): number {
+  const isOtherAlphabet = isCyrillic(word) !== isCyrillic(entry.word);
+  // Russian has one spelling, so мой is never мои; and short Latin words sound alike by chance.
+  if (!isOtherAlphabet && (isCyrillic(word) || entry.word.length < 5)) return Infinity;
+
+  const cost = isOtherAlphabet ? OTHER_ALPHABET_COST : OTHER_SPELLING_COST;
+  if (entry.sounds.includes(sound)) return cost;
+  if (!isOtherAlphabet) return Infinity;
+  if (isLast && entry.sounds.some((heard) => sound.startsWith(heard))) return cost + 2 * COMPLETION_COST;
+  const isOneOff = entry.sounds.some((heard) => heard.length > 3 && slipsBetween(heard, sound).whole === 1);
+  return isOneOff ? cost + 1 : Infinity;
+}
+
+function slipCost(typed: string, word: string, isLast: boolean, extraSlips: number): number {
+  const { whole, beginning } = slipsBetween(typed, word);
+  const asWhole = whole <= slipsAllowed(typed) + extraSlips ? whole : Infinity;
+  const asBegun = isLast && beginning === 1 && slipsAllowed(typed) > 1 ? 1 + 2 * COMPLETION_COST : Infinity;
+  return Math.min(asWhole, asBegun);
+}
+
+function termOf(entry: WordEntry, isLast: boolean, extraSlips: number): Term {
+  const typed = entry.word;
+  const isUnfinished = isLast && entry.booksBegun > entry.books;
+  const found = new Map<string, Variant>();
+  if (entry.books > 0) found.set(typed, { word: typed, books: entry.books, cost: 0, isCorrection: false });
+
+  for (const [index, known] of [...entry.near, ...entry.far, ...entry.alike].entries()) {
+    const [word, books] = known;
+    if (found.has(word) || (isUnfinished && word.startsWith(typed))) continue;
+    const isNear = index < entry.near.length + entry.far.length;
+    const bySlip = isNear ? slipCost(typed, word, isLast, extraSlips) : Infinity;
+    const bySound = soundCost(entry, known, isLast);
+    const cost = Math.min(bySlip, bySound);
+    if (cost < Infinity) found.set(word, { word, books, cost, isCorrection: bySlip < bySound });
+  }
+
+  const variants = [...found.values()]
+    .sort((a, b) => a.cost - b.cost || b.books - a.books)
+    .slice(0, MOST_VARIANTS);
+  const completed = (entry.booksBegun - entry.books) * (entry.hasMoreCompletions ? UNCOUNTED_FACTOR : 1);
+  return {
+    typed,
+    variants,
+    isUnfinished,
+    isKnown: entry.booksBegun > 0,
+    books: variants.reduce((sum, variant) => sum + variant.books, completed),
+  };
+}
+
+export function termsOf(entries: WordEntry[], extraSlips = 0): Term[] {
+  return entries.map((entry, index) => termOf(entry, index === entries.length - 1, extraSlips));
+}
