@@ -15,7 +15,9 @@ export async function worksOf(
   const offset = readCursor(cursor, offsetSchema) ?? 0;
   const works = await valueOf(
     db,
-    sql<{ id: string; seriesNumber: number | null }[]>`shop.works_of(${kind}, ${name}, ${offset}, ${limit + 1})`,
+    sql<
+      { id: string; seriesNumber: number | null }[]
+    >`shop.works_of(${kind}, ${name}, ${offset}, ${limit + 1})`,
   );
   const page = toPage(works, limit, () => offset + limit);
   const numbers = new Map(page.items.map(({ id, seriesNumber }) => [id, seriesNumber]));

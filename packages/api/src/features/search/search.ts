@@ -21,7 +21,9 @@ export async function answerSearch(
   { q, sort, limit, cursor, ...filters }: InputOf<typeof searchBooks>['query'],
 ): Promise<SearchReply> {
   if ([...q].length > MAX_QUERY_LENGTH) {
-    throw new Refusal('query_too_long', { detail: `A search may have at most ${MAX_QUERY_LENGTH} characters.` });
+    throw new Refusal('query_too_long', {
+      detail: `A search may have at most ${MAX_QUERY_LENGTH} characters.`,
+    });
   }
   const db = shop.catalogue;
   const query = q.replace(/[\p{Control}\p{Surrogate}]/gu, ' ').trim();
@@ -31,5 +33,9 @@ export async function answerSearch(
   const { bookIds, hasMore, ...hints } = isbn
     ? await byIsbn(db, isbn)
     : await searchPostgres(db, { query, filters, sort, offset, limit });
-  return { items: await hitsOf(db, bookIds), nextCursor: hasMore ? writeCursor(offset + limit) : null, ...hints };
+  return {
+    items: await hitsOf(db, bookIds),
+    nextCursor: hasMore ? writeCursor(offset + limit) : null,
+    ...hints,
+  };
 }

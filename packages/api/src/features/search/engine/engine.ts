@@ -5,7 +5,7 @@ import { isCorrected, spellingOf, suggestionsOf } from './hints';
 import { onOtherLayouts } from './keyboard';
 import { lenientPlan, type Plan, strictPlan } from './plan';
 import { type Depth, gatherCandidates, lookUpWords, type Vocabulary } from './queries';
-import { type Candidate, isComplete, type Match, rank } from './rank';
+import { type Candidate, isComplete, isTitleAndExtra, type Match, rank } from './rank';
 import { termsOf } from './terms';
 
 export interface Search {
@@ -57,20 +57,19 @@ interface Attempt {
 
 /** From the most literal to the most forgiving. Each is looked up only if those before it found nothing. */
 async function* attemptsAt(db: Database, { query, filters }: Search): AsyncGenerator<Attempt> {
-  const { words, facets: facetCounts } = await lookUpWords(db, query, filters, 'rare');
+  const { words, facets: facetCounts } = await lookUpWords(db, query, filters, 'close');
   if (words.length === 0 && query !== '') return;
-  const terms = termsOf(words);
-  yield { query, plan: strictPlan(terms), facetCounts, isLenient: false };
+  yield { query, plan: strictPlan(termsOf(words, 'close')), facetCounts, isLenient: false };
 
-  const isMostlyUnknown = words.filter(({ word, books }) => books === 0 || word.length < 3).length * 2 > words.length;
+  const isMostlyUnknown =
+    words.filter(({ word, books }) => books === 0 || word.length < 3).length * 2 > words.length;
   for (const retyped of isMostlyUnknown ? onOtherLayouts(query) : []) {
-    const retypedTerms = termsOf((await lookUpWords(db, retyped, filters, 'rare')).words);
+    const retypedTerms = termsOf((await lookUpWords(db, retyped, filters, 'close')).words, 'close');
     yield { query: retyped, plan: strictPlan(retypedTerms), facetCounts, isLenient: false };
   }
 
-  const isLost = terms.filter(({ books }) => books === 0).length * 2 > terms.length;
-  const looser = await lookUpWords(db, query, filters, isLost ? 'far' : 'all');
-  yield { query, plan: lenientPlan(termsOf(looser.words)), facetCounts, isLenient: true };
+  const looser = await lookUpWords(db, query, filters, 'loose');
+  yield { query, plan: lenientPlan(termsOf(looser.words, 'loose')), facetCounts, isLenient: true };
 }
 
 /** At least `wanted` works if that many match, one book for each. */
@@ -88,7 +87,7 @@ async function matchesOf(
       if (matches.some(isComplete)) matches = matches.filter(isComplete);
       matches.sort((a, b) => orders[sort](a.book, b.book));
     }
-    if (isLenient || matches.some(isComplete)) {
+    if (isLenient || matches.some((match) => isComplete(match) || isTitleAndExtra(match, plan.terms))) {
       for (const match of matches) if (!works.has(match.book.workId)) works.set(match.book.workId, match);
     }
     if (!isCut || works.size >= wanted) break;
@@ -100,9 +99,9 @@ const UNFILTERED = { filters: {}, sort: 'relevance' } as const;
 
 /** A spelling that finds books, further from the query than we would go unasked. */
 async function distantSpelling(db: Database, query: string): Promise<string | null> {
-  const { words, facets: facetCounts } = await lookUpWords(db, query, {}, 'far');
+  const { words, facets: facetCounts } = await lookUpWords(db, query, {}, 'distant');
   if (words.length === 0) return null;
-  const attempt = { query, plan: strictPlan(termsOf(words, 1)), facetCounts, isLenient: false };
+  const attempt = { query, plan: strictPlan(termsOf(words, 'distant')), facetCounts, isLenient: false };
   const [best] = await matchesOf(db, attempt, UNFILTERED, 1);
   return best ? spellingOf(best) : null;
 }

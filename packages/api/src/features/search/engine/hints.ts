@@ -7,7 +7,10 @@ const MOST_OF_A_KIND = 3;
 
 /** Authors, series and titles that the query is a part of, from the best matches. */
 export function suggestionsOf(matches: Match[]): Suggestion[] {
-  const firstFew = (kind: Suggestion['kind'], textOf: (match: Match) => string | null | undefined | false) => {
+  const firstFew = (
+    kind: Suggestion['kind'],
+    textOf: (match: Match) => string | null | undefined | false,
+  ) => {
     const texts = new Map<string, Suggestion>();
     for (const match of matches) {
       const text = texts.size < MOST_OF_A_KIND && textOf(match);

@@ -18,8 +18,6 @@ export function isCyrillic(text: string): boolean {
 /** What the same key presses give on the other alphabet's layouts: "djqyf" was meant as "война". */
 export function onOtherLayouts(query: string): string[] {
   const keys = [...query.normalize().toLowerCase()];
-  const retyped = (isCyrillic(query) ? FROM_RUSSIAN : TO_RUSSIAN)
-    .map((layout) => keys.map((key) => layout.get(key) ?? key).join(''))
-    .filter((text) => !/[üõöä]/.test(text) || !isCyrillic(text));
-  return [...new Set(retyped)];
+  const layouts = isCyrillic(query) ? FROM_RUSSIAN : TO_RUSSIAN;
+  return [...new Set(layouts.map((layout) => keys.map((key) => layout.get(key) ?? key).join('')))];
 }

@@ -64,7 +64,9 @@ function phrasesOf(terms: Term[]): string[] {
   let phrases = [{ text: '', cost: 0 }];
   for (const { variants } of terms) {
     phrases = phrases
-      .flatMap(({ text, cost }) => variants.map((next) => ({ text: `${text} ${next.word}`, cost: cost + next.cost })))
+      .flatMap(({ text, cost }) =>
+        variants.map((next) => ({ text: `${text} ${next.word}`, cost: cost + next.cost })),
+      )
       .sort((a, b) => a.cost - b.cost)
       .slice(0, MOST_HEADINGS);
   }
@@ -85,7 +87,15 @@ export function strictPlan(terms: Term[]): Plan {
 /** Books that lack the words that no book has, or else any one word. At least half the words must stay. */
 export function lenientPlan(terms: Term[]): Plan {
   const known = terms.filter(({ books }) => books > 0);
-  const lessOne = known.length < terms.length && known.length < 4 ? [] : known.map((term) => known.filter((other) => other !== term));
+  const lessOne =
+    known.length < terms.length && known.length < 4
+      ? []
+      : known.map((term) => known.filter((other) => other !== term));
   const readings = [known, ...lessOne].filter((reading) => reading.length * 2 >= terms.length);
-  return { terms, headings: readings.flatMap((reading) => phrasesOf(reading).slice(0, 2)), beginning: '', readings };
+  return {
+    terms,
+    headings: readings.flatMap((reading) => phrasesOf(reading).slice(0, 2)),
+    beginning: '',
+    readings,
+  };
 }

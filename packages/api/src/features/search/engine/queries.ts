@@ -4,10 +4,7 @@ import { sql } from 'kysely';
 import { type Database, valueOf } from '../../../database/database';
 import { allOf, conditionOf, facetCondition, facetsOf, type Plan, probeOf } from './plan';
 import type { Candidate } from './rank';
-import type { WordEntry } from './terms';
-
-/** How hard to look for slips: in rare words, in all words, or for several in one word. */
-export const reaches = { rare: 0, all: 1, far: 2 } as const;
+import type { Reach, WordEntry } from './terms';
 
 export interface Vocabulary {
   words: WordEntry[];
@@ -18,10 +15,10 @@ export function lookUpWords(
   db: Database,
   query: string,
   filters: SearchFilters,
-  reach: keyof typeof reaches,
+  reach: Reach,
 ): Promise<Vocabulary> {
   const facets = [...facetsOf(filters), ...facetsOf({})].flat();
-  return valueOf(db, sql`shop.look_up_words(${query}, ${facets}, ${reaches[reach]})`);
+  return valueOf(db, sql`shop.look_up_words(${query}, ${facets}, ${reach !== 'close'})`);
 }
 
 /** How many rows each source of candidates may read, and how many it may give. */
@@ -64,7 +61,9 @@ export async function gatherCandidates(
   const conditions = readings.map((terms) => [...terms.map(conditionOf), ...facets]);
   const probes = conditions.map(probeOf);
   // The readings share one budget.
-  const [scan, keep] = [depth.scan, depth.keep].map((most) => Math.ceil(most / Math.sqrt(readings.length || 1)));
+  const [scan, keep] = [depth.scan, depth.keep].map((most) =>
+    Math.ceil(most / Math.sqrt(readings.length || 1)),
+  );
 
   const { rows, isCut } = await valueOf(
     db,

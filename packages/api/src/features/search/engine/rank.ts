@@ -1,5 +1,6 @@
 import type { Format } from '@bookstore/domain/books';
 
+import { isCyrillic } from './keyboard';
 import { COMPLETION_COST, type Term } from './terms';
 
 export interface Candidate {
@@ -32,7 +33,7 @@ export interface Match {
 /** A whole title outweighs everything that is not about the words; popularity reaches about 3. */
 const WEIGHT = {
   slip: 6,
-  missingWord: 9,
+  missingWord: 12,
   wholeTitle: 9,
   titleBeginning: 4,
   author: 6,
@@ -51,6 +52,11 @@ function costOf(term: Term, word: string | undefined): number {
   if (word === term.typed) return 0;
   if (term.isUnfinished && word.startsWith(term.typed)) return COMPLETION_COST;
   return term.variants.find((variant) => variant.word === word)?.cost ?? Infinity;
+}
+
+/** Russian titles are typed in Latin letters, but only names are typed the other way round. */
+function spells(term: Term, titleWord = ''): boolean {
+  return costOf(term, titleWord) < Infinity && (isCyrillic(titleWord) || !isCyrillic(term.typed));
 }
 
 function bestWord(term: Term, words: string[]): string | undefined {
@@ -80,7 +86,7 @@ function matchOf(book: Candidate, terms: Term[], accentedWords: string[]): Match
 
   const anywhere = terms.map((term) => bestWord(term, allWords));
   const matched = terms.filter((_, index) => anywhere[index] !== undefined);
-  const inOrder = matched.length > 0 && matched.every((term, index) => costOf(term, title[index]) < Infinity);
+  const inOrder = matched.length > 0 && matched.every((term, index) => spells(term, title[index]));
   const words = inOrder ? terms.map((term) => title[matched.indexOf(term)]) : anywhere;
   const cost = matched.reduce((sum, term) => sum + costOf(term, words[terms.indexOf(term)]), 0);
 
@@ -118,15 +124,26 @@ export function isComplete({ words }: Match): boolean {
   return !words.includes(undefined);
 }
 
+/** Whether the query is a title and one word too many, such as "paperback". */
+export function isTitleAndExtra({ titleFit, words }: Match, terms: Term[]): boolean {
+  // Beside a one-word title, an unknown word is more likely a badly mistyped part of another.
+  return titleFit === 'whole' && (terms.length > 2 || terms[words.indexOf(undefined)]?.isKnown === true);
+}
+
 /** The best first. Books that lack a word are left out when the query plainly means one that has them all. */
 export function rank(candidates: Candidate[], terms: Term[], query: string): Match[] {
-  const typedWords = query.normalize().toLowerCase().match(/\p{L}+/gu) ?? [];
+  const typedWords =
+    query
+      .normalize()
+      .toLowerCase()
+      .match(/\p{L}+/gu) ?? [];
   const accentedWords = typedWords.filter((word) => /[^a-zа-я]/.test(word));
   const matches = candidates
     .map((book) => matchOf(book, terms, accentedWords))
     .sort((a, b) => b.score - a.score || (a.book.id < b.book.id ? -1 : 1));
 
   const [best] = matches;
-  const isPlain = best && isComplete(best) && (best.titleFit !== 'none' || best.namesAnAuthor || best.isSeries);
+  const isPlain =
+    best && isComplete(best) && (best.titleFit !== 'none' || best.namesAnAuthor || best.isSeries);
   return isPlain ? matches.filter(isComplete) : matches;
 }

@@ -44,9 +44,13 @@ const MOST_VARIANTS = 16;
 /** Completions past the counted ones are guessed at. */
 const UNCOUNTED_FACTOR = 8;
 
-function slipsAllowed(typed: string): number {
-  if (/\d/.test(typed)) return 0;
-  return typed.length < 6 ? 1 : 2;
+/** How far from the typed word to go: the lengths from which a word may hold one, two and three slips. */
+const SLIPS_FROM_LENGTH = { close: [3, 7], loose: [3, 5], distant: [3, 4, 6] };
+export type Reach = keyof typeof SLIPS_FROM_LENGTH;
+
+function slipsAllowed(typed: string, reach: Reach): number {
+  // 1984 is not a slip for 1948.
+  return /^\d+$/.test(typed) ? 0 : SLIPS_FROM_LENGTH[reach].filter((length) => typed.length >= length).length;
 }
 
 function soundCost(entry: WordEntry, [word, , sound]: KnownWord, isLast: boolean): number {
@@ -58,18 +62,19 @@ function soundCost(entry: WordEntry, [word, , sound]: KnownWord, isLast: boolean
   if (entry.sounds.includes(sound)) return cost;
   if (!isOtherAlphabet) return Infinity;
   if (isLast && entry.sounds.some((heard) => sound.startsWith(heard))) return cost + 2 * COMPLETION_COST;
-  const isOneOff = entry.sounds.some((heard) => heard.length > 3 && slipsBetween(heard, sound).whole === 1);
+  const isOneOff = entry.sounds.some((heard) => heard.length > 4 && slipsBetween(heard, sound).whole === 1);
   return isOneOff ? cost + 1 : Infinity;
 }
 
-function slipCost(typed: string, word: string, isLast: boolean, extraSlips: number): number {
+function slipCost(typed: string, word: string, isLast: boolean, reach: Reach): number {
   const { whole, beginning } = slipsBetween(typed, word);
-  const asWhole = whole <= slipsAllowed(typed) + extraSlips ? whole : Infinity;
-  const asBegun = isLast && beginning === 1 && slipsAllowed(typed) > 1 ? 1 + 2 * COMPLETION_COST : Infinity;
+  const asWhole = whole <= slipsAllowed(typed, reach) ? whole : Infinity;
+  const asBegun =
+    isLast && beginning === 1 && slipsAllowed(typed, reach) > 1 ? 1 + 2 * COMPLETION_COST : Infinity;
   return Math.min(asWhole, asBegun);
 }
 
-function termOf(entry: WordEntry, isLast: boolean, extraSlips: number): Term {
+function termOf(entry: WordEntry, isLast: boolean, reach: Reach): Term {
   const typed = entry.word;
   const isUnfinished = isLast && entry.booksBegun > entry.books;
   const found = new Map<string, Variant>();
@@ -79,7 +84,7 @@ function termOf(entry: WordEntry, isLast: boolean, extraSlips: number): Term {
     const [word, books] = known;
     if (found.has(word) || (isUnfinished && word.startsWith(typed))) continue;
     const isNear = index < entry.near.length + entry.far.length;
-    const bySlip = isNear ? slipCost(typed, word, isLast, extraSlips) : Infinity;
+    const bySlip = isNear ? slipCost(typed, word, isLast, reach) : Infinity;
     const bySound = soundCost(entry, known, isLast);
     const cost = Math.min(bySlip, bySound);
     if (cost < Infinity) found.set(word, { word, books, cost, isCorrection: bySlip < bySound });
@@ -98,6 +103,6 @@ function termOf(entry: WordEntry, isLast: boolean, extraSlips: number): Term {
   };
 }
 
-export function termsOf(entries: WordEntry[], extraSlips = 0): Term[] {
-  return entries.map((entry, index) => termOf(entry, index === entries.length - 1, extraSlips));
+export function termsOf(entries: WordEntry[], reach: Reach): Term[] {
+  return entries.map((entry, index) => termOf(entry, index === entries.length - 1, reach));
 }
