@@ -27,3 +27,13 @@ export type Settings = z.infer<typeof settingsSchema> & {
 export function readSettings(env: Environment): Settings {
   return { ...parseSettings(settingsSchema, env), env };
 }
+
+/** For staff commands, which mostly need the database alone: each variable is checked when it is first read. */
+export function readSettingsOnUse(given: Environment): Settings {
+  const env = { CATALOGUE_DATABASE_URL: given.DATABASE_URL, ...given };
+  const getters = Object.entries(settingsSchema.shape).map(([name, schema]) => [
+    name,
+    { get: () => parseSettings(z.object({ [name]: schema }), env)[name] },
+  ]);
+  return Object.defineProperties({ env }, Object.fromEntries(getters) as PropertyDescriptorMap) as never;
+}

@@ -22,12 +22,13 @@ export function openShop(settings: Settings, log: Log = consoleLog): Shop {
   const options = { poolSize: settings.DATABASE_POOL_SIZE, log };
   const db = openDatabase(settings.DATABASE_URL, options);
   const catalogue = openDatabase(settings.CATALOGUE_DATABASE_URL, options);
+  let readToken: TokenReader | undefined;
   return {
     settings,
     db,
     catalogue,
     vendors: connectVendors(settings.env),
-    readToken: createTokenReader(settings),
+    readToken: (token) => (readToken ??= createTokenReader(settings))(token),
     log,
     async close() {
       await Promise.all([db.destroy(), catalogue.destroy()]);

@@ -19,11 +19,21 @@ export interface Auth {
   close: () => Promise<void>;
 }
 
+const JSONB_OID = 3802;
+
+/** The library hands its driver JSON as text, which would be stored as a JSON string and hidden from triggers. */
+const jsonb = {
+  to: JSONB_OID,
+  from: [JSONB_OID],
+  serialize: (value: unknown) => (typeof value === 'string' ? value : JSON.stringify(value)),
+  parse: (text: string): unknown => JSON.parse(text),
+};
+
 /** Supabase's own TypeScript Auth server. */
 export function openAuth(options: AuthOptions): Auth {
   const connection = createPostgresConnection({
     url: options.databaseUrl,
-    postgresOptions: { max: 4, onnotice: () => undefined },
+    postgresOptions: { max: 4, onnotice: () => undefined, types: { jsonb } },
   });
   const app = new App({
     connection,

@@ -1,0 +1,35 @@
+import { resolve } from 'node:path';
+
+import { holdsShop } from '@bookstore/sandbox/data-folder';
+import { holderOf } from '@bookstore/sandbox/folder-lock';
+import type { Command } from '@commander-js/extra-typings';
+
+import { defaultDataFolder } from '../installation';
+import { parsePort } from '../terminal/arguments';
+
+export function addSandboxCommands(program: Command): void {
+  program
+    .command('start')
+    .description('run the whole shop on this machine, with stand-ins for its vendors')
+    .option('--data <dir>', 'where the shop keeps its data', defaultDataFolder)
+    .option('--port <number>', 'the port to listen on; 0 picks a free one', parsePort, 4400)
+    .option('--empty', 'give a new shop its stores and delivery prices, but no books')
+    .action(async (options) => {
+      const { start } = await import('../host/start');
+      await start(options);
+    });
+
+  program
+    .command('db-url')
+    .description("print a running sandbox's Postgres connection string")
+    .option('--data <dir>', "the sandbox's data folder", defaultDataFolder)
+    .action(async ({ data }) => {
+      const folder = resolve(data);
+      const url = (await holderOf(folder))?.settings?.DATABASE_URL;
+      if (!url)
+        throw new Error(
+          `${holdsShop(folder) ? 'The shop is stopped' : 'There is no shop'} in ${folder}; run "bookstore start".`,
+        );
+      console.log(url);
+    });
+}

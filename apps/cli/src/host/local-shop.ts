@@ -1,0 +1,59 @@
+import { createApp } from '@bookstore/api/app';
+import { Refusal } from '@bookstore/api/http/refusal';
+import type { Log } from '@bookstore/api/log';
+import { readSettings } from '@bookstore/api/settings';
+import { openShop, type Shop } from '@bookstore/api/shop';
+import type { SettingsRecord } from '@bookstore/sandbox/folder-lock';
+import { API_PATH } from '@bookstore/sandbox/gateway';
+import { startSandbox, type Sandbox, type SandboxOptions } from '@bookstore/sandbox/sandbox';
+import { Hono } from 'hono';
+
+import { startJobTimer } from './job-timer';
+import { webApp } from './web-app';
+
+const JOB_INTERVAL_MS = 1000;
+
+export interface LocalShopOptions extends SandboxOptions {
+  /** The built web app. */
+  webFolder?: string;
+  /** Off for tests that run the jobs themselves. */
+  jobTimer: boolean;
+  /** Has the last word over the sandbox's own settings. */
+  settings?: (sandbox: Sandbox) => SettingsRecord;
+  log?: Log;
+}
+
+export interface LocalShop extends Sandbox {
+  api: Shop;
+}
+
+/** The sandbox with the API, its jobs and the app in it. */
+export async function startLocalShop(options: LocalShopOptions): Promise<LocalShop> {
+  const sandbox = await startSandbox(options);
+  try {
+    const settings = { ...sandbox.settings, ...options.settings?.(sandbox) };
+    const api = openShop(readSettings({ ...options.env, ...settings }), options.log);
+    const { gateway } = sandbox;
+    const app = new Hono()
+      .route(API_PATH, createApp(api))
+      .notFound(() => new Refusal('not_found').toResponse());
+    gateway.mount(API_PATH, (request) => app.fetch(request, { address: '127.0.0.1' }));
+    gateway.mount('', webApp(api.settings, options.webFolder).fetch);
+
+    const stopJobs = options.jobTimer ? startJobTimer(api, JOB_INTERVAL_MS) : undefined;
+    sandbox.share(settings);
+    return {
+      ...sandbox,
+      settings,
+      api,
+      async close() {
+        await stopJobs?.();
+        await api.close();
+        await sandbox.close();
+      },
+    };
+  } catch (error) {
+    await sandbox.close();
+    throw error;
+  }
+}

@@ -1,0 +1,16 @@
+import { existsSync } from 'node:fs';
+import { homedir } from 'node:os';
+import { join } from 'node:path';
+
+import { packageRoot } from '@bookstore/sandbox/package-root';
+
+/** A checkout builds the app from its sources; the installed package brings it ready in `dist`. */
+export const isCheckout = existsSync(join(packageRoot, 'apps', 'mobile'));
+
+export const defaultDataFolder = isCheckout ? join(packageRoot, '.data') : join(homedir(), '.bookstore');
+
+export async function webAppFolder(onBuild: () => void): Promise<string> {
+  if (!isCheckout) return join(packageRoot, 'dist', 'web');
+  const { buildWebApp } = await import('./source-tree/web-build');
+  return buildWebApp(onBuild);
+}

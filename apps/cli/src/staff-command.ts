@@ -1,0 +1,68 @@
+import { resolve } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import { readSettingsOnUse } from '@bookstore/api/settings';
+import { openShop, type Shop } from '@bookstore/api/shop';
+import { holdsShop } from '@bookstore/sandbox/data-folder';
+import { FolderInUse, holderOf, type SettingsRecord } from '@bookstore/sandbox/folder-lock';
+import type { Command } from '@commander-js/extra-typings';
+
+import { defaultDataFolder } from './installation';
+
+export type StaffOptions = {
+  data?: string;
+  json?: true;
+};
+
+/** Adds a command that takes `--data` and `--json`. Chain its arguments, options and action on the result. */
+export function staffCommand(parent: Command, name: string, summary: string): Command<[], StaffOptions> {
+  return parent
+    .command(name)
+    .description(summary)
+    .option('--data <dir>', "a sandbox's data folder, running or stopped (otherwise DATABASE_URL)")
+    .option('--json', 'print the result as JSON') as unknown as Command<[], StaffOptions>;
+}
+
+interface Target {
+  settings: SettingsRecord;
+  close?: () => Promise<void>;
+}
+
+/** Joins a running sandbox, or starts a stopped one for as long as the command takes. */
+async function openSandbox(folder: string): Promise<Target> {
+  for (;;) {
+    const holder = await holderOf(folder);
+    if (holder?.settings) return { settings: holder.settings };
+    if (holder) {
+      // A shop that is still starting, or another command that started it for itself.
+      await sleep(100);
+      continue;
+    }
+    if (!holdsShop(folder)) {
+      throw new Error(`There is no shop in ${folder}; make one with "bookstore start", or set DATABASE_URL.`);
+    }
+    const { startSandbox } = await import('@bookstore/sandbox/sandbox');
+    try {
+      return await startSandbox({ folder, env: process.env });
+    } catch (error) {
+      if (!(error instanceof FolderInUse)) throw error;
+    }
+  }
+}
+
+/** Runs `work` on the shop that `--data` or DATABASE_URL names, or else on the default sandbox. */
+export async function withShop<Result>(
+  { data }: StaffOptions,
+  work: (shop: Shop) => Promise<Result>,
+): Promise<Result> {
+  const target: Target =
+    data === undefined && process.env.DATABASE_URL
+      ? { settings: {} }
+      : await openSandbox(resolve(data ?? defaultDataFolder));
+  try {
+    const shop = openShop(readSettingsOnUse({ ...process.env, ...target.settings }));
+    return await work(shop).finally(() => shop.close());
+  } finally {
+    await target.close?.();
+  }
+}
