@@ -3,6 +3,11 @@ create extension if not exists fuzzystrmatch schema extensions;
 grant usage on schema extensions to shop_catalogue;
 grant execute on function extensions.levenshtein_less_equal(text, text, integer) to shop_catalogue;
 
+-- A folded word in a small Latin alphabet, letter for letter, so that one slip stays one slip.
+create function shop.plain_letters(word text) returns text
+language sql immutable strict parallel safe
+return translate(word, 'абвгдежзийклмнопрстуфхцчшщыэюяіїєjywqьъ', 'abvgdezziiklmnoprstufhssssieuaiieiivk');
+
 -- A folded word's rough sound. It is the same for a Russian word and for its English, Estonian or scholarly
 -- spelling: Чехов, Chekhov, Tšehhov and Čehov all give "sehov".
 create function shop.sound_of(word text) returns text
@@ -12,7 +17,7 @@ return regexp_replace(
   regexp_replace(regexp_replace(
     regexp_replace(
       replace(replace(replace(replace(replace(
-        translate(word, 'абвгдежзийклмнопрстуфхцчшщыэюяіїєjywqьъ', 'abvgdezziiklmnoprstufhssssieuaiieiivk'),
+        shop.plain_letters(word),
         'zh', 'z'), 'kh', 'h'), 'ph', 'f'), 'ck', 'k'), 'x', 'ks'),
       '(?:t*[sc]h?)+', 's', 'g'
     ),
@@ -40,23 +45,26 @@ $$;
 
 -- A word's first seven letters, whole and with each left out. Words one slip apart share one of these.
 create function shop.typo_keys(word text) returns text[]
-language sql immutable parallel safe
-return array[
-  left(word, 7), substr(word, 2, 6), left(word, 1) || substr(word, 3, 5), left(word, 2) || substr(word, 4, 4),
-  left(word, 3) || substr(word, 5, 3), left(word, 4) || substr(word, 6, 2), left(word, 5) || substr(word, 7, 1),
-  left(word, 6)
-];
+language plpgsql immutable strict parallel safe set search_path = '' as $$
+begin
+  return array[
+    left(word, 7), substr(word, 2, 6), left(word, 1) || substr(word, 3, 5), left(word, 2) || substr(word, 4, 4),
+    left(word, 3) || substr(word, 5, 3), left(word, 4) || substr(word, 6, 2), left(word, 5) || substr(word, 7, 1),
+    left(word, 6)
+  ];
+end
+$$;
 
 -- Every word in the catalogue, and every facet (which starts with #), with the number of books that have it.
 create table shop.search_words (
   word text collate "C" primary key,
   sound text collate "C",
   books integer not null
-) with (fillfactor = 70);
+) with (fillfactor = 50);
 
 create index search_words_by_sound on shop.search_words (sound);
 create index search_words_by_typo on shop.search_words
-using gin ((shop.typo_keys(word) || shop.typo_keys(sound))) where sound is not null;
+using gin (shop.typo_keys(shop.plain_letters(word))) where sound is not null;
 
 call shop.make_public('shop.search_words');
 
@@ -68,12 +76,13 @@ return left(word, 40);
 -- The commonest words that are spelled or sound nearly like this one. The caller judges how near.
 create function shop.words_near(typed text, typed_sound text) returns json
 language plpgsql stable set search_path = '' as $$
+declare
+  keys constant text[] collate "C" := shop.typo_keys(shop.plain_letters(typed)) || shop.typo_keys(typed_sound);
 begin
   return array_to_json(array(
     select json_build_array(word, books, sound) from shop.search_words
     where sound is not null
-      and (shop.typo_keys(word) || shop.typo_keys(sound))
-        && (shop.typo_keys(typed) || shop.typo_keys(typed_sound)) collate "C"
+      and shop.typo_keys(shop.plain_letters(word)) && keys
       and (
         extensions.levenshtein_less_equal(left(word, length(typed) + 1), typed, 3) <= 3
         or extensions.levenshtein_less_equal(sound, typed_sound, 1) <= 1
@@ -163,5 +172,6 @@ end
 $$;
 
 grant execute on function
-  shop.sound_of, shop.sounds_of, shop.typo_keys, shop.word_stem, shop.words_near, shop.words_far, shop.look_up_words
+  shop.plain_letters, shop.sound_of, shop.sounds_of,
+  shop.typo_keys, shop.word_stem, shop.words_near, shop.words_far, shop.look_up_words
 to shop_catalogue;

@@ -19,11 +19,9 @@ call shop.make_public('shop.search_rows');
 
 -- The term shared by an author's or a series' books. "Kross, Jaan" and "Jaan Kross" give the same one.
 create function shop.page_term(kind text, folded_name text) returns text
-language plpgsql immutable strict parallel safe as $$
+language plpgsql immutable strict parallel safe set search_path = '' as $$
 begin
-  return '@' || pg_catalog.left(
-    pg_catalog.md5(kind || pg_catalog.array_to_tsvector(pg_catalog.string_to_array(folded_name, ' '))::text), 16
-  );
+  return '@' || left(md5(kind || array_to_tsvector(string_to_array(folded_name, ' '))::text), 16);
 end
 $$;
 
