@@ -3,16 +3,22 @@ create type shop.locale as enum ('et', 'en', 'ru');
 create table shop.customers (
   id uuid primary key references auth.users on delete cascade,
   email text,
-  display_name text not null default '',
+  display_name text not null default '' check (char_length(display_name) <= 50),
   locale shop.locale not null default 'et',
   notify_wishlist boolean not null default true,
   notify_offers boolean not null default false,
+  notify_at_night boolean not null default false,
+  author_key uuid not null default gen_random_uuid(),
   created_at timestamptz not null default now()
 );
 
+comment on column shop.customers.notify_at_night is 'Whether pushes may arrive between 22:00 and 08:00.';
+comment on column shop.customers.author_key is 'Stands for the customer on reviews, so that their id stays private.';
+
 alter table shop.customers enable row level security;
 create policy own_row on shop.customers to authenticated using (id = (select auth.uid()));
-grant select, update (display_name, locale, notify_wishlist, notify_offers) on shop.customers to authenticated;
+grant select, update (display_name, locale, notify_wishlist, notify_offers, notify_at_night)
+on shop.customers to authenticated;
 
 -- The sign-up form's metadata is whatever the caller sent, so nothing in it may fail the insert.
 create function shop.follow_auth_user() returns trigger
