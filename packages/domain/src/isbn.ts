@@ -6,10 +6,11 @@ const EAN_WITH_ADD_ON = /^(\d{13})(?:\d{2}|\d{5})?$/;
 const BOOK_PREFIX = /^(?:978|979[1-9])/;
 
 function weightedSum(digits: string, weightAt: (index: number) => number): number {
-  return [...digits].reduce(
-    (sum, digit, index) => sum + (digit === 'X' ? 10 : Number(digit)) * weightAt(index),
-    0,
-  );
+  let sum = 0;
+  for (let index = 0; index < digits.length; index += 1) {
+    sum += (digits[index] === 'X' ? 10 : Number(digits[index])) * weightAt(index);
+  }
+  return sum;
 }
 
 /** Completes twelve digits to an EAN-13. */

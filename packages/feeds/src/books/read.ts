@@ -18,7 +18,7 @@ async function* recordsOf({ rows }: Table<typeof columns>): AsyncGenerator<FeedR
 }
 
 /** Opens a CSV, TSV, xlsx or ONIX file of books as a stream of records. */
-export async function openBookFeed(path: string, options: ReadOptions & OnixOptions = {}): Promise<BookFeed> {
+export async function openBookFeed(path: string, options: ReadOptions & OnixOptions): Promise<BookFeed> {
   const source = await openSource(path, options);
   if (source.kind === 'xml') return { kind: 'onix', notes: [], records: readOnix(source, options) };
 

@@ -12,7 +12,6 @@ import { readSupply, type Market } from './supply';
 import { withCode, type OnixElement } from './tags';
 import { isForbiddenHere } from './territory';
 
-const BOOK_VAT_PERCENT = 9;
 const PARTIAL = '04';
 const DELETE = '05';
 /** Tests, and a notice that another publisher has bought the title. */
@@ -49,10 +48,13 @@ function readFormat(product: OnixElement): { format?: Format; unsellable?: strin
 }
 
 /** ONIX writes decimals with a point only, so 12.950 is not in doubt as it is in a table. */
-function centsOf({ amount, includesTax }: { amount: string; includesTax: boolean }): number {
+function centsOf(
+  { amount, includesTax }: { amount: string; includesTax: boolean },
+  vatPercent: number,
+): number {
   const euros = /^\d*\.\d+$/.test(amount) ? Number(amount).toFixed(2) : amount;
   const cents = fieldColumns.priceCents.read(euros);
-  return includesTax ? cents : Math.round((cents * (100 + BOOK_VAT_PERCENT)) / 100);
+  return includesTax ? cents : Math.round((cents * (100 + vatPercent)) / 100);
 }
 
 export function readProduct(
@@ -107,6 +109,7 @@ export function readProduct(
     const column = fieldColumns[field];
     if (value !== undefined) attempt(column.headers[0], fieldText(field, value), (text) => column.read(text));
   }
-  if ('amount' in price) fields.priceCents = attempt('PriceAmount', price.amount, () => centsOf(price));
+  if ('amount' in price)
+    fields.priceCents = attempt('PriceAmount', price.amount, () => centsOf(price, market.vatPercent));
   return problems.length > 0 ? { problems } : { line, isbn, fields };
 }

@@ -9,12 +9,14 @@ import { HOME_COUNTRY } from './territory';
 export interface OnixOptions {
   /** The country whose euro prices are taken, when not Estonia's. */
   market?: string;
+  /** Added to a price that is given without tax. */
+  vatPercent: number;
 }
 
 /** Streams the products of an ONIX 2.1, 3.0 or 3.1 message, in reference or short tags. */
 export async function* readOnix(
   source: Source,
-  { market = HOME_COUNTRY }: OnixOptions,
+  { market = HOME_COUNTRY, vatPercent }: OnixOptions,
 ): AsyncGenerator<FeedRecord> {
   const now = new Date();
   let header: OnixElement | undefined;
@@ -35,6 +37,7 @@ export async function* readOnix(
       yield readProduct(element, header?.text('DefaultLanguageOfText'), {
         country: market,
         now,
+        vatPercent,
         defaultCurrency: header?.text('DefaultCurrencyCode'),
         defaultPriceType: header?.text('DefaultPriceType', 'DefaultPriceTypeCode'),
       });

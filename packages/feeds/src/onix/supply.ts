@@ -5,6 +5,7 @@ export interface Market {
   /** The country whose prices and supply are taken. */
   country: string;
   now: Date;
+  vatPercent: number;
   defaultCurrency?: string;
   defaultPriceType?: string;
 }
@@ -81,7 +82,7 @@ function choosePrice(everywhere: OnixElement[], here: OnixElement[], market: Mar
   const [best] = ranked.sort(order);
   if (!best) return { missing: 'no retail price in euros that holds today' };
   const isDisputed = ranked.some(
-    (other) => order(best, other) === 0 && Number(other.amount) !== Number(best.amount),
+    (other) => order(best, other) === 0 && !Object.is(Number(other.amount), Number(best.amount)),
   );
   return isDisputed ? { missing: 'several different euro prices hold at once' } : best;
 }

@@ -6,6 +6,9 @@ const KEEP_AS_TEXT = 'Go back to the original file and open it with the ISBN col
 
 /** An ISBN-13 or ISBN-10 in a cell, as its thirteen digits. */
 export function readIsbn(text: string): string {
+  const plain = parseIsbn(text);
+  if (plain) return plain;
+
   // Spreadsheets and their users wrap long numbers to keep them whole: ="978…", '978…, 978….00
   const code = text.replace(/^="(.*)"$|^'/, '$1').replace(/[.,]0{1,2}$/, '');
   const isbn = parseIsbn(code) ?? parseIsbn(code.replace(/^9([.,])\d{3}(?:\1\d{3}){3}$/, withoutMarks));

@@ -1,8 +1,12 @@
 import { ValueError } from '../problems';
 import { foldName } from '../table/header';
 
+/** Anything but printable Latin and Cyrillic letters. Most cells have none, and skip the slower steps. */
+const NEEDS_TIDYING = /[^ -~\u00a0-\u02ff\u0400-\u047f]/;
+
 /** Text as the catalogue keeps it: composed letters, plain line breaks, no control characters or outer space. */
 export function tidy(text: string): string {
+  if (!NEEDS_TIDYING.test(text)) return text.trim();
   return text
     .replace(/\r\n?|[\v\f]/g, '\n')
     .replace(/[^\P{Cc}\t\n]|\p{Cs}/gu, '')
@@ -11,6 +15,7 @@ export function tidy(text: string): string {
 }
 
 export const MAX_TEXT_LENGTH = 20_000;
+const MAX_LINE_LENGTH = 1000;
 
 export function readParagraphs(text: string, maxLength = MAX_TEXT_LENGTH): string {
   if (text.length > maxLength) throw new ValueError(`is over ${maxLength} characters long. Shorten it.`);
@@ -22,10 +27,11 @@ const SWALLOWED_ROW = /\n"?97[89][\d-]{10,14}"?[,;\t]/;
 
 /** A name or a title. A break typed in its cell only wraps it there. */
 export function readLine(text: string): string {
+  if (!/[\n\t]/.test(text)) return readParagraphs(text, MAX_LINE_LENGTH);
   if (SWALLOWED_ROW.test(text)) {
     throw new ValueError('opens a quotation mark and runs on into the next rows. Close or remove the mark.');
   }
-  return readParagraphs(text, 1000)
+  return readParagraphs(text, MAX_LINE_LENGTH)
     .split(/[\n\t]/)
     .map((part) => part.trim())
     .filter(Boolean)
@@ -54,7 +60,7 @@ export function choiceOf<Choice extends string>(words: Record<Choice, string[]>)
     choices.flatMap((choice) => [choice, ...words[choice]].map((word) => [foldName(word), choice] as const)),
   );
   return (text) => {
-    const choice = byWord.get(foldName(text));
+    const choice = byWord.get(text) ?? byWord.get(foldName(text));
     if (!choice) throw new ValueError(`is not one of: ${choices.join(', ')}.`);
     return choice;
   };
