@@ -1,0 +1,92 @@
+import { BookError } from '../failure';
+import type { Archive } from './archive';
+import { named, parseXml, words } from './markup';
+import { resolveLink } from './paths';
+
+export interface ManifestItem {
+  path: string;
+  mediaType: string;
+}
+
+export interface SpineItem extends ManifestItem {
+  /** False for matter that only a link leads to. */
+  linear: boolean;
+  fixed: boolean;
+  /** Its place in a two-page spread, where the book says. */
+  side: 'left' | 'right' | 'alone' | null;
+}
+
+export interface Package {
+  identifier: string;
+  language: string;
+  rightToLeft: boolean;
+  spine: SpineItem[];
+  /** The EPUB 3 navigation document first, then the EPUB 2 one. */
+  navigation: ManifestItem[];
+}
+
+export const NCX_TYPE = 'application/x-dtbncx+xml';
+const SHOWABLE = /html|^image\//;
+const MAX_FALLBACKS = 8;
+const RIGHT_TO_LEFT_LANGUAGE = /^(?:ar|fa|he|ur|yi)\b/i;
+
+function sideOf(properties: string[], spread: string | undefined): SpineItem['side'] {
+  const has = (ending: string): boolean => properties.some((property) => property.endsWith(ending));
+  if (spread === 'none' || has('spread-none') || has('spread-center')) return 'alone';
+  if (has('spread-left')) return 'left';
+  return has('spread-right') ? 'right' : null;
+}
+
+export async function readPackage(archive: Archive): Promise<Package> {
+  const container = parseXml(await archive.text('META-INF/container.xml'));
+  const path = named(container, 'rootfile')[0]?.getAttribute('full-path');
+  if (!path) throw new BookError('damaged', 'The container names no package');
+  const opf = parseXml(await archive.text(path));
+
+  const metas = named(opf, 'meta');
+  const meta = (property: string): string | undefined =>
+    metas.find((element) => element.getAttribute('property') === property)?.textContent.trim();
+  const [layout, spread] = [meta('rendition:layout'), meta('rendition:spread')];
+
+  const items = named(opf, 'item').map((element) => ({
+    element,
+    path: resolveLink(element.getAttribute('href') ?? '', path).path,
+    mediaType: element.getAttribute('media-type') ?? '',
+  }));
+  const itemsById = new Map(items.map((item) => [item.element.getAttribute('id'), item]));
+
+  const showable = (id: string | null, tries = MAX_FALLBACKS): ManifestItem => {
+    const item = itemsById.get(id);
+    const fallback = item?.element.getAttribute('fallback');
+    if (fallback && tries > 0 && !SHOWABLE.test(item?.mediaType ?? '')) return showable(fallback, tries - 1);
+    return { path: item?.path ?? '', mediaType: item?.mediaType ?? '' };
+  };
+
+  const spine = named(opf, 'itemref').map((itemref): SpineItem => {
+    const properties = words(itemref, 'properties');
+    return {
+      ...showable(itemref.getAttribute('idref')),
+      linear: itemref.getAttribute('linear') !== 'no',
+      fixed:
+        properties.includes('rendition:layout-pre-paginated') ||
+        (layout === 'pre-paginated' && !properties.includes('rendition:layout-reflowable')),
+      side: sideOf(properties, spread),
+    };
+  });
+  if (!spine.some((item) => archive.find(item.path))) throw new BookError('damaged', 'The book has no pages');
+
+  const uniqueId = opf.documentElement.getAttribute('unique-identifier');
+  const identifier = named(opf, 'identifier').find((element) => element.getAttribute('id') === uniqueId);
+  const language = named(opf, 'language')[0]?.textContent.trim() ?? '';
+  const direction = named(opf, 'spine')[0]?.getAttribute('page-progression-direction');
+  return {
+    identifier: identifier?.textContent ?? '',
+    language,
+    rightToLeft: direction === 'rtl' || (direction !== 'ltr' && RIGHT_TO_LEFT_LANGUAGE.test(language)),
+    spine,
+    navigation: [
+      ...items.filter((item) => words(item.element, 'properties').includes('nav')),
+      ...items.filter((item) => item.mediaType === NCX_TYPE),
+    ],
+  };
+}

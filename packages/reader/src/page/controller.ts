@@ -1,0 +1,189 @@
+import { Archive } from '../book/archive';
+import { Book } from '../book/book';
+import { Contents } from '../book/contents';
+import { footnoteText } from '../book/footnotes';
+import { plain } from '../book/markup';
+import { formatLink, isExternal, resolveLink } from '../book/paths';
+import { search } from '../book/search';
+import { failureOf } from '../failure';
+import type { Command, Opening } from '../messages';
+import { pageColours, type Settings } from '../settings';
+import { FixedView } from '../view/fixed-view';
+import { Frame } from '../view/frame';
+import { SOFT_HYPHEN } from '../view/hyphenation';
+import { post, readPiece } from './bridge';
+import { debounce } from './debounce';
+import { type Gestures, type Side, watchGestures } from './gestures';
+import { Reading } from './reading';
+import { Zoom } from './zoom';
+
+const MAX_HITS = 300;
+const SETTLE_MILLISECONDS = 120;
+const SMALLEST_ZOOMED_PICTURE = 48;
+const OPENABLE_LINK = /^(?:https?|mailto):/i;
+
+/** Turns the app's commands and the reader's gestures into work on the open book, one piece at a time. */
+export class Controller implements Gestures {
+  private readonly zoom = new Zoom();
+  private readonly textFrame: Frame;
+  private reading: Reading | null = null;
+  private queue = Promise.resolve();
+  private title = '';
+  private searches = 0;
+
+  constructor() {
+    this.textFrame = this.createFrame(document.body);
+    this.textFrame.addLiterata();
+    const rest = debounce(() => this.enqueue((reading) => reading.rest()), SETTLE_MILLISECONDS);
+    this.textFrame.document.addEventListener('scroll', rest);
+    window.addEventListener('resize', () => {
+      this.zoom.close();
+      // A screen that is covered by another one has no size.
+      if (window.innerWidth > 0 && window.innerHeight > 0) this.enqueue((reading) => reading.reflow());
+    });
+    watchGestures(document, this);
+  }
+
+  open(sizes: Map<string, number>, opening: Opening): void {
+    this.textFrame.element.title = this.title = opening.labels.book;
+    this.zoom.closeLabel = opening.labels.close;
+    paint(opening.settings);
+    this.queue = Book.open(new Archive(sizes, readPiece))
+      .then(async (book) => {
+        const reading = new Reading(book, opening, this.textFrame, (parent) => this.createFrame(parent));
+        await reading.open(opening.cfi);
+        this.reading = reading;
+        // After the first page, which does not need them.
+        reading.setContents(await Contents.read(book));
+      })
+      .catch(fail);
+  }
+
+  obey(command: Command): void {
+    switch (command.type) {
+      case 'settings':
+        paint(command.settings);
+        return this.enqueue((reading) => reading.reflow(command.settings));
+      case 'highlights':
+        return this.enqueue((reading) => reading.setHighlights(command.highlights));
+      case 'turn':
+        return this.move((reading) => reading.turn(command.step));
+      case 'go':
+        return this.move((reading) => reading.go(command.target));
+      case 'key':
+        return void this.key(command.key);
+      case 'search':
+        return void this.search(command.query).catch(fail);
+      case 'deselect':
+        return this.deselect();
+    }
+  }
+
+  turn(side: Side): void {
+    this.move((reading) => reading.turn((side === 'left') === reading.book.description.rightToLeft ? 1 : -1));
+  }
+
+  key(key: string): boolean {
+    if (key === 'Escape' && this.zoom.isOpen) this.zoom.close();
+    else if (key === 'Escape') post({ type: 'tap' });
+    else if (key === 'ArrowLeft' || key === 'ArrowRight') this.turn(key === 'ArrowLeft' ? 'left' : 'right');
+    else if (key === 'PageUp' || key === 'PageDown')
+      this.obey({ type: 'turn', step: key === 'PageUp' ? -1 : 1 });
+    else return false;
+    return true;
+  }
+
+  tapMiddle(target: Element): void {
+    const url = target.matches('img, image') && (target.getAttribute('src') ?? target.getAttribute('href'));
+    const isText = target.ownerDocument === this.textFrame.document;
+    if (url && isText && target.getBoundingClientRect().height >= SMALLEST_ZOOMED_PICTURE) {
+      this.zoom.showPicture(url, target.getAttribute('alt') ?? '');
+    } else {
+      post({ type: 'tap' });
+    }
+  }
+
+  magnify(): void {
+    const view = this.reading?.stage.view;
+    if (view instanceof FixedView && view.element && !this.zoom.isOpen) this.zoom.magnify(view.element);
+  }
+
+  activate(target: Element): void {
+    const href = target.getAttribute('data-href')?.trim();
+    if (href === undefined) return post({ type: 'highlight', id: target.getAttribute('data-id') ?? '' });
+    if (isExternal(href)) return OPENABLE_LINK.test(href) ? post({ type: 'link', url: href }) : undefined;
+
+    this.enqueue(async (reading) => {
+      const frame = reading.stage.frames.find(({ document }) => document === target.ownerDocument);
+      const link = resolveLink(href, frame?.section?.item.path ?? '');
+      const text = await footnoteText(reading.book, target, link);
+      if (text) post({ type: 'footnote', text, href: formatLink(link) });
+      else await reading.go({ href: formatLink(link) });
+    });
+  }
+
+  private enqueue(work: (reading: Reading) => Promise<void>): void {
+    this.queue = this.queue.then(() => (this.reading ? work(this.reading) : undefined)).catch(fail);
+  }
+
+  private move(work: (reading: Reading) => Promise<void>): void {
+    this.zoom.close();
+    this.deselect();
+    this.enqueue(work);
+  }
+
+  private deselect(): void {
+    for (const frame of this.reading?.stage.frames ?? []) frame.document.getSelection()?.removeAllRanges();
+  }
+
+  /** Runs beside the queue, so that pages turn meanwhile. A newer search ends it. */
+  private async search(query: string): Promise<void> {
+    const turn = ++this.searches;
+    await this.queue;
+    if (!this.reading) return;
+    let found = 0;
+    for await (const hits of search(this.reading.book, query, MAX_HITS)) {
+      if (turn !== this.searches) return;
+      found += hits.length;
+      if (hits.length > 0) post({ type: 'hits', query, hits, state: 'searching' });
+    }
+    if (turn === this.searches)
+      post({ type: 'hits', query, hits: [], state: found < MAX_HITS ? 'complete' : 'capped' });
+  }
+
+  private createFrame(parent: Element): Frame {
+    const frame = new Frame(parent);
+    frame.element.title = this.title;
+    watchGestures(frame.document, this);
+    frame.document.addEventListener(
+      'selectionchange',
+      debounce(() => reportSelection(frame), SETTLE_MILLISECONDS),
+    );
+    frame.document.addEventListener('copy', (event) => {
+      const text = frame.document.getSelection()?.toString() ?? '';
+      event.clipboardData?.setData('text/plain', text.replaceAll(SOFT_HYPHEN, ''));
+      event.preventDefault();
+    });
+    return frame;
+  }
+}
+
+function reportSelection(frame: Frame): void {
+  const [span, section] = [frame.selectedSpan(), frame.section];
+  if (!span || !section) return post({ type: 'selection', selection: null });
+  const text = plain(section.text.slice(span.start, span.end)).trim();
+  post({
+    type: 'selection',
+    selection: { cfi: section.cfiAt(span.start), endCfi: section.cfiAt(span.end), text },
+  });
+}
+
+function paint({ theme }: Settings): void {
+  const { paper, ink } = pageColours[theme];
+  document.documentElement.style.cssText = `background: ${paper}; --paper: ${paper}; --ink: ${ink}`;
+}
+
+function fail(error: unknown): void {
+  console.error(error);
+  post({ type: 'failed', failure: failureOf(error) });
+}

@@ -1,0 +1,12 @@
+import { listen, post } from './bridge';
+import { Controller } from './controller';
+
+// First, so that the app's answer travels while the frame and its fonts are set up.
+post({ type: 'ready' });
+
+const controller = new Controller();
+
+listen((message) => {
+  if (message.type === 'open') controller.open(new Map(message.sizes), message);
+  else controller.obey(message);
+});

@@ -1,0 +1,51 @@
+import type { Section } from '../book/section';
+import { FixedView } from '../view/fixed-view';
+import type { Frame } from '../view/frame';
+import { PagedView } from '../view/paged-view';
+import { ScrolledView } from '../view/scrolled-view';
+import { Typesetter } from '../view/typesetter';
+import type { Scene, View } from '../view/view';
+import type { Side } from './gestures';
+
+const SLIDE = { distance: 28, duration: 160 };
+
+/** Holds the view that suits the section and the settings. */
+export class Stage {
+  view: PagedView | ScrolledView | FixedView;
+  private readonly typesetter: Typesetter;
+
+  constructor(
+    private readonly scene: Scene,
+    private readonly textFrame: Frame,
+    private readonly createFrame: (parent: Element) => Frame,
+  ) {
+    this.typesetter = new Typesetter(textFrame, scene);
+    this.view = new ScrolledView(this.typesetter);
+  }
+
+  get frames(): Frame[] {
+    return this.view instanceof FixedView ? this.view.frames : [this.textFrame];
+  }
+
+  viewFor({ item }: Section): View {
+    const kind = item.fixed ? FixedView : this.scene.settings.flow === 'pages' ? PagedView : ScrolledView;
+    if (this.view instanceof kind) return this.view;
+
+    if (!(this.view instanceof ScrolledView)) this.view.dispose();
+    this.textFrame.element.style.visibility = item.fixed ? 'hidden' : '';
+    if (item.fixed) this.view = new FixedView(this.scene, this.createFrame);
+    else this.view = kind === PagedView ? new PagedView(this.typesetter) : new ScrolledView(this.typesetter);
+    return this.view;
+  }
+
+  /** The new page is already there; this only shows which side it came from. */
+  slideIn(from: Side): void {
+    if (this.view instanceof ScrolledView || matchMedia('(prefers-reduced-motion: reduce)').matches) return;
+    const translate = `${from === 'left' ? -SLIDE.distance : SLIDE.distance}px`;
+    const element = this.view instanceof FixedView ? this.view.element : this.textFrame.element;
+    element?.animate([{ translate, opacity: 0.4, offset: 0 }], {
+      duration: SLIDE.duration,
+      easing: 'ease-out',
+    });
+  }
+}

@@ -1,0 +1,184 @@
+import type { Section, Span } from '../book/section';
+import { Ruler } from './ruler';
+import type { Typesetter } from './typesetter';
+import type { Step, View, Visible } from './view';
+
+const PAGES_A_BATCH = 4;
+const LEAD_TRIES = 4;
+
+/**
+ * A few pages laid out together. A page that the batch's cut leaves incomplete is never shown:
+ * the neighbouring batch starts or ends exactly there, so the reader meets no seam.
+ */
+interface Batch extends Span {
+  section: Section;
+  /** Blank room before the text, which makes the last page come out full. */
+  lead: number;
+  firstPage: number;
+  lastPage: number;
+}
+
+export class PagedView implements View {
+  private batch!: Batch;
+  private ruler!: Ruler;
+  private page = 0;
+  /** Batches by where their last page ends, so that turning back gives the pages that were just read. */
+  private readonly seen = new Map<string, Batch>();
+  private readonly lead: HTMLElement;
+  private readonly extent: HTMLElement;
+
+  constructor(private readonly typesetter: Typesetter) {
+    const { document } = typesetter.frame;
+    this.lead = document.createElement('reader-lead');
+    this.extent = document.createElement('reader-extent');
+    document.body.before(this.lead, this.extent);
+  }
+
+  /** Leaves the frame as it was found. */
+  dispose(): void {
+    this.lead.remove();
+    this.extent.remove();
+  }
+
+  async show(section: Section, offset: number, from: number): Promise<void> {
+    this.seen.clear();
+    if (offset > 0 && !/\S/.test(section.text.slice(offset))) return this.showEnd(section);
+    const size = this.batchSize;
+    await this.layOutFrom(section, offset < size ? 0 : offset - from < size ? from : offset, offset);
+  }
+
+  showEnd(section: Section): Promise<void> {
+    return this.layOutUpTo(section, section.length);
+  }
+
+  async turn(step: Step): Promise<boolean> {
+    const { section, firstPage, lastPage } = this.batch;
+    const page = this.page + step;
+    if (page >= firstPage && page <= lastPage) {
+      this.goTo(page);
+      return true;
+    }
+    const { start, end } = this.visible();
+    if (step === 1 ? end >= section.length : start <= 0) return false;
+    await (step === 1 ? this.layOutFrom(section, end, end) : this.layOutUpTo(section, start));
+    return true;
+  }
+
+  async redraw(): Promise<void> {
+    await this.restore(this.batch);
+    this.goTo(this.page);
+  }
+
+  visible(): Visible {
+    const { section } = this.batch;
+    return {
+      section,
+      lastSection: section,
+      start: this.startOf(this.page),
+      end: this.startOf(this.page + 1),
+    };
+  }
+
+  /** Undoes the scrolling that dragging a selection or moving the focus can cause. */
+  realign(): void {
+    this.goTo(this.page);
+  }
+
+  private get batchSize(): number {
+    return this.typesetter.capacity * PAGES_A_BATCH;
+  }
+
+  private async layOutFrom(section: Section, start: number, offset: number): Promise<void> {
+    for (let size = this.batchSize; ; size *= 2) {
+      const end = Math.min(section.length, offset + size);
+      const pages = await this.layOut(section, { start, end }, 0);
+      const isLast = end === section.length;
+      const lastPage = pages - (isLast ? 1 : 2);
+      const page = offset === start ? 0 : this.pageAt(this.ruler.distanceAt(offset) ?? Infinity);
+      const advances = page <= lastPage && (this.ruler.offsetAt(this.ruler.screen) ?? start) > start;
+      if (isLast || advances) {
+        return this.adopt({ section, start, end, lead: 0, firstPage: 0, lastPage }, Math.min(page, lastPage));
+      }
+    }
+  }
+
+  private async layOutUpTo(section: Section, end: number): Promise<void> {
+    const seen = this.seen.get(`${section.index}:${end}`);
+    if (seen) {
+      await this.restore(seen);
+      return this.adopt(seen, seen.lastPage);
+    }
+    for (let size = this.batchSize; ; size *= 2) {
+      const start = end < size * 1.5 ? 0 : section.wordStart(end - size);
+      const pages = await this.layOut(section, { start, end }, 0);
+      if (start > 0 && pages < 3) continue;
+      const lead = start > 0 && end < section.length ? this.fillLastPage(pages) : 0;
+      const lastPage = this.countPages() - 1;
+      return this.adopt({ section, start, end, lead, firstPage: start > 0 ? 1 : 0, lastPage }, lastPage);
+    }
+  }
+
+  /** Pushes the text on by the room left on its last page, less whatever widows and margins then spill. */
+  private fillLastPage(pages: number): number {
+    const { box, scene, writing } = this.typesetter;
+    const last = this.ruler.lastBox();
+    if (!last) return 0;
+    const column = Math.floor((this.ruler.distanceOf(last) / this.ruler.screen) * box.columns);
+    const across = writing.mode === 'vertical-rl' ? last.left - box.side : box.side + box.block - last.right;
+    const room = box.vertical ? across : box.edge + box.block - last.bottom;
+    const line = scene.settings.fontSize * scene.settings.lineHeight;
+    const lines = Math.floor(room / line);
+    const emptyColumns = pages * box.columns - 1 - column;
+
+    for (let spare = 0; spare < LEAD_TRIES; spare++) {
+      const lead = Math.max(0, emptyColumns * box.block + (lines - spare) * line);
+      this.setLead(lead);
+      if (this.countPages() === pages) return lead;
+    }
+    this.setLead(0);
+    return 0;
+  }
+
+  private async layOut(section: Section, span: Span, lead: number): Promise<number> {
+    await this.typesetter.set(section, span);
+    this.setLead(lead);
+    return this.countPages();
+  }
+
+  private async restore(batch: Batch): Promise<void> {
+    await this.layOut(batch.section, batch, batch.lead);
+  }
+
+  private setLead(length: number): void {
+    const { frame, box, writing } = this.typesetter;
+    this.lead.style.cssText = length > 0 ? `display: block; block-size: ${length}px` : 'display: none';
+    this.ruler = new Ruler(frame, box.vertical ? 'down' : writing.direction === 'rtl' ? 'left' : 'right');
+  }
+
+  private countPages(): number {
+    const last = this.ruler.lastBox();
+    return last ? this.pageAt(this.ruler.distanceOf(last)) + 1 : 1;
+  }
+
+  private adopt(batch: Batch, page: number): void {
+    this.batch = batch;
+    // Columns overflow without their trailing padding, so the last page could not otherwise scroll into place.
+    const length = (batch.lastPage + 1) * this.ruler.screen;
+    this.extent.style.cssText = `position: absolute; inset-block-start: 0; inset-inline-start: ${length}px; padding: 1px`;
+    this.seen.set(`${batch.section.index}:${this.startOf(batch.lastPage + 1)}`, batch);
+    this.goTo(page);
+  }
+
+  private goTo(page: number): void {
+    this.page = page;
+    this.ruler.scrollTo(page * this.ruler.screen);
+  }
+
+  private pageAt(distance: number): number {
+    return Math.max(0, Math.floor(distance / this.ruler.screen));
+  }
+
+  private startOf(page: number): number {
+    return page === 0 ? this.batch.start : (this.ruler.offsetAt(page * this.ruler.screen) ?? this.batch.end);
+  }
+}
