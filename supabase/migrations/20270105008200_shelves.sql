@@ -28,7 +28,7 @@ where not hidden and (
   or (select true from shop.books where work_id = book.work_id and format = 'print' and not hidden limit 1) is null
 );
 
-create index books_by_popularity on shop.books (popularity, id) include (genres, language) where not hidden;
+create index books_by_popularity on shop.books (popularity, id) include (genres, language, age_band) where not hidden;
 
 create function shop.genre_page(genre text, languages text[], after shop.shelf_place, page_size integer)
 returns json language plpgsql stable

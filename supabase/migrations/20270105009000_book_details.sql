@@ -26,7 +26,8 @@ begin
           where book_id = book and qty > 0 and not stores.hidden
         ) as shelves,
         shop.articles_about(more.work_id) as articles,
-        '[]'::json as "alsoBought"
+        shop.first_reviews(more.work_id) as reviews,
+        shop.cards_of((select shown_book_ids from shop.work_neighbours where work_id = more.work_id)) as "alsoBought"
       from shop.book_cards card
       join shop.books more on more.id = card.id
       left join shop.work_ratings rating on rating.work_id = more.work_id

@@ -4,6 +4,7 @@ import { ageBands, formats } from '../books';
 import { genres } from '../genres';
 import { endpoint } from './endpoint';
 import { cents, id, idParams, instant, staffText } from './fields';
+import { reviewSchema } from './reviews';
 
 /** One edition in one format, as every list shows it. */
 export const bookSchema = z
@@ -50,6 +51,7 @@ export const bookDetailsSchema = bookSchema
     editions: z.array(bookSchema).describe('The other formats and editions of the same work.'),
     shelves: z.array(id).describe('The stores that have it on the shelf.'),
     articles: z.array(articleLinkSchema).describe('What the editors have written about the work.'),
+    reviews: z.array(reviewSchema).describe('The newest three.'),
     alsoBought: z.array(bookSchema),
   })
   .meta({ id: 'BookDetails' });
