@@ -25,11 +25,7 @@ begin
 end
 $$;
 
-create function shop.heading_of(title text) returns text
-language sql immutable parallel safe
-return left(shop.fold(substring(title from '^.[^(:;[]*')), 200);
-
-grant execute on function shop.page_term, shop.heading_of to shop_catalogue;
+grant execute on function shop.page_term to shop_catalogue;
 
 -- Rewrites these books' search rows, and the counts of the words that they gain and lose.
 create function shop.index_books(book_ids uuid[]) returns void
@@ -49,29 +45,26 @@ begin
     insert into shop.search_rows (book_id, popularity, heading, title, authors, series, terms)
     select
       book.id, book.popularity,
-      case when book.title ~ '[(:;[]' then shop.heading_of(book.title) else left(folded.title, 200) end,
+      left(case when book.title ~ '[(:;[]' then shop.fold(substring(book.title from '^.[^(:;[]*')) else folded.title end, 200),
       folded.title, folded.authors, folded.series,
       array_to_tsvector(array_remove(
-        array(
-          select shop.word_stem(word) from string_to_table(concat_ws(
-            ' ', folded.title, array_to_string(folded.authors, ' '), folded.series,
-            -- Folding joins l'Espagne into one word; the noun alone must find it too.
-            shop.fold(substring(book.title || ' ' || coalesce(book.authors[1], '') from '\m[dlDLO][''’](\w+)'))
-          ), ' ') as word
-          union all select '#genre:' || genre from unnest(book.genres) as genre
-          union all select shop.page_term('author', name) from unnest(folded.authors) as name
-        ) || array[
-          '#format:' || book.format, '#language:' || coalesce(book.language, ''),
-          coalesce(shop.page_term('series', folded.series), '')
-        ],
+        string_to_array(concat_ws(
+          ' ', folded.title, array_to_string(folded.authors, ' '), folded.series,
+          -- Folding joins l'Espagne into one word; the noun alone must find it too.
+          shop.fold(substring(concat(book.title, ' ', book.authors[1]) from '\m[dlDLO][''’](\w{1,40})')),
+          '#format:' || book.format, '#language:' || book.language,
+          '#genre:' || nullif(array_to_string(book.genres, ' #genre:'), ''),
+          shop.page_term('series', folded.series)
+        ), ' ') || array(select shop.page_term('author', unnest(folded.authors))),
         ''
       ))
     from shop.books book
     cross join lateral (
+      -- The lengths keep every word within what an index entry holds.
       select
-        shop.fold(left(book.title, 1000)),
-        array(select shop.fold(left(name, 200)) from unnest(book.authors[:50]) as name),
-        shop.fold(left(book.series, 200))
+        left(shop.fold(book.title), 400),
+        array(select left(shop.fold(unnest(book.authors[:50])), 200)),
+        left(shop.fold(book.series), 200)
       offset 0
     ) folded (title, authors, series)
     where book.id = any (book_ids) and not book.hidden
@@ -79,8 +72,10 @@ begin
   ),
   changes as (
     select word collate "C", sum(change) as books
-    from (select terms, 1 from added union all select unnest(lost), -1) counted (terms, change)
-    cross join unnest(tsvector_to_array(terms)) as word
+    from (
+      select unnest(tsvector_to_array(terms)), 1 from added
+      union all select unnest(tsvector_to_array(terms)), -1 from unnest(lost) as terms
+    ) counted (word, change)
     where not starts_with(word, '@')
     group by 1 having sum(change) <> 0
   )
@@ -88,7 +83,7 @@ begin
   when matched and known.books + changes.books = 0 then delete
   when matched then update set books = known.books + changes.books
   when not matched then insert (word, sound, books)
-    values (word, case when not starts_with(word, '#') then shop.sound_of(word) end, books);
+    values (word, case when word !~ '^[#0-9]' then shop.sound_of(word) end, books);
 
   -- Every search would read through the entries that are still pending.
   perform gin_clean_pending_list('shop.search_rows_by_term'), gin_clean_pending_list('shop.search_words_by_typo');

@@ -49,8 +49,7 @@ const SLIPS_FROM_LENGTH = { close: [3, 7], loose: [3, 5], distant: [3, 4, 6] };
 export type Reach = keyof typeof SLIPS_FROM_LENGTH;
 
 function slipsAllowed(typed: string, reach: Reach): number {
-  // 1984 is not a slip for 1948.
-  return /^\d+$/.test(typed) ? 0 : SLIPS_FROM_LENGTH[reach].filter((length) => typed.length >= length).length;
+  return SLIPS_FROM_LENGTH[reach].filter((length) => typed.length >= length).length;
 }
 
 function soundCost(entry: WordEntry, [word, , sound]: KnownWord, isLast: boolean): number {
