@@ -8,12 +8,13 @@ import { runDueJobs } from '@bookstore/api/jobs/run';
 import { messageOf, type Log } from '@bookstore/api/log';
 import { startLocalShop, type LocalShop, type LocalShopOptions } from '@bookstore/cli/host/local-shop';
 import { withClient } from '@bookstore/sandbox/database/client';
+import type { DemoSize } from '@bookstore/sandbox/demo/demo';
 import { API_PATH } from '@bookstore/sandbox/gateway';
 
 import { addBook, type BookRow, type NewBook } from './books';
 import { createCaller, type Caller, type Sql } from './caller';
 import { runBookstore, type Outcome } from './command';
-import { templateFolder, type Size } from './template';
+import { templateFolder } from './template';
 
 export interface Customer extends Caller {
   id: string;
@@ -47,10 +48,12 @@ interface SignUpForm {
 }
 
 export interface TestShopOptions extends Partial<
-  Pick<LocalShopOptions, 'settings' | 'jobTimer' | 'webFolder' | 'confirmEmails' | 'port'>
+  Pick<LocalShopOptions, 'settings' | 'jobTimer' | 'confirmEmails' | 'port'>
 > {
   /** `empty` has the stores and delivery prices, and no books. */
-  size?: Size;
+  size?: DemoSize;
+  /** A stopped shop's folder to start from a copy of, in place of `size`. */
+  template?: string;
 }
 
 async function signUp(shop: LocalShop, form: SignUpForm = {}): Promise<Customer> {
@@ -68,8 +71,8 @@ async function signUp(shop: LocalShop, form: SignUpForm = {}): Promise<Customer>
 }
 
 /** A real shop of the test's own: Postgres, Auth, the API and the stand-ins, all over HTTP on loopback. */
-export async function startTestShop({ size = 'empty', ...options }: TestShopOptions = {}): Promise<TestShop> {
-  const template = await templateFolder(size);
+export async function startTestShop({ size = 'empty', template, ...options }: TestShopOptions = {}): Promise<TestShop> {
+  template ??= await templateFolder(size);
   const folder = mkdtempSync(join(tmpdir(), 'bookstore-test-'));
   cpSync(template, folder, { recursive: true });
 

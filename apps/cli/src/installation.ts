@@ -9,8 +9,8 @@ export const isCheckout = existsSync(join(packageRoot, 'apps', 'mobile'));
 
 export const defaultDataFolder = isCheckout ? join(packageRoot, '.data') : join(homedir(), '.bookstore');
 
-export async function webAppFolder(onBuild: () => void): Promise<string> {
+export async function webAppFolder(): Promise<string> {
   if (!isCheckout) return join(packageRoot, 'dist', 'web');
   const { buildWebApp } = await import('./source-tree/web-build');
-  return buildWebApp(onBuild);
+  return buildWebApp();
 }

@@ -1,11 +1,16 @@
+import pg from 'pg';
+
 import { openAuth } from './auth';
 import { openDataFolder } from './data-folder';
 import { migrate } from './database/migrate';
 import { createPlatformRoles, grantAuthSchema } from './database/platform';
 import { createCluster, startPostgres, SUPERUSER } from './database/postgres';
+import type { SeedOptions } from './demo/seed';
 import { lockFolder, type SettingsRecord } from './folder-lock';
 import { startGateway, type Gateway } from './gateway';
 import { LOOPBACK } from './net/listen';
+import { unlessOffline } from './page/offline';
+import { sandboxPage } from './page/page';
 import type { StandIns } from './stand-ins/registry';
 import type { StandIn } from './stand-ins/stand-in';
 import { startStandIns, type Faults } from './stand-ins/start';
@@ -14,8 +19,8 @@ export interface SandboxOptions {
   folder: string;
   /** A free one by default. */
   port?: number;
-  /** Fills a new folder's shop, with Auth and the stand-ins already listening. */
-  fill?: (settings: SettingsRecord & { DATABASE_URL: string }) => Promise<void>;
+  /** What a new folder's shop is filled with. Without it, the shop has its tables and no more. */
+  demo?: Pick<SeedOptions, 'size' | 'onProgress'>;
   /** A vendor that has any of its settings here is used for real, in place of its stand-in. */
   env?: Record<string, string | undefined>;
   /** For data that is thrown away: faster, and not safe from a crash. */
@@ -81,7 +86,7 @@ async function assemble(
     mailer: { send: (mail) => Promise.resolve(standIns.smtp.deliver(mail)) },
   });
   onClose(auth.close);
-  gateway.mount('/auth/v1', auth.fetch);
+  gateway.mount('/auth/v1', unlessOffline(gateway.url, auth.fetch));
 
   const settings = {
     ...vendorSettings(allStandIns, options.env),
@@ -101,10 +106,15 @@ async function assemble(
     await grantAuthSchema(superuserUrl);
   }
   await migrate(databaseUrl, data.isNew ? secrets.database : undefined);
-  if (data.isNew) {
-    await options.fill?.(settings);
-    data.markComplete();
+  if (data.isNew && options.demo) {
+    const { seedShop } = await import('./demo/seed');
+    await seedShop({ ...options.demo, databaseUrl, settings: { ...options.env, ...settings } });
   }
+  if (data.isNew) data.markComplete();
+
+  const db = new pg.Pool({ connectionString: databaseUrl, max: 2 }).on('error', () => undefined);
+  onClose(() => db.end());
+  gateway.mount('/sandbox', sandboxPage(gateway.url, { db, standIns, faults }).fetch);
 
   return {
     url: gateway.url,

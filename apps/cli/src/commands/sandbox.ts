@@ -2,9 +2,9 @@ import { resolve } from 'node:path';
 
 import { holdsShop } from '@bookstore/sandbox/data-folder';
 import { holderOf } from '@bookstore/sandbox/folder-lock';
-import type { Command } from '@commander-js/extra-typings';
+import { Option, type Command } from '@commander-js/extra-typings';
 
-import { defaultDataFolder } from '../installation';
+import { defaultDataFolder, isCheckout } from '../installation';
 import { parsePort } from '../terminal/arguments';
 
 export function addSandboxCommands(program: Command): void {
@@ -14,6 +14,7 @@ export function addSandboxCommands(program: Command): void {
     .option('--data <dir>', 'where the shop keeps its data', defaultDataFolder)
     .option('--port <number>', 'the port to listen on; 0 picks a free one', parsePort, 4400)
     .option('--empty', 'give a new shop its stores and delivery prices, but no books')
+    .addOption(new Option('--dev', 'serve the app from its sources, with fast refresh').hideHelp(!isCheckout))
     .action(async (options) => {
       const { start } = await import('../host/start');
       await start(options);

@@ -5,6 +5,7 @@ import { readSettings } from '@bookstore/api/settings';
 import { openShop, type Shop } from '@bookstore/api/shop';
 import type { SettingsRecord } from '@bookstore/sandbox/folder-lock';
 import { API_PATH } from '@bookstore/sandbox/gateway';
+import { unlessOffline } from '@bookstore/sandbox/page/offline';
 import { startSandbox, type Sandbox, type SandboxOptions } from '@bookstore/sandbox/sandbox';
 import { Hono } from 'hono';
 
@@ -14,8 +15,6 @@ import { webApp } from './web-app';
 const JOB_INTERVAL_MS = 1000;
 
 export interface LocalShopOptions extends SandboxOptions {
-  /** The built web app. */
-  webFolder?: string;
   /** Off for tests that run the jobs themselves. */
   jobTimer: boolean;
   /** Has the last word over the sandbox's own settings. */
@@ -25,6 +24,8 @@ export interface LocalShopOptions extends SandboxOptions {
 
 export interface LocalShop extends Sandbox {
   api: Shop;
+  /** Serves the built web app from this folder. */
+  serveApp: (folder: string) => void;
 }
 
 /** The sandbox with the API, its jobs and the app in it. */
@@ -37,8 +38,8 @@ export async function startLocalShop(options: LocalShopOptions): Promise<LocalSh
     const app = new Hono()
       .route(API_PATH, createApp(api))
       .notFound(() => new Refusal('not_found').toResponse());
-    gateway.mount(API_PATH, (request) => app.fetch(request, { address: '127.0.0.1' }));
-    gateway.mount('', webApp(api.settings, options.webFolder).fetch);
+    gateway.mount(API_PATH, unlessOffline(gateway.url, (request) => app.fetch(request, { address: '127.0.0.1' })));
+    gateway.mount('/config.json', () => Response.json({ supabaseUrl: api.settings.SUPABASE_URL, publishableKey: api.settings.SUPABASE_PUBLISHABLE_KEY }));
 
     const stopJobs = options.jobTimer ? startJobTimer(api, JOB_INTERVAL_MS) : undefined;
     sandbox.share(settings);
@@ -46,6 +47,7 @@ export async function startLocalShop(options: LocalShopOptions): Promise<LocalSh
       ...sandbox,
       settings,
       api,
+      serveApp: (folder) => gateway.mount('', webApp(folder).fetch),
       async close() {
         await stopJobs?.();
         await api.close();

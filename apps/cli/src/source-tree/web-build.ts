@@ -16,13 +16,14 @@ export function expoCommand(...args: string[]): [string, string[], { cwd: string
   return [process.execPath, [expo, ...args], { cwd, env: { ...env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' } }];
 }
 
-export function buildWebApp(onBuild: () => void = () => undefined): Promise<string> {
+export function buildWebApp(): Promise<string> {
   return cachedBuild({
     name: 'web',
     sources: ['apps/mobile', 'packages/domain', 'packages/reader', 'package-lock.json'],
     async build(folder) {
-      onBuild();
-      await promisify(execFile)(...expoCommand('export', '--platform', 'web', '--output-dir', folder));
+      const exporting = promisify(execFile)(...expoCommand('export', '--platform', 'web', '--output-dir', folder));
+      process.once('exit', () => exporting.child.kill());
+      await exporting;
     },
   });
 }

@@ -5,6 +5,7 @@ import { Hono } from 'hono';
 
 import { API_PATH, type Gateway } from '../gateway';
 import { readJson, writeJson } from '../json-file';
+import { unlessOffline } from '../page/offline';
 import { obey, type Fault } from './faults';
 import { standInNames, starters, type StandInName, type StandIns } from './registry';
 import type { Saved, StandIn } from './stand-in';
@@ -35,7 +36,8 @@ export async function startStandIns(gateway: Gateway, root: string, faults: Faul
       saved: (file, create) => loadSaved(join(folder, `${file}.json`), create),
       fault,
     });
-    if (standIn.routes) gateway.mount(path, new Hono().use(obey(fault)).route(path, standIn.routes).fetch);
+    const server = new Hono().use(obey(fault)).route(path, standIn.routes ?? new Hono());
+    gateway.mount(path, unlessOffline(gateway.url, server.fetch));
     return [name, standIn];
   };
   return Object.fromEntries(await Promise.all(standInNames.map(start))) as StandIns;

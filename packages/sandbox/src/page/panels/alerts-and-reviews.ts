@@ -1,0 +1,3 @@
+import type { Panel } from '../panel';
+
+export const alertsAndReviewsPanel: Panel = { cards: [] };
