@@ -46,3 +46,13 @@ export const pageColours: Record<ThemeName, PageColours> = {
     highlights: { yellow: '#574715', green: '#24472D', blue: '#233F59', pink: '#5A2B36' },
   },
 };
+
+export const defaultSettings: Settings = {
+  theme: 'light',
+  typeface: 'original',
+  fontSize: 18,
+  lineHeight: 1.5,
+  margin: 24,
+  flow: 'pages',
+  hyphenate: true,
+};
