@@ -15,7 +15,7 @@ import { readMoment } from './values';
 const MAX_DOCUMENT_BYTES = 500_000;
 const FRONT_MATTER = /^---[ \t]*\n([\s\S]*?)\n---[ \t]*(?:\n([\s\S]*))?$/;
 
-function field<Value>(read: (text: string) => Value): z.ZodType<Value> {
+function field<Value>(read: (text: string) => Value): z.ZodType<Value, string> {
   return z.string().transform((text, context) => {
     try {
       return read(text);
@@ -32,7 +32,10 @@ const common = z.strictObject({
   language: z.enum(locales).optional(),
   image: field(readUrl).optional(),
   books: z
-    .preprocess((books) => (typeof books === 'string' ? books.split(/\s*,\s*/) : books), z.array(field(readIsbn)))
+    .preprocess(
+      (books) => (typeof books === 'string' ? books.split(/\s*,\s*/) : books),
+      z.array(field(readIsbn)),
+    )
     .optional(),
 });
 
@@ -58,7 +61,9 @@ function readFrontMatter(yaml: string): unknown {
     return parse(`\n${yaml}`, { schema: 'failsafe' });
   } catch (error) {
     const [cause] = (error as Error).message.split(':\n');
-    throw new FeedError(`The heading cannot be read: ${cause}. Put quotation marks around a title with a colon.`);
+    throw new FeedError(
+      `The heading cannot be read: ${cause}. Put quotation marks around a title with a colon.`,
+    );
   }
 }
 
@@ -68,16 +73,25 @@ async function readDocument<Fields extends { language?: Locale }>(
   encoding?: string,
 ): Promise<Document & Fields> {
   const source = await openSource(path, { encoding });
-  if (source.size > MAX_DOCUMENT_BYTES) throw new FeedError('The file is over 500 kB. Link pictures by address.');
+  if (source.size > MAX_DOCUMENT_BYTES)
+    throw new FeedError('The file is over 500 kB. Link pictures by address.');
 
   const [, heading, body = ''] = FRONT_MATTER.exec(tidy(await collect(readText(source)))) ?? [];
-  if (heading === undefined) throw new FeedError('The file must start with "---", "title: …" and "---", a line each.');
+  if (heading === undefined)
+    throw new FeedError('The file must start with "---", "title: …" and "---", a line each.');
   const result = fields.safeParse(readFrontMatter(heading));
   if (!result.success) {
-    throw new FeedError(result.error.issues.map((issue) => `${String(issue.path[0] ?? 'Heading')}: ${issue.message}`).join('\n'));
+    throw new FeedError(
+      result.error.issues
+        .map((issue) => `${String(issue.path[0] ?? 'Heading')}: ${issue.message}`)
+        .join('\n'),
+    );
   }
 
-  const name = basename(path).normalize('NFC').toLowerCase().replace(/\.(?:md|markdown|txt)$/, '');
+  const name = basename(path)
+    .normalize('NFC')
+    .toLowerCase()
+    .replace(/\.(?:md|markdown|txt)$/, '');
   const named = locales.find((locale) => name.endsWith(`.${locale}`));
   const slug = named ? name.slice(0, -`.${named}`.length) : name;
   return { ...result.data, slug, language: result.data.language ?? named ?? 'et', body: body.trim() };

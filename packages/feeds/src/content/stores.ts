@@ -4,15 +4,16 @@ import { readDecimal } from '../values/numbers';
 import { readLine } from '../values/text';
 import { type Hours, readHours } from './values';
 
-const required = <Value>(read: (text: string) => Value, ...headers: string[]) => ({ read, headers, required: true }) as const;
-const day = (...headers: string[]) => required(readHours, ...headers);
+const required = <Value>(read: (text: string) => Value, ...headers: [string, ...string[]]) =>
+  ({ read, headers, required: true }) as const;
+const day = (...headers: [string, ...string[]]) => required(readHours, ...headers);
 
 const columns = {
   code: required(readLine, 'code', 'kood', 'код'),
   name: required(readLine, 'name', 'nimi', 'название'),
   town: required(readLine, 'town', 'city', 'linn', 'город'),
   addressLine: required(readLine, 'address', 'aadress', 'адрес'),
-  phone: { read: readLine, headers: ['phone', 'telefon', 'телефон'] },
+  phone: { read: readLine, headers: ['phone', 'telefon', 'телефон'] as const },
   lat: required((text) => readDecimal(text, -90, 90), 'lat', 'latitude', 'laiuskraad', 'широта'),
   lng: required((text) => readDecimal(text, -180, 180), 'lng', 'lon', 'longitude', 'pikkuskraad', 'долгота'),
   mon: day('mon', 'monday', 'esmaspäev', 'понедельник', 'пн'),
@@ -40,7 +41,8 @@ export async function readStores(path: string, encoding?: string): Promise<Store
   const rows = await readTable(path, columns, { encoding });
   const codes = new Set<string>();
   return rows.map(({ line, mon, tue, wed, thu, fri, sat, sun, ...store }) => {
-    if (codes.has(store.code)) throw new FeedError(`Line ${line}: the code ${quoted(store.code)} is there twice.`);
+    if (codes.has(store.code))
+      throw new FeedError(`Line ${line}: the code ${quoted(store.code)} is there twice.`);
     codes.add(store.code);
     return { ...store, week: [mon, tue, wed, thu, fri, sat, sun] };
   });

@@ -13,7 +13,8 @@ export function readDate(text: string): string {
 }
 
 function readClock(text: string): string | undefined {
-  const [, hour, minute = '00', second] = /^([01]?\d|2[0-3]|24(?![:.](?!00$)))(?:[:.]([0-5]\d)(?::([0-5]\d))?)?$/.exec(text) ?? [];
+  const [, hour, minute = '00', second] =
+    /^([01]?\d|2[0-3]|24(?![:.](?!00$)))(?:[:.]([0-5]\d)(?::([0-5]\d))?)?$/.exec(text) ?? [];
   return hour && [hour.padStart(2, '0'), minute, ...(second ? [second] : [])].join(':');
 }
 

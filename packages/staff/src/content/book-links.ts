@@ -16,13 +16,20 @@ export async function bookIdsOf(db: Database, isbns: string[]): Promise<string[]
   const unknown = wanted.filter((isbn) => !ids.has(isbn));
   if (unknown.length > 0) {
     const more = unknown.length > MOST_ISBNS_LISTED ? ` and ${unknown.length - MOST_ISBNS_LISTED} more` : '';
-    throw new Error(`Not in the catalogue: ${unknown.slice(0, MOST_ISBNS_LISTED).join(', ')}${more}. Import them first.`);
+    throw new Error(
+      `Not in the catalogue: ${unknown.slice(0, MOST_ISBNS_LISTED).join(', ')}${more}. Import them first.`,
+    );
   }
   return wanted.flatMap((isbn) => ids.get(isbn) ?? []);
 }
 
 /** Makes these, in this order, the books of an article, a list or an offer. */
-export async function linkBooks(db: Database, kind: 'article' | 'list' | 'offer', id: string, bookIds: string[]): Promise<void> {
+export async function linkBooks(
+  db: Database,
+  kind: 'article' | 'list' | 'offer',
+  id: string,
+  bookIds: string[],
+): Promise<void> {
   const table = sql.id('shop', `${kind}_books`);
   const owner = sql.id(`${kind}_id`);
   await sql`delete from ${table} where ${owner} = ${id}`.execute(db);

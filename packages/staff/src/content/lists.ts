@@ -9,7 +9,8 @@ import { bookIdsOf, linkBooks } from './book-links';
 /** Adds a curated list, or one more language of it. What the file leaves out stays as it was. */
 export async function publishList(db: Database, document: ListDocument): Promise<void> {
   const { slug, language, title, body, image, sort, books } = document;
-  if (books && books.length > MOST_BOOKS_IN_LIST) throw new Error(`A list holds ${MOST_BOOKS_IN_LIST} books at most.`);
+  if (books && books.length > MOST_BOOKS_IN_LIST)
+    throw new Error(`A list holds ${MOST_BOOKS_IN_LIST} books at most.`);
 
   const given = { coverUrl: image, sort };
   const { id } = await db

@@ -12,7 +12,8 @@ const MOST_BOOKS_IN_ARTICLE = 100;
 export async function publishArticle(db: Database, document: ArticleDocument): Promise<void> {
   const { slug, language, title, body, kind, image, publish, books } = document;
   if (!body) throw new Error(`"${slug}" has no text under its heading.`);
-  if (books && books.length > MOST_BOOKS_IN_ARTICLE) throw new Error(`An article links ${MOST_BOOKS_IN_ARTICLE} books at most.`);
+  if (books && books.length > MOST_BOOKS_IN_ARTICLE)
+    throw new Error(`An article links ${MOST_BOOKS_IN_ARTICLE} books at most.`);
 
   const given = { kind, imageUrl: image, publishedAt: publish ? atShopTime(publish) : undefined };
   const { id } = await db
@@ -42,7 +43,13 @@ export interface ArticleSummary {
 export function listArticles(db: Database, slugs?: string[]): Promise<ArticleSummary[]> {
   return db
     .selectFrom('articles')
-    .select(['id', 'slug', 'kind', sql<StaffText>`title`.as('title'), asShopTime('publishedAt').as('publishedAt')])
+    .select([
+      'id',
+      'slug',
+      'kind',
+      sql<StaffText>`title`.as('title'),
+      asShopTime('publishedAt').as('publishedAt'),
+    ])
     .select(sql<boolean>`published_at <= now()`.as('isVisible'))
     .$if(slugs !== undefined, (query) => query.where('slug', 'in', slugs ?? []))
     .orderBy('articles.publishedAt', 'desc')

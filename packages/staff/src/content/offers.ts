@@ -35,10 +35,14 @@ async function chooseBooks(db: Database, { isbns, publisher, genre }: OfferPlan)
     select id from shop.books
     ${inFile ? sql`join unnest(${inFile}::uuid[]) with ordinality as listed (id, place) using (id)` : sql``}
     where not hidden
-      ${publisher === undefined ? sql`` : sql`and publisher = any (array(
+      ${
+        publisher === undefined
+          ? sql``
+          : sql`and publisher = any (array(
         select publisher from (select distinct publisher from shop.books offset 0) known
         where shop.fold(publisher) = shop.fold(${publisher})
-      ))`}
+      ))`
+      }
       ${genre ? sql`and ${genre} = any (genres)` : sql``}
     order by ${inFile ? sql`place` : sql`popularity desc, format, id`}
   `.execute(db);
@@ -78,7 +82,11 @@ async function writeOffer(db: Database, plan: OfferPlan): Promise<OfferedBook[]>
 }
 
 /** A preview makes the real offer and rolls it back, so it cannot disagree with the shop. */
-export async function createOffer(db: Database, plan: OfferPlan, { preview = false } = {}): Promise<OfferedBook[]> {
+export async function createOffer(
+  db: Database,
+  plan: OfferPlan,
+  { preview = false } = {},
+): Promise<OfferedBook[]> {
   const transaction = await db.startTransaction().execute();
   let isKept = false;
   try {
@@ -117,7 +125,9 @@ export function listOffers(db: Database): Promise<OfferSummary[]> {
     .selectFrom('offers')
     .select(['id', 'slug', sql<StaffText>`title`.as('title'), 'percentOff'])
     .select([asShopTime('startsAt').as('from'), asShopTime('endsAt').as('until')])
-    .select(sql<number>`(select count(*)::integer from shop.offer_books where offer_id = offers.id)`.as('books'))
+    .select(
+      sql<number>`(select count(*)::integer from shop.offer_books where offer_id = offers.id)`.as('books'),
+    )
     .where('endsAt', '>', sql<Date>`now()`)
     .orderBy('startsAt')
     .execute();

@@ -42,17 +42,27 @@ export function listStores(db: Database): Promise<StoreSummary[]> {
 async function storeIdsOf(db: Database, codes: string[]): Promise<string[]> {
   const stores = await listStores(db);
   const unknown = codes.find((code) => !stores.some((store) => store.code === code));
-  if (unknown !== undefined) throw new Error(`No store has the code "${unknown}". See "bookstore stores show".`);
+  if (unknown !== undefined)
+    throw new Error(`No store has the code "${unknown}". See "bookstore stores show".`);
   return stores.filter((store) => codes.length === 0 || codes.includes(store.code)).map((store) => store.id);
 }
 
 /** Sets one date's hours: null closes the stores, and `usual` takes the exception away. Returns how many. */
-export async function setHoliday(db: Database, date: string, hours: Hours | null | 'usual', codes: string[]): Promise<number> {
+export async function setHoliday(
+  db: Database,
+  date: string,
+  hours: Hours | null | 'usual',
+  codes: string[],
+): Promise<number> {
   const storeIds = await storeIdsOf(db, codes);
   if (storeIds.length === 0) return 0;
 
   if (hours === 'usual') {
-    await db.deleteFrom('storeHolidays').where('storeId', 'in', storeIds).where('date', '=', sql<Date>`${date}`).execute();
+    await db
+      .deleteFrom('storeHolidays')
+      .where('storeId', 'in', storeIds)
+      .where('date', '=', sql<Date>`${date}`)
+      .execute();
   } else {
     const times = hours ?? { opens: null, closes: null };
     await db
@@ -65,5 +75,9 @@ export async function setHoliday(db: Database, date: string, hours: Hours | null
 }
 
 export async function closeStore(db: Database, code: string): Promise<void> {
-  await db.updateTable('stores').set({ hidden: true }).where('id', 'in', await storeIdsOf(db, [code])).execute();
+  await db
+    .updateTable('stores')
+    .set({ hidden: true })
+    .where('id', 'in', await storeIdsOf(db, [code]))
+    .execute();
 }

@@ -1,6 +1,11 @@
 import { inLocale } from '@bookstore/domain/locales';
 import { readArticle } from '@bookstore/feeds/content/document';
-import { type ArticleSummary, listArticles, publishArticle, removeArticle } from '@bookstore/staff/content/news';
+import {
+  type ArticleSummary,
+  listArticles,
+  publishArticle,
+  removeArticle,
+} from '@bookstore/staff/content/news';
 import type { Command } from '@commander-js/extra-typings';
 
 import { staffCommand, withShop } from '../../staff-command';
@@ -38,7 +43,12 @@ export function addNewsCommands(news: Command): void {
     .addHelpText('after', EXAMPLE)
     .action((files, options) =>
       withShop(options, async ({ db }) => {
-        const slugs = await publishFiles(db, files, (file) => readArticle(file, options.encoding), publishArticle);
+        const slugs = await publishFiles(
+          db,
+          files,
+          (file) => readArticle(file, options.encoding),
+          publishArticle,
+        );
         print(options, await listArticles(db, slugs), describe);
       }),
     );

@@ -28,13 +28,16 @@ Times are Estonian. A date alone runs to the end of that day.`;
 function describeBooks(books: OfferedBook[]): string {
   const shown = (percent: number | null): string => (percent === null ? 'no discount' : `−${percent}%`);
   const counts = new Map<number | null, number>();
-  for (const { discountPercent } of books) counts.set(discountPercent, (counts.get(discountPercent) ?? 0) + 1);
+  for (const { discountPercent } of books)
+    counts.set(discountPercent, (counts.get(discountPercent) ?? 0) + 1);
 
   const spread = table(
     [...counts].sort(([a], [b]) => (b ?? 0) - (a ?? 0)),
     { 'Customers see': ([percent]) => shown(percent), Books: ([, count]) => count },
   );
-  const weakest = books.toSorted((a, b) => (a.discountPercent ?? 0) - (b.discountPercent ?? 0)).slice(0, BOOKS_SHOWN);
+  const weakest = books
+    .toSorted((a, b) => (a.discountPercent ?? 0) - (b.discountPercent ?? 0))
+    .slice(0, BOOKS_SHOWN);
   const details = table(weakest, {
     ISBN: (book) => book.isbn,
     Title: (book) => book.title.slice(0, 50),
@@ -51,7 +54,11 @@ export function addOfferCommands(offers: Command): void {
     .argument('<name>')
     .requiredOption('--percent <number>', 'off the plain price, 1 to 90', wholeNumber(1, 90))
     .option('--from <time>', 'when it starts (default: now)', readAs(readMoment))
-    .requiredOption('--until <time>', 'when it ends', readAs((text) => readMoment(text, '24:00')))
+    .requiredOption(
+      '--until <time>',
+      'when it ends',
+      readAs((text) => readMoment(text, '24:00')),
+    )
     .option('--et <title>', 'its title in Estonian')
     .option('--en <title>', 'its title in English')
     .option('--ru <title>', 'its title in Russian')
@@ -63,10 +70,12 @@ export function addOfferCommands(offers: Command): void {
     .option('--preview', 'show what customers would see, and change nothing')
     .addHelpText('after', EXAMPLES)
     .action(async (slug, options) => {
-      const { et, en, ru, file, publisher, genre, percent, from, until, appOnly, preview, encoding } = options;
+      const { et, en, ru, file, publisher, genre, percent, from, until, appOnly, preview, encoding } =
+        options;
       const title = Object.fromEntries(Object.entries({ et, en, ru }).filter(([, text]) => text?.trim()));
       if (Object.keys(title).length === 0) throw new Error('Give the offer a title with --et, --en or --ru.');
-      if (!file && !publisher && !genre) throw new Error('Choose its books with --file, --publisher or --genre.');
+      if (!file && !publisher && !genre)
+        throw new Error('Choose its books with --file, --publisher or --genre.');
 
       const rows = file ? await readTable(file, { isbn: isbnColumn }, { encoding }) : undefined;
       const isbns = rows?.map((row) => row.isbn);

@@ -1,6 +1,12 @@
 import { readStores } from '@bookstore/feeds/content/stores';
 import { readDate, readHours } from '@bookstore/feeds/content/values';
-import { closeStore, listStores, loadStores, setHoliday, type StoreSummary } from '@bookstore/staff/content/stores';
+import {
+  closeStore,
+  listStores,
+  loadStores,
+  setHoliday,
+  type StoreSummary,
+} from '@bookstore/staff/content/stores';
 import type { Command } from '@commander-js/extra-typings';
 
 import { staffCommand, withShop } from '../../staff-command';
@@ -47,7 +53,11 @@ export function addStoreCommands(stores: Command): void {
 
   staffCommand(stores, 'holiday', 'give one date other hours')
     .argument('<date>', 'such as 2027-06-24', readAs(readDate))
-    .argument('<hours>', '10:00-16:00, "closed" or "usual"', readAs((text) => (text === 'usual' ? text : readHours(text))))
+    .argument(
+      '<hours>',
+      '10:00-16:00, "closed" or "usual"',
+      readAs((text) => (text === 'usual' ? text : readHours(text))),
+    )
     .argument('[codes...]', 'the stores (default: all)')
     .addHelpText('after', HOLIDAY_EXAMPLES)
     .action(async (date, hours, codes, options) => {
