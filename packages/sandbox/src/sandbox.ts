@@ -13,7 +13,8 @@ import { unlessOffline } from './page/offline';
 import { sandboxPage } from './page/page';
 import type { StandIns } from './stand-ins/registry';
 import type { StandIn } from './stand-ins/stand-in';
-import { startStandIns, type Faults } from './stand-ins/start';
+import { STAND_INS_PATH, startStandIns, type Faults } from './stand-ins/start';
+import { moveCovers } from './stand-ins/storage/move-covers';
 
 export interface SandboxOptions {
   folder: string;
@@ -68,7 +69,8 @@ async function assemble(
   let postgres = await startPostgres(data.cluster, { disposable });
   onClose(() => postgres.stop());
   const { port } = postgres;
-  const urlFor = (role: string): string => `postgres://${role}:${secrets.database}@${LOOPBACK}:${port}/postgres`;
+  const urlFor = (role: string): string =>
+    `postgres://${role}:${secrets.database}@${LOOPBACK}:${port}/postgres`;
   const [databaseUrl, superuserUrl] = [urlFor('postgres'), urlFor(SUPERUSER)];
 
   const faults: Faults = {};
@@ -106,6 +108,7 @@ async function assemble(
     await grantAuthSchema(superuserUrl);
   }
   await migrate(databaseUrl, data.isNew ? secrets.database : undefined);
+  await moveCovers(databaseUrl, `${gateway.url}${STAND_INS_PATH}/storage`);
   if (data.isNew && options.demo) {
     const { seedShop } = await import('./demo/seed');
     await seedShop({ ...options.demo, databaseUrl, settings: { ...options.env, ...settings } });

@@ -6,7 +6,7 @@ import { Refusal } from './refusal';
 
 const MOST_FAULTS_LISTED = 10;
 
-function validated(part: string, schema: z.ZodType, value: unknown): unknown {
+export function validated<Value>(part: string, schema: z.ZodType<Value>, value: unknown): Value {
   const result = schema.safeParse(value);
   if (result.success) return result.data;
   const errors = result.error.issues

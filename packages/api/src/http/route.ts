@@ -32,8 +32,8 @@ type Request<E extends Endpoint> = InputOf<E> & {
 type Transact = <Result>(work: (db: Database) => Promise<Result>) => Promise<Result>;
 
 interface RouteOptions {
-  /** Counted for each customer, or for a guest's address. */
-  allowance?: Allowance;
+  /** Counted for each customer, or for a guest's address. Null for a read that is sent as POST. */
+  allowance?: Allowance | null;
 }
 
 const DEFAULT_WRITE_ALLOWANCE: Allowance = { most: 600, perSeconds: 60 };
