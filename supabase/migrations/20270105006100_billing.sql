@@ -71,6 +71,27 @@ create index store_purchases_by_customer on shop.store_purchases (customer_id, b
 create index store_purchases_by_book on shop.store_purchases (book_id);
 alter table shop.store_purchases enable row level security;
 
+-- A book is owned while any payment for it stands, or as a gift. Returns whether one stands.
+create function shop.follow_purchases(customer uuid, book uuid) returns boolean
+language plpgsql set search_path = '' as $$
+begin
+  if exists (
+    select from shop.store_purchases
+    where customer_id = customer and book_id = book
+      and outcome in ('granted', 'already_owned') and refunded_at is null
+  ) then
+    insert into shop.entitlements as held (customer_id, book_id, is_gift) values (customer, book, false)
+    on conflict (customer_id, book_id) do update set revoked_at = null, is_gift = false, granted_at = now()
+    where held.revoked_at is not null;
+    return true;
+  end if;
+
+  update shop.entitlements set revoked_at = now()
+  where customer_id = customer and book_id = book and revoked_at is null and not is_gift;
+  return false;
+end
+$$;
+
 -- Records what a store says about a purchase, and makes the buyer's library agree. Receipts, notifications
 -- and polls all come here, any number of times and in any order.
 create function shop.record_store_purchase(
@@ -81,7 +102,6 @@ language plpgsql set search_path = '' as $$
 declare
   intent shop.purchase_intents;
   purchase shop.store_purchases;
-  is_paid_for boolean;
 begin
   select * into intent from shop.purchase_intents where id = intent_id;
   -- One customer's purchases take turns, so each sees the others.
@@ -117,21 +137,7 @@ begin
     stated_at = greatest(stated, known.stated_at)
   returning * into purchase;
 
-  is_paid_for := exists (
-    select from shop.store_purchases
-    where customer_id = purchase.customer_id and book_id = purchase.book_id
-      and outcome in ('granted', 'already_owned') and refunded_at is null
-  );
-  if is_paid_for then
-    insert into shop.entitlements as held (customer_id, book_id, is_gift)
-    values (purchase.customer_id, purchase.book_id, false)
-    on conflict (customer_id, book_id) do update set revoked_at = null, is_gift = false, granted_at = now()
-    where held.revoked_at is not null;
-  else
-    update shop.entitlements set revoked_at = now()
-    where customer_id = purchase.customer_id and book_id = purchase.book_id
-      and revoked_at is null and not is_gift;
-  end if;
+  perform shop.follow_purchases(purchase.customer_id, purchase.book_id);
   return purchase;
 end
 $$;

@@ -1,5 +1,7 @@
+import { FeedError } from '../problems';
+
 /** Why a file cannot be sold as an e-book. The message is for the member of staff who brought it. */
-export class EpubError extends Error {
+export class EpubError extends FeedError {
   override name = 'EpubError';
 
   constructor(

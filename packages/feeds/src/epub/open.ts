@@ -1,5 +1,3 @@
-import { parseIsbn } from '@bookstore/domain/isbn';
-
 import { type Archive, openArchive, resolveLink } from './archive';
 import { EpubError } from './epub-error';
 import { type Element, findAll, hasToken, type Markup, ownText, parseMarkup } from './markup';
@@ -31,8 +29,6 @@ export interface Epub {
   packageDocument: Markup;
   manifest: ManifestItem[];
   spine: Section[];
-  /** The ISBNs among the book's own identifiers. */
-  isbns: string[];
 }
 
 async function refuseDrm(archive: Archive): Promise<void> {
@@ -88,9 +84,6 @@ export async function openEpub(bytes: Buffer): Promise<Epub> {
       name: href ? (resolveLink(archive, packageName, href)?.name ?? null) : null,
     };
   });
-  const isbns = findAll(packageDocument.root, 'identifier').flatMap(
-    (identifier) => parseIsbn(ownText(identifier).replace(/^urn:/i, '')) ?? [],
-  );
   const spine = readSpine(packageDocument.root, manifest);
-  return { archive, packageName, packageDocument, manifest, spine, isbns };
+  return { archive, packageName, packageDocument, manifest, spine };
 }

@@ -18,7 +18,7 @@ import { findResources } from './resources';
 const CONTENTS_ENTRIES = new Set(['li', 'ol', 'navpoint', 'pagetarget', 'navtarget', 'pagelist', 'navlist']);
 
 export interface Sample {
-  bytes: Buffer;
+  bytes: Buffer<ArrayBuffer>;
   /** How much of the book it holds, from 0 to 1. */
   share: number;
 }

@@ -71,4 +71,4 @@ function connect(config: z.infer<typeof settings>): AppStoreClient {
   };
 }
 
-export const appStore = defineVendor({ name: NAME, settings, connect, probe: probeChanges });
+export const appStore = defineVendor({ name: NAME, settings, connect, probe: (client) => probeChanges(client) });

@@ -136,4 +136,4 @@ function connect(config: z.infer<typeof settings>): GooglePlayClient {
   };
 }
 
-export const googlePlay = defineVendor({ name: NAME, settings, connect, probe: probeChanges });
+export const googlePlay = defineVendor({ name: NAME, settings, connect, probe: (client) => probeChanges(client) });

@@ -36,11 +36,11 @@ export const receiptRoute = routeInSteps(
     if (settled.customerId !== null && settled.customerId !== customerId) {
       throw new Refusal('receipt_mismatch', { reason: 'other_account' });
     }
-    if (isRefunded) return { status: 'cancelled', bookId };
+    if (isRefunded) return { status: 'cancelled' as const, bookId };
     if (outcome !== 'granted' && outcome !== 'already_owned') {
       throw new Refusal('receipt_mismatch', { reason: outcome });
     }
-    return { status: 'granted', bookId };
+    return { status: 'granted' as const, bookId };
   },
   { allowance: { most: 120, perSeconds: 600 } },
 );

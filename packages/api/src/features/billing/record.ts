@@ -3,10 +3,10 @@ import type { StorePurchase } from '@bookstore/vendors/store-purchase';
 import { sql } from 'kysely';
 
 import { type Database, valueOf } from '../../database/database';
-import type { ShopPurchaseOutcome } from '../../database/generated/schema';
+import type { PurchaseOutcome } from '../../database/generated/schema';
 
 export interface RecordedPurchase {
-  outcome: ShopPurchaseOutcome;
+  outcome: PurchaseOutcome;
   customerId: string | null;
   bookId: string | null;
   isRefunded: boolean;

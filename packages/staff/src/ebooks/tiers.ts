@@ -1,0 +1,29 @@
+import { mkdir, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+
+import type { Database } from '@bookstore/api/database/database';
+import { productLists, type Tier } from '@bookstore/feeds/tiers';
+
+/** Replaces all tiers at once. E-book prices move to the new ones as the transaction ends. */
+export async function replaceTiers(db: Database, tiers: Tier[]): Promise<void> {
+  await db.transaction().execute(async (transaction) => {
+    await transaction.deleteFrom('priceTiers').execute();
+    await transaction.insertInto('priceTiers').values(tiers).execute();
+  });
+}
+
+export function listTiers(db: Database): Promise<Tier[]> {
+  return db.selectFrom('priceTiers').select(['priceCents', 'productId']).orderBy('priceCents').execute();
+}
+
+/** Writes one list a store, and returns the files' paths. */
+export async function writeProductLists(tiers: Tier[], folder: string): Promise<string[]> {
+  await mkdir(folder, { recursive: true });
+  return Promise.all(
+    Object.entries(productLists(tiers)).map(async ([store, csv]) => {
+      const path = join(folder, `${store.replace('_', '-')}-products.csv`);
+      await writeFile(path, csv);
+      return path;
+    }),
+  );
+}
