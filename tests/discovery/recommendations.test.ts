@@ -98,6 +98,7 @@ test('genres, the age band and languages narrow the list, and one author never f
   expect((await picksOf(shop.guest, { ageBand: '0-5' })).map((pick) => pick.id).sort()).toEqual(
     [toddler.id, anyChild.id].sort(),
   );
+  for (let index = 0; index < 20; index++) await add();
   expect(await picksOf(shop.guest)).toHaveLength(20);
 });
 
