@@ -38,7 +38,7 @@ export async function contentHash(path: string): Promise<string> {
 }
 
 /** The ISBN in a name such as `978-9949-00-000-5.jpg` or `Kevade_9789949000005_front.jpg`. */
-function isbnInName(file: string): string | undefined {
+export function isbnInName(file: string): string | undefined {
   const candidates = basename(file).match(/(?<!\d)(?:97[89](?:[- ]?\d){10}|\d(?:-?\d){8}-?[\dx])(?!\d)/gi);
   return candidates?.map(parseIsbn).find((isbn) => isbn !== null);
 }
