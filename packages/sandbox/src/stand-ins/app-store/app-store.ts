@@ -35,20 +35,26 @@ export async function startAppStore(context: StandInContext): Promise<StandIn & 
       () => false,
     );
 
-  const routes = new Hono().route('/', sheetRoutes(ledger)).post('/inApps/v1/notifications/history', async (c) => {
-    if (!(await isAuthorised(c.req.header('authorization')))) return c.text('Unauthenticated', 401);
-    const span = historyRequest.safeParse(await c.req.json()).data;
-    if (!span || span.startDate >= span.endDate) {
-      return c.json({ errorCode: 4000000, errorMessage: 'Bad request.' }, 400);
-    }
-    const found = ledger.undelivered.filter(({ sentAt }) => sentAt >= span.startDate && sentAt <= span.endDate);
-    const end = Number(c.req.query('paginationToken') ?? 0) + HISTORY_PAGE_SIZE;
-    return c.json({
-      notificationHistory: found.slice(end - HISTORY_PAGE_SIZE, end).map(({ signedPayload }) => ({ signedPayload })),
-      hasMore: end < found.length,
-      paginationToken: String(end),
+  const routes = new Hono()
+    .route('/', sheetRoutes(ledger))
+    .post('/inApps/v1/notifications/history', async (c) => {
+      if (!(await isAuthorised(c.req.header('authorization')))) return c.text('Unauthenticated', 401);
+      const span = historyRequest.safeParse(await c.req.json()).data;
+      if (!span || span.startDate >= span.endDate) {
+        return c.json({ errorCode: 4000000, errorMessage: 'Bad request.' }, 400);
+      }
+      const found = ledger.undelivered.filter(
+        ({ sentAt }) => sentAt >= span.startDate && sentAt <= span.endDate,
+      );
+      const end = Number(c.req.query('paginationToken') ?? 0) + HISTORY_PAGE_SIZE;
+      return c.json({
+        notificationHistory: found
+          .slice(end - HISTORY_PAGE_SIZE, end)
+          .map(({ signedPayload }) => ({ signedPayload })),
+        hasMore: end < found.length,
+        paginationToken: String(end),
+      });
     });
-  });
 
   return {
     ...ledger,

@@ -102,7 +102,8 @@ export async function openLedger(context: StandInContext, authority: Authority):
       if (!order.needsApproval) await notify('ONE_TIME_CHARGE', transaction);
       return { transactionId, receipt };
     },
-    approve: (id) => notify('ONE_TIME_CHARGE', change(id, { needsApproval: false, purchaseDate: Date.now() })),
+    approve: (id) =>
+      notify('ONE_TIME_CHARGE', change(id, { needsApproval: false, purchaseDate: Date.now() })),
     refund: (id) => notify('REFUND', change(id, { revocationDate: Date.now() })),
     reverseRefund: (id) => notify('REFUND_REVERSED', change(id, { revocationDate: undefined })),
     finish: (id) => void change(id, { device: undefined }),

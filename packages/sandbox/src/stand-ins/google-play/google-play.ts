@@ -71,7 +71,9 @@ export async function startGooglePlay(context: StandInContext): Promise<GooglePl
   const routes = new Hono()
     .route('/', account.routes)
     .use(`${PURCHASES}/*`, async (c, next) =>
-      (await account.allows(c.req.header('authorization'), SCOPE)) ? next() : refuse(c, 401, 'Invalid Credentials'),
+      (await account.allows(c.req.header('authorization'), SCOPE))
+        ? next()
+        : refuse(c, 401, 'Invalid Credentials'),
     )
     .get(`${PURCHASES}/productsv2/tokens/:token`, (c) => {
       const purchase = purchases.get(c.req.param('token'));
@@ -80,7 +82,12 @@ export async function startGooglePlay(context: StandInContext): Promise<GooglePl
     .post(`${PURCHASES}/products/:productId/tokens/:action`, (c) => {
       const [token = '', verb] = c.req.param('action').split(':');
       const { productId, state = 'PURCHASED', isConsumed } = purchases.get(token) ?? {};
-      if (verb !== 'consume' || productId !== c.req.param('productId') || state !== 'PURCHASED' || isConsumed) {
+      if (
+        verb !== 'consume' ||
+        productId !== c.req.param('productId') ||
+        state !== 'PURCHASED' ||
+        isConsumed
+      ) {
         return refuse(c, 400, 'The purchase is not in a state to be consumed.');
       }
       change(token, { isConsumed: true });
@@ -88,8 +95,11 @@ export async function startGooglePlay(context: StandInContext): Promise<GooglePl
     })
     .get(`${PURCHASES}/voidedpurchases`, (c) => {
       const query = c.req.query();
-      const [from = 0, to = 0, offset = 0] = (query.token?.split('-') ?? [query.startTime, query.endTime]).map(Number);
-      if (!(from >= Date.now() - VOIDED_KEPT_MS && to <= Date.now())) return refuse(c, 400, 'Invalid time range');
+      const [from = 0, to = 0, offset = 0] = (
+        query.token?.split('-') ?? [query.startTime, query.endTime]
+      ).map(Number);
+      if (!(from >= Date.now() - VOIDED_KEPT_MS && to <= Date.now()))
+        return refuse(c, 400, 'Invalid time range');
       const voided = [...purchases].filter(([, { voidedAt = 0 }]) => voidedAt >= from && voidedAt <= to);
       const end = offset + Number(query.maxResults ?? 1000);
       const page = voided.slice(offset, end).map(([purchaseToken, { orderId, purchasedAt, voidedAt }]) => ({
@@ -114,7 +124,12 @@ export async function startGooglePlay(context: StandInContext): Promise<GooglePl
     },
     buy(order) {
       const token = `${randomBytes(12).toString('hex')}.AO-${randomBytes(48).toString('base64url')}`;
-      store(token, { ...order, orderId: `GPA.${randomInt(1e12)}`, purchasedAt: Date.now(), isConsumed: false });
+      store(token, {
+        ...order,
+        orderId: `GPA.${randomInt(1e12)}`,
+        purchasedAt: Date.now(),
+        isConsumed: false,
+      });
       return token;
     },
     settle: (token, state) => change(token, { state, purchasedAt: Date.now() }),
