@@ -1,3 +1,136 @@
-import type { Command } from '@commander-js/extra-typings';
+import { statSync } from 'node:fs';
 
-export function addEbooksCommands(_program: Command): void {}
+import { toDecimal } from '@bookstore/domain/money';
+import { readTiers } from '@bookstore/feeds/tiers';
+import { readIsbn } from '@bookstore/feeds/values/isbn';
+import {
+  allowSample,
+  type Attached,
+  attachEpub,
+  attachFolder,
+  ebooksWithoutFile,
+} from '@bookstore/staff/ebooks/attach';
+import { grantBook, revokeGift, setTester, unmatchedPurchases } from '@bookstore/staff/ebooks/customers';
+import { listTiers, replaceTiers, writeProductLists } from '@bookstore/staff/ebooks/tiers';
+import { isbnInName } from '@bookstore/staff/uploads/folder';
+import { Argument, type Command } from '@commander-js/extra-typings';
+
+import { staffCommand, withShop } from '../staff-command';
+import { printFolderReport } from '../terminal/folder-report';
+import { print, table } from '../terminal/output';
+import { withProgress } from '../terminal/progress';
+import { readAs } from '../terminal/read-as';
+
+const parseIsbn = readAs(readIsbn);
+
+function describeAttached({ title, outcome, sampleShare }: Attached): string {
+  if (outcome === 'unchanged') return `"${title}" already has this file.`;
+  return sampleShare === null
+    ? `Attached to "${title}". It is too short for a sample.`
+    : `Attached to "${title}", with ${Math.round(sampleShare * 100)}% of it as the sample.`;
+}
+
+function addFileCommands(ebook: Command): void {
+  staffCommand(ebook, 'attach', 'check an EPUB, or a folder of them, cut the sample and put it on sale')
+    .argument('<path>', 'a file or a folder; the ISBN in a file’s name says which book it is')
+    .option('--isbn <isbn>', 'the book, for one file whose name has no ISBN', parseIsbn)
+    .action(async (path, options) => {
+      if (!options.isbn && statSync(path, { throwIfNoEntry: false })?.isDirectory()) {
+        const report = await withShop(options, (shop) =>
+          withProgress((progress) =>
+            attachFolder(shop, path, (done, total) => progress('Attaching', done / total)),
+          ),
+        );
+        return printFolderReport(options, report);
+      }
+      const isbn = options.isbn ?? isbnInName(path);
+      if (!isbn) throw new Error(`${path} is not a folder, and its name has no ISBN. Give one with --isbn.`);
+      print(options, await withShop(options, (shop) => attachEpub(shop, isbn, path)), describeAttached);
+    });
+
+  staffCommand(ebook, 'sample', 'turn a title’s free sample on or off')
+    .argument('<isbn>', 'the e-book', parseIsbn)
+    .addArgument(new Argument('<state>').choices(['on', 'off'] as const))
+    .action(async (isbn, state, options) => {
+      const title = await withShop(options, ({ db }) => allowSample(db, isbn, state === 'on'));
+      print(options, { title, state }, () => `The sample of "${title}" is ${state}.`);
+    });
+
+  staffCommand(ebook, 'missing', 'list the e-books that cannot be bought for want of an EPUB').action(
+    async (options) => {
+      const books = await withShop(options, ({ db }) => ebooksWithoutFile(db));
+      print(options, books, () => table(books, { ISBN: (book) => book.isbn, Title: (book) => book.title }));
+    },
+  );
+}
+
+function addCustomerCommands(ebook: Command): void {
+  staffCommand(ebook, 'grant', 'give a customer an e-book')
+    .argument('<isbn>', 'the e-book', parseIsbn)
+    .argument('<email>', 'the customer')
+    .option('--undo', 'take the gift back')
+    .action(async (isbn, email, options) => {
+      const title = await withShop(options, ({ db }) =>
+        (options.undo ? revokeGift : grantBook)(db, isbn, email),
+      );
+      print(
+        options,
+        { title, email },
+        () => `${email} ${options.undo ? 'no longer' : 'now'} has "${title}".`,
+      );
+    });
+
+  staffCommand(ebook, 'tester', 'let an account’s free test purchases count, as app review needs')
+    .argument('<email>', 'the customer')
+    .option('--undo', 'stop counting them')
+    .action(async (email, options) => {
+      const isTester = !options.undo;
+      await withShop(options, ({ db }) => setTester(db, email, isTester));
+      print(
+        options,
+        { email, isTester },
+        () => `Test purchases by ${email} ${isTester ? 'now' : 'no longer'} count.`,
+      );
+    });
+
+  staffCommand(ebook, 'unmatched', 'list store payments that gave their payer no new book').action(
+    async (options) => {
+      const purchases = await withShop(options, ({ db }) => unmatchedPurchases(db));
+      print(options, purchases, () =>
+        table(purchases, {
+          Paid: (purchase) => purchase.purchasedAt,
+          Store: (purchase) => purchase.store,
+          Order: (purchase) => purchase.orderId,
+          Product: (purchase) => purchase.productId,
+          Why: (purchase) => purchase.outcome.replace('_', ' '),
+          Customer: (purchase) => purchase.email,
+          ISBN: (purchase) => purchase.isbn,
+        }),
+      );
+    },
+  );
+}
+
+export function addEbooksCommands(program: Command): void {
+  const ebook = program.command('ebook').description('attach EPUBs, and look after e-book purchases');
+  addFileCommands(ebook);
+  addCustomerCommands(ebook);
+
+  staffCommand(program, 'tiers', 'show or load the e-book price tiers, and write the stores’ product lists')
+    .argument('[file]', 'a CSV or xlsx file with a price column; it replaces all tiers')
+    .option('--out <dir>', 'where to write the product lists (after loading a file: this folder)')
+    .action(async (file, options) => {
+      const loaded = file === undefined ? null : await readTiers(file);
+      const tiers = await withShop(options, async ({ db }) => {
+        if (loaded) await replaceTiers(db, loaded);
+        return listTiers(db);
+      });
+      const files = loaded || options.out ? await writeProductLists(tiers, options.out ?? '.') : [];
+      print(options, { tiers, files }, () =>
+        [
+          table(tiers, { Price: (tier) => toDecimal(tier.priceCents), Product: (tier) => tier.productId }),
+          ...files.map((path) => `Wrote ${path}`),
+        ].join('\n'),
+      );
+    });
+}

@@ -1,6 +1,4 @@
-import 'reflect-metadata';
-
-import { BasicConstraintsExtension, X509Certificate } from '@peculiar/x509';
+import type { X509Certificate as Certificate } from '@peculiar/x509';
 import { compactVerify, decodeJwt, decodeProtectedHeader, importSPKI } from 'jose';
 import { z } from 'zod';
 
@@ -25,14 +23,14 @@ const CLOCK_SKEW_MS = 60_000;
 const headerSchema = z.object({ x5c: z.tuple([z.string(), z.string(), z.string()]) });
 const datedSchema = z.object({ signedDate: z.number() });
 
-async function isIssuedBy(certificate: X509Certificate, issuer: X509Certificate): Promise<boolean> {
+async function isIssuedBy(certificate: Certificate, issuer: Certificate): Promise<boolean> {
   return (
     certificate.issuer === issuer.subject &&
     certificate.verify({ publicKey: issuer.publicKey, signatureOnly: true })
   );
 }
 
-function isValidAt({ notBefore, notAfter }: X509Certificate, time: number): boolean {
+function isValidAt({ notBefore, notAfter }: Certificate, time: number): boolean {
   return notBefore.getTime() - CLOCK_SKEW_MS <= time && time <= notAfter.getTime() + CLOCK_SKEW_MS;
 }
 
@@ -42,6 +40,9 @@ export async function verifySignedData<Payload>(
   trustedRoot: string,
   schema: z.ZodType<Payload>,
 ): Promise<Payload> {
+  // The polyfill must run first, and a bundler may reorder static imports.
+  await import('reflect-metadata');
+  const { BasicConstraintsExtension, X509Certificate } = await import('@peculiar/x509');
   const root = new X509Certificate(trustedRoot);
   try {
     const { x5c } = headerSchema.parse(decodeProtectedHeader(jws));

@@ -1,6 +1,3 @@
-import 'reflect-metadata';
-
-import { BasicConstraintsExtension, Extension, X509CertificateGenerator } from '@peculiar/x509';
 import { exportPKCS8, importPKCS8, SignJWT } from 'jose';
 
 const YEAR_MS = 365 * 24 * 3_600_000;
@@ -21,6 +18,10 @@ interface Flaws {
 }
 
 export async function createAuthority(flaws: Flaws = {}): Promise<Authority> {
+  // The polyfill must run first, and a bundler may reorder static imports.
+  await import('reflect-metadata');
+  const { BasicConstraintsExtension, Extension, X509CertificateGenerator } = await import('@peculiar/x509');
+
   async function issue(
     role: 'leaf' | 'intermediate' | 'root',
     mark: string | null,
