@@ -1,0 +1,67 @@
+import { QueryClientProvider, useQuery } from '@tanstack/react-query';
+import { useLocales } from 'expo-localization';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, type ReactNode } from 'react';
+import { Platform, useColorScheme, View } from 'react-native';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { loadConfig } from '@/api/config';
+import { watchConnection } from '@/api/connection';
+import { PUBLIC, queryClient } from '@/api/query-client';
+import { followLocale } from '@/i18n/i18n';
+import { useI18n } from '@/i18n/use-i18n';
+import { CrashBoundary } from '@/navigation/CrashBoundary';
+import { Navigation } from '@/navigation/Navigation';
+import { loadFonts } from '@/platform/fonts';
+import { darkTheme, lightTheme, ThemeContext } from '@/theme/theme';
+import { ConfirmDialog } from '@/ui/ConfirmDialog';
+import { ErrorState } from '@/ui/ErrorState';
+
+import { Backgrounds } from './Backgrounds';
+
+function Shop(): ReactNode {
+  useEffect(watchConnection, []);
+  return (
+    <>
+      <Navigation />
+      <Backgrounds />
+      <ConfirmDialog />
+    </>
+  );
+}
+
+function Start(): ReactNode {
+  const { data, error, refetch } = useQuery({
+    queryKey: [PUBLIC, 'start'],
+    queryFn: () => Promise.all([loadConfig(), loadFonts()]),
+    staleTime: 'static',
+  });
+  if (data) return <Shop />;
+  return error && <ErrorState error={error} onRetry={() => void refetch()} />;
+}
+
+export function App(): ReactNode {
+  const theme = useColorScheme() === 'dark' ? darkTheme : lightTheme;
+  const { locale } = useI18n();
+  const phoneLanguage = useLocales()[0].languageTag;
+
+  useEffect(followLocale, [phoneLanguage]);
+  useEffect(() => {
+    if (Platform.OS === 'web') document.documentElement.lang = locale;
+  }, [locale]);
+
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <ThemeContext value={theme}>
+        <QueryClientProvider client={queryClient}>
+          <StatusBar style="auto" />
+          <View style={{ flex: 1, backgroundColor: theme.colors.background }}>
+            <CrashBoundary frame={(message) => message}>
+              <Start />
+            </CrashBoundary>
+          </View>
+        </QueryClientProvider>
+      </ThemeContext>
+    </SafeAreaProvider>
+  );
+}

@@ -1,0 +1,15 @@
+import type { Book } from '@bookstore/domain/api/catalogue';
+
+import { open } from '@/navigation/navigate';
+
+let lastTapped: Book | undefined;
+
+/** Opens a book at once, with what its row already knew. */
+export function openBook(book: Book): void {
+  lastTapped = book;
+  open('Book', { id: book.id });
+}
+
+export function tappedBook(id: string): Book | undefined {
+  return lastTapped?.id === id ? lastTapped : undefined;
+}

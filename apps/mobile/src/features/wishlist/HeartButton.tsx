@@ -1,0 +1,6 @@
+import type { Book } from '@bookstore/domain/api/catalogue';
+import type { ReactNode } from 'react';
+
+export function HeartButton(_props: { book: Book }): ReactNode {
+  return null;
+}

@@ -1,0 +1,78 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { LucideIcon } from 'lucide-react-native';
+import Compass from 'lucide-react-native/icons/compass';
+import Heart from 'lucide-react-native/icons/heart';
+import House from 'lucide-react-native/icons/house';
+import Search from 'lucide-react-native/icons/search';
+import User from 'lucide-react-native/icons/user';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useI18n } from '@/i18n/use-i18n';
+import { makeStyles } from '@/theme/theme';
+import { maxWidth, space } from '@/theme/tokens';
+import { Icon } from '@/ui/Icon';
+import { Text } from '@/ui/Text';
+import { Touchable } from '@/ui/Touchable';
+
+import { tabs, type Tab } from './tabs';
+
+const icons: Record<Tab, LucideIcon> = {
+  Home: House,
+  Discover: Compass,
+  Search,
+  Wishlist: Heart,
+  Account: User,
+};
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+  const { t } = useI18n();
+  const styles = useStyles();
+
+  function press(index: number): void {
+    const route = state.routes[index];
+    if (!route) return;
+    // On the open tab, this event returns its stack to the first screen and scrolls that to the top.
+    navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+    if (index !== state.index) navigation.navigate(route.name);
+  }
+
+  return (
+    <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      <View role="tablist" style={styles.tabs}>
+        {tabs.map((tab, index) => {
+          const isOpen = index === state.index;
+          const color = isOpen ? 'accent' : 'muted';
+          return (
+            <Touchable
+              key={tab}
+              role="tab"
+              aria-selected={isOpen}
+              style={styles.tab}
+              onPress={() => press(index)}
+            >
+              <Icon icon={icons[tab]} color={color} />
+              <Text
+                preset={isOpen ? 'captionStrong' : 'caption'}
+                color={color}
+                style={styles.label}
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                maxFontSizeMultiplier={1.3}
+              >
+                {t(`tabs.${tab}`)}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  bar: { backgroundColor: colors.surface, borderTopWidth: 1, borderTopColor: colors.line },
+  tabs: { flexDirection: 'row', width: '100%', maxWidth: maxWidth.readable, alignSelf: 'center' },
+  tab: { flex: 1, alignItems: 'center', gap: space.xs, paddingTop: space.sm, paddingBottom: space.sm },
+  label: { fontSize: 11, lineHeight: 14 },
+}));

@@ -1,0 +1,10 @@
+import * as SecureStore from 'expo-secure-store';
+
+// Readable while the phone is locked, so that a download can finish, and never copied to another phone.
+const options = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+
+export const secureStore = {
+  getItem: (key: string): Promise<string | null> => SecureStore.getItemAsync(key, options),
+  setItem: (key: string, value: string): Promise<void> => SecureStore.setItemAsync(key, value, options),
+  removeItem: (key: string): Promise<void> => SecureStore.deleteItemAsync(key, options),
+};

@@ -1,0 +1,69 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useRef, type ReactElement, type ReactNode } from 'react';
+import { Platform, View } from 'react-native';
+
+import { GUTTER, space } from '@/theme/tokens';
+
+import { useColumn } from './column';
+import { Divider } from './layout';
+import { useRefreshControl } from './use-refresh-control';
+
+export interface ListProps<Item> {
+  items: readonly Item[];
+  renderItem: (item: Item, index: number) => ReactElement;
+  keyOf: (item: Item) => string;
+  header?: ReactNode;
+  footer?: ReactNode;
+  empty?: ReactNode;
+  columns?: number;
+  /** Lines between the rows. */
+  divided?: boolean;
+  onRefresh?: () => Promise<unknown>;
+  onEndReached?: () => void;
+}
+
+// Keeping the first visible row in place would scroll a new first row, or a new order, out of sight.
+const FREE_POSITION = { disabled: true };
+
+/** A long list, for a screen with `scroll={false}`. Rows are recycled, so state in one must follow its item. */
+export function List<Item>({
+  items,
+  renderItem,
+  keyOf,
+  header,
+  footer,
+  empty,
+  columns = 1,
+  divided = columns === 1,
+  onRefresh,
+  onEndReached,
+}: ListProps<Item>): ReactNode {
+  const list = useRef<FlashListRef<Item>>(null);
+  // The list spans the window, so that it also scrolls from beside its column.
+  const { side } = useColumn();
+  useScrollToTop(list);
+
+  return (
+    <View style={{ flex: 1, marginHorizontal: -side }}>
+      <FlashList
+        ref={list}
+        data={items}
+        renderItem={({ item, index }) => renderItem(item, index)}
+        keyExtractor={keyOf}
+        numColumns={columns}
+        ListHeaderComponent={<>{header}</>}
+        ListFooterComponent={<>{footer}</>}
+        ListEmptyComponent={<>{empty}</>}
+        ItemSeparatorComponent={divided ? Divider : undefined}
+        contentContainerStyle={{ paddingHorizontal: side + GUTTER, paddingBottom: space.xxl }}
+        maintainVisibleContentPosition={FREE_POSITION}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
+        refreshControl={useRefreshControl(onRefresh)}
+        onEndReached={onEndReached}
+        onEndReachedThreshold={2}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,76 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { ColorRole } from '@/theme/theme';
+import { space } from '@/theme/tokens';
+
+import { Icon } from './Icon';
+import { Column } from './layout';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface Props {
+  title: string;
+  detail?: string;
+  icon?: LucideIcon;
+  iconColor?: ColorRole;
+  /** The current setting, or a short figure. */
+  value?: string;
+  /** Replaces the chevron; null leaves it out. */
+  trailing?: ReactNode;
+  destructive?: boolean;
+  onPress?: () => void;
+}
+
+export function ListRow({
+  title,
+  detail,
+  icon,
+  iconColor = 'muted',
+  value,
+  trailing,
+  destructive,
+  onPress,
+}: Props): ReactNode {
+  const content = (
+    <>
+      {icon && <Icon icon={icon} color={destructive ? 'danger' : iconColor} />}
+      <Column gap="xxs" style={styles.words}>
+        <Text color={destructive ? 'danger' : 'text'}>{title}</Text>
+        {!!detail && (
+          <Text preset="caption" color="muted">
+            {detail}
+          </Text>
+        )}
+      </Column>
+      {!!value && (
+        <Text preset="caption" color="muted" align="right" style={styles.value}>
+          {value}
+        </Text>
+      )}
+      {trailing === undefined ? onPress && <Icon icon={ChevronRight} color="muted" size={20} /> : trailing}
+    </>
+  );
+
+  return onPress ? (
+    <Touchable onPress={onPress} style={styles.row}>
+      {content}
+    </Touchable>
+  ) : (
+    <View style={styles.row}>{content}</View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingVertical: space.md,
+  },
+  words: { flex: 1 },
+  value: { maxWidth: '45%' },
+});

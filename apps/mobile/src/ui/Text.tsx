@@ -1,0 +1,25 @@
+import type { ReactNode } from 'react';
+import { Text as NativeText, type TextProps, type TextStyle } from 'react-native';
+
+import { useTheme, type ColorRole } from '@/theme/theme';
+import { typography, type Preset } from '@/theme/typography';
+
+interface Props extends TextProps {
+  preset?: Preset;
+  color?: ColorRole;
+  align?: TextStyle['textAlign'];
+  /** Makes it a heading of this level for screen readers. */
+  heading?: 1 | 2 | 3;
+}
+
+export function Text({ preset = 'body', color = 'text', align, heading, style, ...props }: Props): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={2}
+      {...(heading && { role: 'heading', 'aria-level': heading })}
+      {...props}
+      style={[typography[preset], { color: colors[color], textAlign: align, flexShrink: 1 }, style]}
+    />
+  );
+}

@@ -1,0 +1,24 @@
+import { configure } from '@testing-library/react-native';
+
+import { resetApp } from './reset-app';
+
+jest.mock('react-native-nitro-modules', () => ({ NitroModules: {} }));
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+// A test renderer lays nothing out, so the list is told the size of its window and its rows.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const sized = (width: number, height: number) => () => ({ x: 0, y: 0, width, height });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: sized(390, 2000),
+    measureFirstChildLayout: sized(390, 2000),
+    measureItemLayout: sized(390, 100),
+  };
+});
+
+configure({ asyncUtilTimeout: 20_000 });
+
+beforeEach(resetApp);
+afterEach(() => require('@/ui/toast').dismissToast());
