@@ -1,17 +1,24 @@
 -- The shop's genres. Their names in three languages are in packages/domain/src/genres.ts.
-create table shop.genres (slug text primary key);
-call shop.make_public('shop.genres');
+create function shop.genre_slugs() returns text[]
+language sql immutable parallel safe
+return array[
+  'fiction', 'classics', 'crime', 'fantasy', 'science-fiction', 'horror', 'romance', 'historical-fiction',
+  'adventure', 'humour', 'poetry', 'comics', 'children', 'young-adult', 'biography', 'history', 'society',
+  'philosophy', 'science', 'nature', 'business', 'wellbeing', 'cooking', 'hobbies', 'art', 'travel',
+  'education'
+];
+
+alter table shop.books add constraint books_genres_check check (genres <@ shop.genre_slugs());
 
 -- How suppliers' subjects map onto our genres. Staff add rows, and every book's genres follow.
 create table shop.subject_genres (
   subject text collate "C" not null check (subject <> ''),
-  genre text not null references shop.genres on delete restrict,
+  genre text not null check (genre = any (shop.genre_slugs())),
   primary key (subject, genre)
 );
 
 comment on column shop.subject_genres.subject is 'Folded on the way in. A code is written thema:FF or bisac:FIC022.';
 
-create index subject_genres_by_genre on shop.subject_genres (genre);
 alter table shop.subject_genres enable row level security;
 
 create function shop.fold_subject() returns trigger
@@ -49,32 +56,42 @@ begin
 end
 $$;
 
-create function shop.derive_genres() returns trigger
-language plpgsql security definer set search_path = '' as $$
+-- In the order of the subjects, since a supplier names the main one first.
+create function shop.genres_of(subjects text[]) returns text[]
+language plpgsql stable set search_path = '' as $$
 declare
+  genres text[] := '{}';
   subject text;
   genre text;
 begin
-  -- A writer that knows our genres may give them in place of subjects.
-  if new.subjects = '{}' and tg_op = 'INSERT' then
-    new.subjects := new.genres;
-  elsif tg_op = 'UPDATE' and new.subjects = old.subjects and new.genres <> old.genres then
-    new.subjects := new.genres;
-  end if;
-
-  new.genres := '{}';
-  foreach subject in array array_remove(new.subjects, null) loop
+  foreach subject in array array_remove(subjects, null) loop
     foreach genre in array shop.genres_of_subject(subject) loop
-      if genre <> all (new.genres) then
-        new.genres := new.genres || genre;
+      if genre <> all (genres) then
+        genres := genres || genre;
       end if;
     end loop;
   end loop;
+  return genres;
+end
+$$;
+
+create function shop.derive_genres() returns trigger
+language plpgsql security definer set search_path = '' as $$
+begin
+  -- A writer that knows our genres may give them in place of subjects.
+  if new.subjects = coalesce(old.subjects, '{}') and new.genres <> coalesce(old.genres, '{}') then
+    new.subjects := new.genres;
+  end if;
+  new.genres := shop.genres_of(new.subjects);
   return new;
 end
 $$;
 
-create trigger derive_genres before insert or update of subjects, genres on shop.books
+-- A bulk load gives both, having worked out the genres once for each distinct list of subjects.
+create trigger derive_new_genres before insert on shop.books
+for each row when ((new.subjects = '{}') <> (new.genres = '{}')) execute function shop.derive_genres();
+
+create trigger derive_edited_genres before update of subjects, genres on shop.books
 for each row execute function shop.derive_genres();
 
 -- Rewrites the books that have one of the edited subjects, or a subject below one.

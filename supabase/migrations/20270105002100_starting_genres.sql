@@ -117,8 +117,6 @@ insert into starting_genres values
     'õpikud', 'õppekirjandus', 'sõnaraamatud', 'teatmeteosed', 'учебники', 'словари', 'энциклопедии'
   ]);
 
-insert into shop.genres select genre from starting_genres;
-
 insert into shop.subject_genres (subject, genre)
 select unnest(subjects || genre), genre from starting_genres
 union all

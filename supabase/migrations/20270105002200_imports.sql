@@ -17,13 +17,14 @@ alter table shop.imports enable row level security;
 
 -- What an import changed, by column, so that it can be undone.
 create table shop.import_changes (
-  import_id integer not null references shop.imports on delete cascade,
+  import_id integer not null,
   isbn text collate "C" not null,
   store_code text,
   before jsonb not null,
   after jsonb not null
 );
 
+comment on column shop.import_changes.import_id is 'No foreign key: it would be checked for each of a million rows.';
 comment on column shop.import_changes.store_code is 'Set when the change is to one store''s stock.';
 comment on column shop.import_changes.before is 'A new book counts as hidden before: books are never deleted.';
 

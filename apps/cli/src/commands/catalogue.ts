@@ -1,12 +1,12 @@
 import { pipeline } from 'node:stream/promises';
 
 import { fieldColumns, isbnColumn } from '@bookstore/feeds/books/columns';
-import { ValueError } from '@bookstore/feeds/problems';
 import type { Column } from '@bookstore/feeds/table/header';
-import { InvalidArgumentError, Option, type Command } from '@commander-js/extra-typings';
+import { Option, type Command } from '@commander-js/extra-typings';
 
 import { staffCommand, withShop } from '../staff-command';
 import { printImportReport } from '../terminal/import-report';
+import { readAs } from '../terminal/read-as';
 import { addGenreCommands } from './genres';
 import { addImportCommands } from './import';
 
@@ -20,16 +20,7 @@ Examples:
   bookstore book set 978-9949-00-000-5 --price 12.95 --old-price 15.95
   bookstore book set 9789949000005 --old-price none --stock 40`;
 
-/** An argument is read as the same value in a file would be. */
-function asInFile<Value>(column: Column<Value>): (text: string) => Value {
-  return (text) => {
-    try {
-      return column.read(text.trim());
-    } catch (error) {
-      throw error instanceof ValueError ? new InvalidArgumentError(`It ${error.message}`) : error;
-    }
-  };
-}
+const asInFile = <Value>(column: Column<Value>) => readAs((text) => column.read(text.trim()));
 
 function addExportCommand(program: Command): void {
   staffCommand(program, 'export', 'write the catalogue to standard output, as CSV that import reads')

@@ -1,3 +1,4 @@
+import { countedInstant, readCountedAt } from '@bookstore/staff/catalogue/counted-at';
 import type { ImportOptions, Phase } from '@bookstore/staff/catalogue/import';
 import { InvalidArgumentError, type Command } from '@commander-js/extra-typings';
 
@@ -6,6 +7,7 @@ import { wholeNumber } from '../terminal/arguments';
 import { printImportReport } from '../terminal/import-report';
 import { print, table } from '../terminal/output';
 import { withProgress } from '../terminal/progress';
+import { readAs } from '../terminal/read-as';
 
 const PHASES: Record<Phase, string> = {
   reading: 'Reading the file',
@@ -81,7 +83,11 @@ export function addImportCommands(program: Command): void {
     .option('--dry-run', 'show what would change, and change nothing')
     .option('--skip-invalid', 'take the sound rows of a file that has bad ones')
     .option('--force', 'allow a price cut of over 80%, or zeroing most of the stock')
-    .option('--counted-at <time>', 'when the stock was counted; copies shipped since are taken off')
+    .option(
+      '--counted-at <time>',
+      'when the stock was counted; copies shipped since are taken off',
+      readAs(readCountedAt),
+    )
     .option('--encoding <name>', 'the code page of a file that is not Unicode, such as windows-1257')
     .option(
       '--market <country>',
@@ -91,10 +97,8 @@ export function addImportCommands(program: Command): void {
     .addHelpText('after', HELP)
     .action(async (file, options) => {
       const { importFile } = await import('@bookstore/staff/catalogue/import');
-      const { readCountedAt } = await import('@bookstore/staff/catalogue/counted-at');
       const report = await withShop(options, async ({ db }) => {
-        const countedAt =
-          options.countedAt === undefined ? undefined : await readCountedAt(db, options.countedAt);
+        const countedAt = options.countedAt && (await countedInstant(db, options.countedAt));
         return showingPhases((onProgress) => importFile(db, file, { ...options, countedAt, onProgress }));
       });
       printImportReport(options, report);

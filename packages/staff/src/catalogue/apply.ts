@@ -1,7 +1,7 @@
 import type { Database } from '@bookstore/api/database/database';
 import { sql } from 'kysely';
 
-import { fieldsByColumn } from './columns';
+import { columnsIn, fieldsByColumn } from './columns';
 import type { ImportKind, Summary } from './report';
 
 export const UNDO_DAYS = 30;
@@ -20,22 +20,29 @@ const listOf = (columns: string[]) => sql.join(columns.map((column) => sql.id(co
 async function addBooks(db: Database): Promise<void> {
   const columns = [...fieldsByColumn.keys()];
   await sql`
-    insert into shop.books (id, isbn, ${listOf(columns)})
-    select book_id, planned.isbn, ${listOf(columns)}
-    from planned, jsonb_populate_record(null::shop.books, ${JSON.stringify(NEW_BOOK_DEFAULTS)}::jsonb || after)
-    where before is null
-    order by book_id
+    insert into shop.books (id, isbn, genres, ${listOf(columns)})
+    with added as materialized (
+      select book_id, isbn,
+        jsonb_populate_record((select jsonb_populate_record(null::shop.books, ${JSON.stringify(NEW_BOOK_DEFAULTS)})), after) as book
+      from planned where before is null order by book_id
+    ),
+    derived as materialized (
+      select list, shop.genres_of(list) as genres from (select distinct (book).subjects from added) lists (list)
+    )
+    select book_id, isbn, genres, ${sql.join(columns.map((column) => sql`(book).${sql.id(column)}`))}
+    from added left join derived on list = (book).subjects
   `.execute(db);
 }
 
 /** Names only the columns that some row changes, so that the other columns' triggers stay asleep. */
 async function editBooks(db: Database): Promise<void> {
-  const { rows } = await sql<{ name: string }>`
-    select distinct jsonb_object_keys(after) as name from planned where before is not null and store_code is null
-  `.execute(db);
-  if (rows.length === 0) return;
+  const edited = await columnsIn(
+    db,
+    sql`select after from planned where before is not null and store_code is null`,
+  );
+  if (edited.length === 0) return;
 
-  const columns = listOf(rows.map(({ name }) => name));
+  const columns = listOf(edited);
   await sql`
     update shop.books book set (${columns}) = (select ${columns} from jsonb_populate_record(book, after))
     from planned where book.id = book_id and before is not null and store_code is null

@@ -1,23 +1,26 @@
 import { valueOf, type Database } from '@bookstore/api/database/database';
-import { SHOP_TIME_ZONE } from '@bookstore/domain/locales';
-import { sql } from 'kysely';
+import { readMoment } from '@bookstore/feeds/content/values';
+import { ValueError } from '@bookstore/feeds/problems';
 import { z } from 'zod';
 
-const moments = z.iso.datetime({ local: true, offset: true });
+import { atShopTime } from '../content/shop-time';
+
 /** The clock of the computer that counted may be a little ahead. */
 const CLOCK_SLACK_MS = 60_000;
 
-/** Reads `2027-01-05 08:30` as Estonian time, and an ISO time with a zone as written. */
-export async function readCountedAt(db: Database, text: string): Promise<Date> {
-  const iso = text.replace(' ', 'T');
-  if (!moments.safeParse(iso).success) {
-    throw new Error(`--counted-at needs a date and a time, such as "2027-01-05 08:30", not "${text}".`);
+/** An instant when the text has a zone, and otherwise a moment on the shop's clock. */
+export function readCountedAt(text: string): Date | string {
+  const withZone = text.replace(' ', 'T').replace(/(T\d\d:\d\d)(?=[Z+-])/, '$1:00');
+  if (z.iso.datetime({ offset: true }).safeParse(withZone).success) return new Date(withZone);
+  if (!/[\sT]\d/.test(text))
+    throw new ValueError('needs a date and a time of day, such as "2027-01-05 08:30".');
+  return readMoment(text);
+}
+
+export async function countedInstant(db: Database, countedAt: Date | string): Promise<Date> {
+  const instant = countedAt instanceof Date ? countedAt : await valueOf(db, atShopTime(countedAt));
+  if (instant.getTime() > Date.now() + CLOCK_SLACK_MS) {
+    throw new Error('--counted-at is in the future. With no zone, it is read as Estonian time.');
   }
-  const moment = /T.*[Z+-]/.test(iso)
-    ? new Date(iso)
-    : await valueOf(db, sql<Date>`${iso}::timestamp at time zone ${SHOP_TIME_ZONE}`);
-  if (moment.getTime() > Date.now() + CLOCK_SLACK_MS) {
-    throw new Error(`--counted-at "${text}" is in the future. With no zone, it is read as Estonian time.`);
-  }
-  return moment;
+  return instant;
 }

@@ -1,6 +1,8 @@
 import type { Database } from '@bookstore/api/database/database';
 import { sql, type RawBuilder } from 'kysely';
 
+import { asJson, columnsIn } from './columns';
+
 export interface PlanOptions {
   /** When the warehouse stock was counted. Copies shipped since then are taken off. */
   countedAt?: Date | RawBuilder<Date>;
@@ -34,6 +36,7 @@ async function lockCandidates(db: Database, { countedAt, dryRun }: PlanOptions):
 }
 
 async function planEdits(db: Database, { countedAt }: PlanOptions): Promise<void> {
+  const columns = await columnsIn(db, sql`select fields from candidates`);
   await sql`
     insert into planned (isbn, book_id, before, after)
     select book.isbn, book.id, difference.before, difference.after
@@ -41,7 +44,7 @@ async function planEdits(db: Database, { countedAt }: PlanOptions): Promise<void
     join shop.books book using (id)
     left join ${shippedSince(countedAt)} shipped on shipped.book_id = book.id
     cross join lateral (
-      select to_jsonb(book), case
+      select ${asJson('book', columns)}, case
         when coalesce(fields ->> 'format', book.format::text) = 'ebook' then fields - 'stock_qty'
         when fields ? 'stock_qty' and shipped.qty is not null
           then fields || jsonb_build_object('stock_qty', greatest((fields -> 'stock_qty')::integer - shipped.qty, 0))

@@ -3,6 +3,7 @@ import { FeedError } from '@bookstore/feeds/problems';
 import { sql } from 'kysely';
 
 import { UNDO_DAYS } from './apply';
+import { asJson, columnsIn } from './columns';
 import { settle, takeTurn, type ImportOptions } from './import';
 import { shippedSince } from './plan';
 import type { ImportKind, ImportReport } from './report';
@@ -50,6 +51,7 @@ async function stageEarlierValues(
   id: number,
   appliedAt: ImportOptions['countedAt'],
 ): Promise<number> {
+  const columns = await columnsIn(db, sql`select after from shop.import_changes where import_id = ${id}`);
   const { rows } = await sql<{ total: number }>`
     with earlier as (
       select change.isbn, store_code, restored.*
@@ -59,7 +61,7 @@ async function stageEarlierValues(
       left join shop.stores store on store.code = store_code
       left join shop.store_stock shelf on shelf.book_id = book.id and shelf.store_id = store.id
       cross join lateral (
-        select to_jsonb(book) || jsonb_build_object(
+        select ${asJson('book', columns)} || jsonb_build_object(
           'stock_qty', case when store_code is null then book.stock_qty + coalesce(shipped.qty, 0) else shelf.qty end
         )
         offset 0
