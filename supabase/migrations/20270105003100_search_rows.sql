@@ -25,7 +25,11 @@ begin
 end
 $$;
 
-grant execute on function shop.page_term to shop_catalogue;
+create function shop.heading_of(title text) returns text
+language sql immutable parallel safe
+return left(shop.fold(substring(title from '^.[^(:;[]*')), 200);
+
+grant execute on function shop.page_term, shop.heading_of to shop_catalogue;
 
 -- Rewrites these books' search rows, and the counts of the words that they gain and lose.
 create function shop.index_books(book_ids uuid[]) returns void
@@ -45,7 +49,7 @@ begin
     insert into shop.search_rows (book_id, popularity, heading, title, authors, series, terms)
     select
       book.id, book.popularity,
-      left(case when book.title ~ '[(:;[]' then shop.fold(substring(book.title from '^.[^(:;[]*')) else folded.title end, 200),
+      case when book.title ~ '[(:;[]' then shop.heading_of(book.title) else left(folded.title, 200) end,
       folded.title, folded.authors, folded.series,
       array_to_tsvector(array_remove(
         string_to_array(concat_ws(

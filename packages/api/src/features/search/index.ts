@@ -2,6 +2,7 @@ import { listAuthorBooks, listSeriesBooks, searchBooks } from '@bookstore/domain
 
 import type { Feature } from '../../feature';
 import { route } from '../../http/route';
+import { klevuJobs } from './klevu/jobs';
 import { worksOf } from './pages';
 import { answerSearch } from './search';
 
@@ -11,4 +12,5 @@ export const search: Feature = {
     route(listAuthorBooks, ({ db, query }) => worksOf(db, 'author', query)),
     route(listSeriesBooks, ({ db, query }) => worksOf(db, 'series', query)),
   ],
+  jobs: klevuJobs,
 };

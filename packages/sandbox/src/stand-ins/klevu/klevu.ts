@@ -1,5 +1,43 @@
-import type { StandIn, StandInContext } from '../stand-in';
+import { Hono } from 'hono';
 
-export function startKlevu(_context: StandInContext): StandIn {
-  return { settings: {} };
+import type { StandIn, StandInContext } from '../stand-in';
+import { indexingRoutes } from './indexing';
+import { type Account, keys } from './records';
+import { searchReply } from './search';
+
+export interface KlevuStandIn extends StandIn, Account {
+  /** The settings that turn Klevu on. A sandbox leaves them out, because Postgres is the default engine. */
+  settingsToUse: Record<string, string>;
+  /** The indexing calls taken, such as `PUT /batch`. */
+  calls: string[];
+  /** Takes this many more indexing calls, then answers 429 until this is called again. */
+  throttleAfter: (calls: number) => void;
+}
+
+export function startKlevu(context: StandInContext): KlevuStandIn {
+  const account: Account = { records: new Map(), attributes: new Map() };
+  const calls: string[] = [];
+  let mostCalls = Infinity;
+
+  function onCall(call: string) {
+    if (calls.length >= mostCalls) return 'refuse';
+    calls.push(call);
+    return 'take';
+  }
+
+  return {
+    ...account,
+    settings: {},
+    settingsToUse: {
+      KLEVU_SEARCH_URL: `${context.url}/cs/v2/search`,
+      KLEVU_INDEXING_URL: `${context.url}/v2`,
+      KLEVU_API_KEY: keys.api,
+      KLEVU_REST_KEY: keys.rest,
+    },
+    routes: new Hono()
+      .post('/cs/v2/search', async (c) => c.json(searchReply(account, await c.req.json())))
+      .route('/v2', indexingRoutes(account, onCall)),
+    calls,
+    throttleAfter: (more) => void (mostCalls = calls.length + more),
+  };
 }

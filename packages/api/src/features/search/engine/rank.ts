@@ -41,6 +41,7 @@ const WEIGHT = {
   titleCovered: 2,
   surnameAndTitle: 1.5,
   sameAccents: 3.5,
+  sameLetters: 0.4,
   tenfoldPopularity: 0.45,
   inStock: 0.3,
   printed: 0.01,
@@ -70,14 +71,19 @@ function holdsAll(name: string[], terms: Term[]): boolean {
   return terms.length > 0 && terms.length <= name.length && terms.every((term) => bestWord(term, name));
 }
 
-/** "Tõde" typed so should come before "Tode", though both fold to the same word. */
-function hasSameAccents({ title, authors }: Candidate, accentedWords: string[]): boolean {
-  if (accentedWords.length === 0) return false;
-  const written = [title, ...authors].join(' ').normalize().toLowerCase();
-  return accentedWords.every((word) => written.includes(word));
+/** The query before folding, which tells "Sõda" from "Soda". */
+interface Spelling {
+  whole: string;
+  accentedWords: string[];
 }
 
-function matchOf(book: Candidate, terms: Term[], accentedWords: string[]): Match {
+function spellingScore({ title, authors }: Candidate, { whole, accentedWords }: Spelling): number {
+  const written = [title, ...authors].join('\n').normalize().toLowerCase();
+  const hasSameAccents = accentedWords.length > 0 && accentedWords.every((word) => written.includes(word));
+  return (hasSameAccents ? WEIGHT.sameAccents : 0) + (written.startsWith(whole) ? WEIGHT.sameLetters : 0);
+}
+
+function matchOf(book: Candidate, terms: Term[], spelling: Spelling): Match {
   const title = book.folded.title.split(' ');
   const headingLength = book.folded.heading.split(' ').length;
   const names = book.folded.authors.map((name) => name.split(' '));
@@ -111,7 +117,7 @@ function matchOf(book: Candidate, terms: Term[], accentedWords: string[]): Match
     WEIGHT.slip * cost -
     WEIGHT.missingWord * (terms.length - matched.length) +
     (WEIGHT.titleCovered * covered) / headingLength +
-    (hasSameAccents(book, accentedWords) ? WEIGHT.sameAccents : 0) +
+    spellingScore(book, spelling) +
     WEIGHT.tenfoldPopularity * Math.log10(1 + book.popularity) +
     (book.stockQty === 0 ? 0 : WEIGHT.inStock) +
     (book.format === 'print' ? WEIGHT.printed : 0);
@@ -132,14 +138,10 @@ export function isTitleAndExtra({ titleFit, words }: Match, terms: Term[]): bool
 
 /** The best first. Books that lack a word are left out when the query plainly means one that has them all. */
 export function rank(candidates: Candidate[], terms: Term[], query: string): Match[] {
-  const typedWords =
-    query
-      .normalize()
-      .toLowerCase()
-      .match(/\p{L}+/gu) ?? [];
-  const accentedWords = typedWords.filter((word) => /[^a-zа-я]/.test(word));
+  const whole = query.normalize().toLowerCase();
+  const accentedWords = whole.match(/\p{L}+/gu)?.filter((word) => /[^a-zа-я]/.test(word)) ?? [];
   const matches = candidates
-    .map((book) => matchOf(book, terms, accentedWords))
+    .map((book) => matchOf(book, terms, { whole, accentedWords }))
     .sort((a, b) => b.score - a.score || (a.book.id < b.book.id ? -1 : 1));
 
   const [best] = matches;
