@@ -5,25 +5,29 @@ grant execute on function extensions.levenshtein_less_equal(text, text, integer)
 
 -- A folded word in a small Latin alphabet, letter for letter, so that one slip stays one slip.
 create function shop.plain_letters(word text) returns text
-language sql immutable strict parallel safe
-return translate(word, 'абвгдежзийклмнопрстуфхцчшщыэюяіїєjywqьъ', 'abvgdezziiklmnoprstufhssssieuaiieiivk');
+language sql immutable parallel safe
+return translate(
+  -- Most words are in ASCII, and `translate` takes longer the more letters it is given.
+  case when octet_length(word) = length(word) then word
+    else translate(word, 'оаеинрсктлвдмупыязгбчйшхжюцщфэіїєьъ', 'oaeinrsktlvdmupiazgbsishzussfeiie') end,
+  'jywq', 'iivk'
+);
 
 -- A folded word's rough sound. It is the same for a Russian word and for its English, Estonian or scholarly
 -- spelling: Чехов, Chekhov, Tšehhov and Čehov all give "sehov".
 create function shop.sound_of(word text) returns text
-language sql immutable strict parallel safe
-return regexp_replace(
+language plpgsql immutable strict parallel safe set search_path = '' as $$
+declare
+  sound text := replace(replace(replace(replace(replace(
+    shop.plain_letters(word), 'zh', 'z'), 'kh', 'h'), 'ph', 'f'), 'ck', 'k'), 'x', 'ks'
+  );
+begin
+  sound := regexp_replace(sound, '(?:t*[sc]h?)+', 's', 'g');
   -- The glide before a vowel is written in some spellings and not in others, and ё is often printed as е.
-  regexp_replace(regexp_replace(
-    regexp_replace(
-      replace(replace(replace(replace(replace(
-        shop.plain_letters(word),
-        'zh', 'z'), 'kh', 'h'), 'ph', 'f'), 'ck', 'k'), 'x', 'ks'),
-      '(?:t*[sc]h?)+', 's', 'g'
-    ),
-    'i+o', 'e', 'g'), 'i+([aeu])', '\1', 'g'),
-  '([^0-9])\1+', '\1', 'g'
-);
+  sound := replace(replace(replace(replace(replace(sound, 'ii', 'i'), 'io', 'e'), 'ie', 'e'), 'ia', 'a'), 'iu', 'u');
+  return regexp_replace(sound, '([a-z])\1', '\1', 'g');
+end
+$$;
 
 -- The ways that a typed word may sound: people disagree on what c, ch, j, x and w stand for.
 create function shop.sounds_of(word text) returns text[]
@@ -144,6 +148,7 @@ declare
   completed integer;
   alike json;
   is_last boolean;
+  may_be_slip boolean;
   entries json[] := '{}';
 begin
   for place in 1..cardinality(typed_words) loop
@@ -174,11 +179,16 @@ begin
       where word <> typed
     ));
 
+    -- A word that a few books have may still be a slip, theirs or the reader's.
+    may_be_slip := case
+      when loosely then exact < 300
+      else completed < 20 and (exact = 0 or (exact < 3 and length(typed) > 4))
+    end;
+
     entries := entries || json_build_object(
       'word', typed, 'sounds', sounds, 'books', exact, 'alike', alike,
       'booksBegun', completed, 'hasMoreCompletions', completions = most_completions,
-      'near', case when length(typed) between 3 and 40 and case when loosely then exact < 300 else exact < 3 and completed < 20 end
-        then shop.words_near(typed, sounds[1]) else '[]' end,
+      'near', case when length(typed) between 3 and 40 and may_be_slip then shop.words_near(typed, sounds[1]) else '[]' end,
       'far', case when loosely and completed = 0 and length(typed) between 4 and 40
         then shop.words_far(typed) else '[]' end
     );

@@ -63,8 +63,16 @@ test('what Klevu cannot find is asked of Postgres', async () => {
 });
 
 test('price and stock come from Postgres at once, and reach Klevu with the next changes', async () => {
-  await shop.db.updateTable('books').set({ priceCents: 750, stockQty: 0 }).where('id', '=', plain.id).execute();
-  expect((await search({ q: 'mere' })).items[0]).toMatchObject({ id: plain.id, priceCents: 750, stockQty: 0 });
+  await shop.db
+    .updateTable('books')
+    .set({ priceCents: 750, stockQty: 0 })
+    .where('id', '=', plain.id)
+    .execute();
+  expect((await search({ q: 'mere' })).items[0]).toMatchObject({
+    id: plain.id,
+    priceCents: 750,
+    stockQty: 0,
+  });
   expect(await titles({ q: 'mere', inStock: 'true' })).toEqual([famous.title]);
 
   klevu.calls.length = 0;

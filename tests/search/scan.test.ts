@@ -81,7 +81,10 @@ test('a record with only a title is enough', async () => {
 
 test('another book in Google’s answer is passed over', async () => {
   const other = { title: 'Other', industryIdentifiers: listing('9780140013993') };
-  google.volumes.set('9780441014989', [other, { title: 'Right', industryIdentifiers: listing('0441014984') }]);
+  google.volumes.set('9780441014989', [
+    other,
+    { title: 'Right', industryIdentifiers: listing('0441014984') },
+  ]);
   expect(await lookUp('9780441014989')).toMatchObject({ outside: { title: 'Right' } });
   expect(await refusal(known(other))).toMatchObject({ code: 'book_not_found' });
 });

@@ -12,7 +12,8 @@ afterAll(shop.close);
 type Query = RequestOf<typeof searchBooks>['query'];
 const search = (q: string, more: Query = {}) => shop.guest.call(searchBooks, { query: { q, ...more } });
 const titles = async (q: string, more?: Query) => (await search(q, more)).items.map(({ title }) => title);
-const add = (title: string, author: string, more: NewBook = {}) => shop.addBook({ title, authors: [author], ...more });
+const add = (title: string, author: string, more: NewBook = {}) =>
+  shop.addBook({ title, authors: [author], ...more });
 
 await add('Tõde ja õigus I', 'A. H. Tammsaare', { series: 'Tõde ja õigus', seriesNumber: 1, year: 1990 });
 await add('Tõde ja õigus X', 'A. H. Tammsaare', { series: 'Tõde ja õigus', seriesNumber: 10, popularity: 9 });
@@ -70,9 +71,12 @@ describe('finds the book', () => {
     expect((await titles(query))[0]).toBe(title);
   });
 
-  test.each(['978-1-78330-350-2', 'ISBN 1783303506', '9781783303502 51299'])('alone by ISBN %s', async (isbn) => {
-    expect(await titles(isbn)).toEqual(['Elmet']);
-  });
+  test.each(['978-1-78330-350-2', 'ISBN 1783303506', '9781783303502 51299'])(
+    'alone by ISBN %s',
+    async (isbn) => {
+      expect(await titles(isbn)).toEqual(['Elmet']);
+    },
+  );
 
   test.each(["assassin's", 'assassin’s', 'assassins'])('with either apostrophe from %s', async (query) => {
     expect((await titles(query)).sort()).toEqual(["Assassin's Fate", 'Assassin’s Apprentice']);
@@ -191,8 +195,17 @@ test('refuses a query past 200 characters', async () => {
 });
 
 test('no text makes an error, as a book or as a query', async () => {
-  const pieces = fc.constantFrom(...'\'\\&|!:*(){}",%_#@ \0\nxõёﷺ', 'kross', 'ja', 'x'.repeat(60), 'щ'.repeat(45));
-  const text = fc.string({ unit: fc.oneof(pieces, fc.string({ unit: 'binary', maxLength: 1 })), maxLength: 30 });
+  const pieces = fc.constantFrom(
+    ...'\'\\&|!:*(){}",%_#@ \0\nxõёﷺ',
+    'kross',
+    'ja',
+    'x'.repeat(60),
+    'щ'.repeat(45),
+  );
+  const text = fc.string({
+    unit: fc.oneof(pieces, fc.string({ unit: 'binary', maxLength: 1 })),
+    maxLength: 30,
+  });
   await fc.assert(
     fc.asyncProperty(text, async (raw) => {
       const storable = `z${raw.replaceAll('\0', '')}`.repeat(9);
@@ -210,7 +223,12 @@ describe('among thousands of matches', () => {
       insert into shop.books (isbn, title, language, price_cents, stock_qty, popularity)
       select '9793' || lpad(n::text, 9, '0'), 'Lugu ' || n, 'et', 2000, 0, n from generate_series(1, 7000) as n
     `);
-    await add('Väike lugu', 'Keegi', { language: 'fi', format: 'ebook', priceCents: 5, subjects: ['poetry'] });
+    await add('Väike lugu', 'Keegi', {
+      language: 'fi',
+      format: 'ebook',
+      priceCents: 5,
+      subjects: ['poetry'],
+    });
     const filters: Query[] = [
       { language: 'fi' },
       { format: 'ebook' },

@@ -39,7 +39,8 @@ function pickVolume(volumes: z.infer<typeof volumeSchema>[], isbn: string): Outs
     const isbns = industryIdentifiers.flatMap(({ identifier }) => parseIsbn(identifier) ?? []);
     return title ? { ...volume, title, isbns } : [];
   });
-  const volume = titled.find(({ isbns }) => isbns.includes(isbn)) ?? titled.find(({ isbns }) => isbns.length === 0);
+  const volume =
+    titled.find(({ isbns }) => isbns.includes(isbn)) ?? titled.find(({ isbns }) => isbns.length === 0);
   if (!volume) return null;
 
   const thumbnail = volume.imageLinks?.thumbnail?.replace(/^http:/, 'https:');

@@ -45,7 +45,10 @@ const ATTRIBUTES = [
 const acceptedSchema = z.object({ errors: z.array(z.unknown()).max(0).nullish() });
 
 function offerAttributes({ priceCents, oldPriceCents, inStock }: KlevuOffer) {
-  return { price: { EUR: { defaultPrice: euros(oldPriceCents ?? priceCents), salePrice: euros(priceCents) } }, inStock };
+  return {
+    price: { EUR: { defaultPrice: euros(oldPriceCents ?? priceCents), salePrice: euros(priceCents) } },
+    inStock,
+  };
 }
 
 function recordOf(book: KlevuBook, shopUrl: string) {
@@ -86,7 +89,13 @@ export function klevuIndex(config: KlevuSettings): KlevuIndex {
       'X-KLEVU-AUTH-ALGO': 'HmacSHA384',
       'Content-Type': 'application/json',
     };
-    const signed = [method, url.pathname, '', ...Object.entries(headers).map((header) => header.join('=')), body];
+    const signed = [
+      method,
+      url.pathname,
+      '',
+      ...Object.entries(headers).map((header) => header.join('=')),
+      body,
+    ];
     const signature = createHmac('sha384', config.KLEVU_REST_KEY).update(signed.join('\n')).digest('base64');
     await call(NAME, url, jsonOf(acceptedSchema), {
       method,
@@ -98,8 +107,14 @@ export function klevuIndex(config: KlevuSettings): KlevuIndex {
 
   return {
     declareAttributes: () => send('PUT', '/attributes', ATTRIBUTES),
-    put: (books, shopUrl) => send('PUT', '/batch', books.map((book) => recordOf(book, shopUrl))),
-    updateOffers: (offers) => send('PATCH', '/batch', Object.fromEntries(offers.map((offer) => [offer.id, patchOf(offer)]))),
+    put: (books, shopUrl) =>
+      send(
+        'PUT',
+        '/batch',
+        books.map((book) => recordOf(book, shopUrl)),
+      ),
+    updateOffers: (offers) =>
+      send('PATCH', '/batch', Object.fromEntries(offers.map((offer) => [offer.id, patchOf(offer)]))),
     remove: (ids) => send('PUT', '/batch/delete', { ids }),
   };
 }

@@ -30,9 +30,14 @@ const replySchema = z.object({
   // Klevu reports some failures here, under HTTP 200.
   meta: z.object({ responseCode: z.literal(200) }),
   queryResults: z.tuple([
-    z.object({ meta: z.object({ totalResultsFound: z.int() }), records: z.array(z.object({ id: z.string() })) }),
+    z.object({
+      meta: z.object({ totalResultsFound: z.int() }),
+      records: z.array(z.object({ id: z.string() })),
+    }),
   ]),
-  suggestionResults: z.array(z.object({ suggestions: z.array(z.object({ suggest: z.string() })) })).default([]),
+  suggestionResults: z
+    .array(z.object({ suggestions: z.array(z.object({ suggest: z.string() })) }))
+    .default([]),
 });
 
 function filtersOf({ format, language, genre, minPriceCents, maxPriceCents }: SearchFilters) {
@@ -44,7 +49,10 @@ function filtersOf({ format, language, genre, minPriceCents, maxPriceCents }: Se
   ];
 }
 
-async function ask(config: KlevuSettings, { query, filters, sort, offset, limit }: KlevuQuery): Promise<KlevuResults> {
+async function ask(
+  config: KlevuSettings,
+  { query, filters, sort, offset, limit }: KlevuQuery,
+): Promise<KlevuResults> {
   const settings = {
     query: { term: query },
     typeOfRecords: ['KLEVU_PRODUCT'],
@@ -60,16 +68,26 @@ async function ask(config: KlevuSettings, { query, filters, sort, offset, limit 
     json: {
       context: { apiKeys: [config.KLEVU_API_KEY] },
       recordQueries: [
-        { id: 'books', typeOfRequest: 'SEARCH', settings, filters: { applyFilters: { filters: filtersOf(filters) } } },
+        {
+          id: 'books',
+          typeOfRequest: 'SEARCH',
+          settings,
+          filters: { applyFilters: { filters: filtersOf(filters) } },
+        },
       ],
-      suggestions: offset > 0 ? [] : [{ id: 'phrases', typeOfRequest: 'AUTO_SUGGESTIONS', query, limit: MOST_SUGGESTIONS }],
+      suggestions:
+        offset > 0
+          ? []
+          : [{ id: 'phrases', typeOfRequest: 'AUTO_SUGGESTIONS', query, limit: MOST_SUGGESTIONS }],
     },
   });
   const [{ meta, records }] = queryResults;
   return {
     ids: records.map(({ id }) => id),
     total: meta.totalResultsFound,
-    suggestions: (suggestionResults[0]?.suggestions ?? []).map(({ suggest }) => suggest.replace(/<\/?b>/g, '')),
+    suggestions: (suggestionResults[0]?.suggestions ?? []).map(({ suggest }) =>
+      suggest.replace(/<\/?b>/g, ''),
+    ),
   };
 }
 

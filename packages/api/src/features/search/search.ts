@@ -28,7 +28,10 @@ async function byIsbn(db: Database, isbn: string): Promise<Found> {
 }
 
 /** Klevu's prices and stock lag behind ours, and it knows nothing of works. */
-function stillPassing(hits: SearchHit[], { minPriceCents = 0, maxPriceCents = Infinity, inStock }: SearchFilters) {
+function stillPassing(
+  hits: SearchHit[],
+  { minPriceCents = 0, maxPriceCents = Infinity, inStock }: SearchFilters,
+) {
   return hits
     .filter(({ priceCents }) => priceCents >= minPriceCents && priceCents <= maxPriceCents)
     .filter(({ stockQty }) => inStock !== 'true' || stockQty !== 0)
@@ -40,7 +43,9 @@ export async function answerSearch(
   { q, sort, limit, cursor, ...filters }: InputOf<typeof searchBooks>['query'],
 ): Promise<SearchReply> {
   if ([...q].length > MAX_QUERY_LENGTH) {
-    throw new Refusal('query_too_long', { detail: `A search may have at most ${MAX_QUERY_LENGTH} characters.` });
+    throw new Refusal('query_too_long', {
+      detail: `A search may have at most ${MAX_QUERY_LENGTH} characters.`,
+    });
   }
   const db = shop.catalogue;
   const query = q.replace(/[\p{Control}\p{Surrogate}]/gu, ' ').trim();

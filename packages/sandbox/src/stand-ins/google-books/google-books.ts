@@ -27,7 +27,8 @@ export function startGoogleBooks(context: StandInContext): GoogleBooksStandIn {
   const routes = new Hono().get('/volumes', (c) => {
     const isbn = c.req.query('q')?.replace(/^isbn:/, '') ?? '';
     asked.push(isbn);
-    if (c.req.query('key') !== API_KEY) return c.json({ error: { code: 400, message: 'API key not valid.' } }, 400);
+    if (c.req.query('key') !== API_KEY)
+      return c.json({ error: { code: 400, message: 'API key not valid.' } }, 400);
     if (refusal) return c.json({ error: { code: refusal, message: 'Quota exceeded.' } }, refusal);
 
     const items = volumes.get(isbn)?.map((volumeInfo) => ({ kind: 'books#volume', volumeInfo }));

@@ -21,10 +21,15 @@ async function isSigned({ req }: Context): Promise<boolean> {
 }
 
 /** `onCall` hears each signed call, and may refuse it as Klevu does under load. */
-export function indexingRoutes({ records, attributes }: Account, onCall: (call: string) => 'take' | 'refuse'): Hono {
+export function indexingRoutes(
+  { records, attributes }: Account,
+  onCall: (call: string) => 'take' | 'refuse',
+): Hono {
   const isDeclared = (name: string) => STANDARD_ATTRIBUTES.includes(name) || attributes.has(name);
   const batchSchema = z
-    .array(recordSchema.refine((record) => Object.keys(record.attributes).every(isDeclared), 'Unknown attribute'))
+    .array(
+      recordSchema.refine((record) => Object.keys(record.attributes).every(isDeclared), 'Unknown attribute'),
+    )
     .max(BATCH);
 
   const accepting =

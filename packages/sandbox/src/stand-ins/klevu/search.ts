@@ -21,7 +21,12 @@ const requestSchema = z.object({
   context: z.object({ apiKeys: z.tuple([z.literal(keys.api)]) }),
   recordQueries: z.array(querySchema),
   suggestions: z.array(
-    z.object({ id: z.string(), typeOfRequest: z.literal('AUTO_SUGGESTIONS'), query: z.string(), limit: z.int() }),
+    z.object({
+      id: z.string(),
+      typeOfRequest: z.literal('AUTO_SUGGESTIONS'),
+      query: z.string(),
+      limit: z.int(),
+    }),
   ),
 });
 
@@ -45,7 +50,8 @@ function matching({ records, attributes }: Account, term: string): KlevuRecord[]
 }
 
 function passes(record: KlevuRecord, { key, values }: z.infer<typeof filterSchema>): boolean {
-  if (key === 'klevu_price') return priceOf(record) >= Number(values[0]) && priceOf(record) <= Number(values[1]);
+  if (key === 'klevu_price')
+    return priceOf(record) >= Number(values[0]) && priceOf(record) <= Number(values[1]);
   return values.some((value) => [record.attributes[key]].flat().includes(value));
 }
 

@@ -71,7 +71,10 @@ function passJob(kind: 'feed' | 'changes', isDue: (db: Database) => Promise<bool
 
 /** Whether Klevu has had the whole catalogue at least once. */
 export function isFed(db: Database): Promise<boolean> {
-  return valueOf(db, sql`exists (select from shop.klevu_passes where kind = 'feed' and finished_at is not null)`);
+  return valueOf(
+    db,
+    sql`exists (select from shop.klevu_passes where kind = 'feed' and finished_at is not null)`,
+  );
 }
 
 function isFeedDue(db: Database): Promise<boolean> {
