@@ -97,8 +97,8 @@ begin
   end if;
   perform shop.lock_catalogue();
 
-  for first in 1..cardinality(book_ids) by slice_size loop
-    perform shop.write_search_rows(book_ids[first:first + slice_size - 1]);
+  for place in 1..cardinality(book_ids) by slice_size loop
+    perform shop.write_search_rows(book_ids[place:place + slice_size - 1]);
   end loop;
 
   -- Every search would read through the entries that are still pending.
