@@ -3,19 +3,21 @@ create type shop.age_band as enum ('0-5', '6-9', '10-13', '14-17', 'adult');
 
 -- Lower-case words without accents or punctuation. ё becomes е, but й is a letter of its own.
 create function shop.fold(original text) returns text
-language sql immutable strict parallel safe
-return btrim(regexp_replace(
-  regexp_replace(
-    replace(replace(replace(
-      translate(
-        replace(lower(normalize(original, nfkd) collate pg_c_utf8), U&'и\0306', 'й'),
-        'øłđı''’‘ʼ`', 'oldi'
-      ),
-      'ß', 'ss'), 'æ', 'ae'), 'œ', 'oe'),
-    '[\u0300-\u036f\u00ad]', '', 'g'
-  ),
-  '[^[:alnum:]]+', ' ', 'g'
-));
+language plpgsql immutable strict parallel safe set search_path = '' as $$
+declare
+  folded text collate pg_c_utf8 := lower(original collate pg_c_utf8);
+begin
+  -- Most text is plain English or Russian with no apostrophe, and skips the slow steps.
+  if folded ~ '[^ -&(-_a-~а-я]' then
+    folded := replace(lower(normalize(original, nfkd) collate pg_c_utf8), U&'и\0306', 'й');
+    folded := translate(folded, 'øłđı''’‘ʼ`', 'oldi');
+    folded := replace(replace(replace(folded, 'ß', 'ss'), 'æ', 'ae'), 'œ', 'oe');
+    folded := regexp_replace(folded, '[\u0300-\u036f\u00ad]', '', 'g');
+  end if;
+  -- Each match has a cost, so a single space is not matched.
+  return btrim(regexp_replace(folded, '[^[:alnum:]]{2,}|[^[:alnum:] ]', ' ', 'g'));
+end
+$$;
 
 grant execute on function shop.fold to shop_catalogue, anon, authenticated;
 

@@ -4,6 +4,8 @@ import type { Locale } from '@bookstore/domain/locales';
 import type pg from 'pg';
 import type { Random } from 'random-js';
 
+import type { ObjectStore } from '../stand-ins/storage/objects';
+
 /** `small` has the real titles and a few hundred invented ones, for tests. */
 export type DemoSize = 'full' | 'small' | 'empty';
 
@@ -31,6 +33,8 @@ export interface Demo {
   random: Random;
   /** The sandbox's settings, the stand-ins' addresses included. */
   settings: Record<string, string | undefined>;
+  /** What the Cloud Storage stand-in holds. */
+  objects: ObjectStore;
   /** The editions of the real titles, the best known first. */
   knownBooks: DemoBook[];
   readers: DemoReader[];

@@ -20,10 +20,11 @@ export interface SeedOptions {
   databaseUrl: string;
   size: DemoSize;
   settings: Demo['settings'];
+  objects: Demo['objects'];
   onProgress?: (label: string, fraction: number) => void;
 }
 
-async function fillShop(db: pg.Client, { size, settings, onProgress }: SeedOptions): Promise<void> {
+async function fillShop(db: pg.Client, { size, settings, objects, onProgress }: SeedOptions): Promise<void> {
   await seedStores(db);
   if (size === 'empty') return;
 
@@ -39,7 +40,7 @@ async function fillShop(db: pg.Client, { size, settings, onProgress }: SeedOptio
 
   const accountId = await signUpDemoAccount(settings);
   const readers = await seedReaders(db, random, knownBooks, COUNTS[size].readers);
-  const demo: Demo = { db, random, settings, knownBooks, readers, accountId };
+  const demo: Demo = { db, random, settings, objects, knownBooks, readers, accountId };
   const steps = {
     'Starting offers': seedOffers,
     'Curating lists': seedLists,
