@@ -61,6 +61,7 @@ export class PageDriver {
 
   static async load(page: Page, book: string | Uint8Array): Promise<PageDriver> {
     const { html, hostScript } = await (built ??= build());
+    await page.goto('about:blank');
     await page.setContent(HOST_PAGE);
     await page.addScriptTag({ content: hostScript });
     const mimeType = 'application/epub+zip';
@@ -89,13 +90,22 @@ export class PageDriver {
   }
 
   async events<Type extends ReaderEvent['type']>(type: Type): Promise<EventOf<Type>[]> {
-    const events = await this.page.evaluate((wanted) => window.host.events.filter((it) => it.type === wanted), type);
+    const events = await this.page.evaluate(
+      (wanted) => window.host.events.filter((it) => it.type === wanted),
+      type,
+    );
     return events as EventOf<Type>[];
   }
 
   /** Does something, and gives the event that it causes. */
-  async after<Type extends ReaderEvent['type']>(type: Type, action: () => Promise<unknown>): Promise<EventOf<Type>> {
-    const waiting = await this.page.evaluateHandle((wanted) => ({ event: window.host.nextEvent(wanted) }), type);
+  async after<Type extends ReaderEvent['type']>(
+    type: Type,
+    action: () => Promise<unknown>,
+  ): Promise<EventOf<Type>> {
+    const waiting = await this.page.evaluateHandle(
+      (wanted) => ({ event: window.host.nextEvent(wanted) }),
+      type,
+    );
     await action();
     return (await waiting.evaluate(({ event }) => event)) as EventOf<Type>;
   }

@@ -17,7 +17,7 @@ const RENAMED: Record<string, string> = {
 const FIXED_SIZE = /(\bfont(?:-size)?\s*:[^;{}/\d.]*)([\d.]+)(px|pt)\b/gi;
 const KEYWORD_SIZE = /(\bfont-size\s*:\s*)((?:xx?-)?(?:small|large)|medium)\b/gi;
 const PAGE_BREAK = /\b(?:page-)?break-(before|after)\s*:\s*(?:always|page|left|right|recto|verso)\b/gi;
-const GENERIC_SERIF = /(\bfont-family\s*:[^;{}]*?)(?<![\w"'-])serif\b(?![\w\s]*["'])/gi;
+const GENERIC_SERIF = /(\bfont-family\s*:(?:[^;{}]*,)?\s*)serif(?=\s*(?:[;},!]|$))/gi;
 
 /** Gives the properties that EPUB 3.0 prefixed their standard names. */
 export function unprefix(css: string): string {

@@ -1,0 +1,143 @@
+import { createHash, randomBytes } from 'node:crypto';
+import { readFileSync, writeFileSync } from 'node:fs';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+
+import { expect, test } from '@playwright/test';
+
+import { pageColours } from '../packages/reader/src/settings';
+import { IDENTIFIER, makeEpub, xhtml } from '../packages/reader/test/make-epub';
+import { PageDriver } from '../packages/reader/test/page-driver';
+
+const PIXEL = Buffer.from('R0lGODlhAQABAIAAAP8AAAAAACwAAAAAAQABAAACAkQBADs=', 'base64');
+const MEGABYTE = 1024 * 1024;
+
+const encryption = (algorithm: string, uri: string) => ({
+  'META-INF/encryption.xml': `<encryption xmlns:e="http://www.w3.org/2001/04/xmlenc#"><e:EncryptedData>
+    <e:EncryptionMethod Algorithm="${algorithm}"/><e:CipherData><e:CipherReference URI="${uri}"/></e:CipherData>
+  </e:EncryptedData></encryption>`,
+});
+
+const rgb = (hex: string): string => `rgb(${Array.from(Buffer.from(hex.slice(1), 'hex')).join(', ')})`;
+
+test('a book’s scripts never run and it reaches no server', async ({ page }) => {
+  let connections = 0;
+  const server = createServer((_, response) => response.end()).on('connection', () => connections++);
+  await new Promise<void>((resolve) => server.listen(0, '127.0.0.1', resolve));
+  const url = `http://127.0.0.1:${(server.address() as AddressInfo).port}/`;
+  const run = 'top.document.title = "ran"';
+  const head = `<script>${run}</script><meta http-equiv="refresh" content="0;url=${url}"/><base href="${url}"/>
+    <link rel="stylesheet" href="${url}"/><link rel="preconnect" href="${url}"/>
+    <style>@import "${url}"; p { background: url(${url}); border-image: image-set("${url}" 1x) }</style>`;
+  const body = `<p onclick='${run}'>Tekst</p><img src="${url}" srcset="${url} 2x" onerror='${run}'/>
+    <script src="${url}"></script><iframe src="${url}"></iframe><object data="${url}"></object>
+    <video src="${url}" poster="${url}"></video><form action="${url}"><button>Saada</button></form>
+    <svg xmlns="http://www.w3.org/2000/svg" onload='${run}'><script>${run}</script><image href="${url}"/></svg>
+    <a href='javascript:${run}'>Vajuta</a> <a href="${url}" ping="${url}">Veeb</a>`;
+  const reader = await PageDriver.load(page, await makeEpub({ chapters: [{ head, body }] }));
+  await reader.open();
+
+  for (const text of ['Saada', 'Vajuta', 'Tekst']) await reader.text.getByText(text).dispatchEvent('click');
+  await reader.after('link', () => reader.text.getByText('Veeb').tap());
+  expect(await reader.events('link')).toEqual([{ type: 'link', url }]);
+  // The policy holds by itself, should anything get past the copying.
+  await reader.text.evaluate(
+    ([code, src]) =>
+      new Promise((onerror) => {
+        document.body.append(Object.assign(document.createElement('script'), { text: code }));
+        document.body.append(Object.assign(new Image(), { src, onerror }));
+      }),
+    [run, url],
+  );
+  server.close();
+  expect(await page.title()).toBe('');
+  expect(connections).toBe(0);
+});
+
+test('the theme and font size win over the book’s, and pictures keep their colours and zoom', async ({
+  page,
+}) => {
+  const head = '<style>#a { color: #000 !important; font-size: 12pt } body { background: #fff }</style>';
+  const body = `<p id="a">Must</p><p style="background: #fff !important">Valge</p>
+    <img src="../red.gif" alt="Punane" style="width: 100%"/>`;
+  const reader = await PageDriver.load(
+    page,
+    await makeEpub({ chapters: [{ head, body }], files: { 'OEBPS/red.gif': PIXEL } }),
+  );
+  await reader.open({ settings: { theme: 'dark', fontSize: 24 } });
+
+  for (const element of await reader.text.locator('body, p').all()) {
+    await expect(element).toHaveCSS('color', rgb(pageColours.dark.ink));
+    await expect(element).toHaveCSS('background-color', 'rgba(0, 0, 0, 0)');
+    await expect(element).toHaveCSS('font-size', '24px');
+  }
+  await expect(reader.reader.locator('html')).toHaveCSS('background-color', rgb(pageColours.dark.paper));
+  await expect(reader.text.getByRole('img')).toHaveCSS('filter', 'none');
+  await reader.text.getByRole('img').tap();
+  await expect(reader.reader.getByRole('img', { name: 'Punane' })).toBeVisible();
+});
+
+test('obfuscated fonts are restored, and DRM is refused', async ({ page }) => {
+  const font = readFileSync('node_modules/@fontsource/literata/files/literata-greek-400-normal.woff2');
+  const head =
+    '<style>@font-face { font-family: Own; src: url(../own.woff2) } p { font-family: Own }</style>';
+  const chapters = [{ head, body: '<p>λόγος</p>' }];
+  for (const [algorithm, key, length] of [
+    ['http://www.idpf.org/2008/embedding', createHash('sha1').update(IDENTIFIER).digest(), 1040],
+    ['http://ns.adobe.com/pdf/enc#RC', Buffer.from(IDENTIFIER.slice(9).replaceAll('-', ''), 'hex'), 1024],
+  ] as const) {
+    const masked = font.map((byte, at) => (at < length ? byte ^ key[at % key.length]! : byte));
+    const files = { 'OEBPS/own.woff2': masked, ...encryption(algorithm, 'OEBPS/own.woff2') };
+    const reader = await PageDriver.load(page, await makeEpub({ chapters, files }));
+    await reader.open();
+    const status = reader.text.evaluate(
+      () => Array.from(document.fonts).find((face) => face.family === 'Own')?.status,
+    );
+    expect(await status).toBe('loaded');
+  }
+
+  const files = encryption('http://www.w3.org/2001/04/xmlenc#aes128-cbc', 'OEBPS/text/c1.xhtml');
+  const reader = await PageDriver.load(page, await makeEpub({ chapters, files }));
+  await reader.open();
+  expect(await reader.events('failed')).toMatchObject([{ failure: 'locked' }]);
+});
+
+test('a damaged or oversized book is refused, and a damaged chapter is only skipped', async ({ page }) => {
+  const chapters = ['<p>Üks</p>', '<p>Kaks</p>', '<p>Kolm</p>'];
+  const good = Buffer.from(await makeEpub({ chapters }));
+  const declaring = (name: string, size: number): Buffer => {
+    const bytes = Buffer.from(good);
+    bytes.writeUInt32LE(size, bytes.lastIndexOf(name) - 22);
+    return bytes;
+  };
+  for (const [bytes, failure] of [
+    [good.subarray(0, good.length / 2), 'damaged'],
+    [await makeEpub({ chapters, files: { 'OEBPS/book.opf': '<package' } }), 'damaged'],
+    [declaring('OEBPS/book.opf', 65 * MEGABYTE), 'too-large'],
+  ] as const) {
+    const reader = await PageDriver.load(page, bytes);
+    await reader.open();
+    expect(await reader.events('failed')).toMatchObject([{ failure }]);
+  }
+
+  // It unpacks to more than it says, as a zip bomb would.
+  const reader = await PageDriver.load(page, declaring('OEBPS/text/c2.xhtml', xhtml('').length));
+  await reader.open();
+  expect(await reader.turn()).toMatchObject({ layout: 'unreadable' });
+  expect(await reader.turn()).toMatchObject({ layout: 'reflowable', excerpt: 'Kolm' });
+});
+
+test('a 200 MB picture book opens by reading only the page that is shown', async ({ page }, testInfo) => {
+  const picture = Buffer.concat([PIXEL, randomBytes(4 * MEGABYTE)]);
+  const numbers = Array.from({ length: 50 }, (_, index) => index);
+  const path = testInfo.outputPath('pictures.epub');
+  const chapters = numbers.map((number) => `<img src="../${number}.gif" alt="Pilt ${number}"/>`);
+  const files = Object.fromEntries(numbers.map((number) => [`OEBPS/${number}.gif`, picture]));
+  writeFileSync(path, await makeEpub({ chapters, files }));
+
+  const reader = await PageDriver.load(page, path);
+  await reader.open({ cfi: 'epubcfi(/6/80!/4/2)' });
+  await expect(reader.text.getByRole('img', { name: 'Pilt 39' })).toHaveJSProperty('naturalWidth', 1);
+  expect(await page.evaluate(() => window.host.bytesRead)).toBeLessThan(5 * MEGABYTE);
+  expect(await page.evaluate(() => window.host.longestMessage)).toBeLessThan(MEGABYTE);
+});
