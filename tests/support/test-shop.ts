@@ -9,7 +9,7 @@ import { messageOf, type Log } from '@bookstore/api/log';
 import { startLocalShop, type LocalShop, type LocalShopOptions } from '@bookstore/cli/host/local-shop';
 import { withClient } from '@bookstore/sandbox/database/client';
 import type { DemoSize } from '@bookstore/sandbox/demo/demo';
-import { API_PATH } from '@bookstore/sandbox/gateway';
+import { API_PATH } from '@bookstore/domain/hosting';
 
 import { addBook, type BookRow, type NewBook } from './books';
 import { createCaller, type Caller, type Sql } from './caller';

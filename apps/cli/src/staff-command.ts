@@ -1,9 +1,12 @@
 import { resolve } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 
+import { checkSchema } from '@bookstore/api/database/schema-version';
+import { errorsOnly } from '@bookstore/api/log';
 import { readSettingsOnUse } from '@bookstore/api/settings';
 import { openShop, type Shop } from '@bookstore/api/shop';
 import { holdsShop } from '@bookstore/sandbox/data-folder';
+import { migrationVersions } from '@bookstore/sandbox/database/migrate';
 import { FolderInUse, holderOf, type SettingsRecord } from '@bookstore/sandbox/folder-lock';
 import type { Command } from '@commander-js/extra-typings';
 
@@ -29,7 +32,7 @@ interface Target {
 }
 
 /** Joins a running sandbox, or starts a stopped one for as long as the command takes. */
-async function openSandbox(folder: string): Promise<Target> {
+export async function openSandbox(folder: string): Promise<Target> {
   for (;;) {
     const holder = await holderOf(folder);
     if (holder?.settings) return { settings: holder.settings };
@@ -60,8 +63,8 @@ export async function withShop<Result>(
       ? { settings: {} }
       : await openSandbox(resolve(data ?? defaultDataFolder));
   try {
-    const shop = openShop(readSettingsOnUse({ ...process.env, ...target.settings }));
-    return await work(shop).finally(() => shop.close());
+    const shop = openShop(readSettingsOnUse({ ...process.env, ...target.settings }), errorsOnly);
+    return await checkSchema(shop.db, migrationVersions()).then(() => work(shop)).finally(shop.close);
   } finally {
     await target.close?.();
   }

@@ -1,32 +1,60 @@
+import { API_PATH } from '@bookstore/domain/hosting';
 import { Hono } from 'hono';
+import { cors } from 'hono/cors';
 
+import type { Feature } from './feature';
 import { features } from './features';
+import { billing } from './features/billing';
+import { cart } from './features/cart';
+import { delivery } from './features/delivery';
+import { operations } from './features/operations';
+import { orders } from './features/orders';
+import type { Connection } from './http/caller';
+import { door } from './http/door';
 import { describeApi } from './http/openapi';
 import { Refusal } from './http/refusal';
 import { publicReply } from './http/reply';
+import type { Route } from './http/route';
+import type { Importance } from './http/shedding';
 import type { Shop } from './shop';
 
-/** The whole API, with no path prefix. Each host mounts it where its requests arrive. */
-export function createApp(shop: Shop): Hono {
-  const app = new Hono();
-  const routes = features.flatMap((feature) => feature.routes);
+export type App = Hono<{ Bindings: Connection }>;
+
+const essential = new Set([billing, cart, delivery, operations, orders].flatMap((feature) => feature.routes));
+
+function importanceOf(route: Route): Importance {
+  const { access } = route.endpoint;
+  if (access === 'signed' || essential.has(route)) return 'essential';
+  return access === 'public' ? 'browsing' : 'personal';
+}
+
+interface AppOptions {
+  /** Where this host's requests arrive. */
+  prefix?: string;
+  /** Routes that only this host has. */
+  extra?: Feature[];
+}
+
+/** The whole API, the same on every host. */
+export function createApp(shop: Shop, { prefix = API_PATH, extra = [] }: AppOptions = {}): App {
+  const app: App = new Hono<{ Bindings: Connection }>().basePath(prefix);
+  const routes = [...features, ...extra].flatMap((feature) => feature.routes);
 
   for (const route of routes) {
     const { method, path } = route.endpoint;
-    app.on(method, path.replace(/\{(\w+)\}/g, ':$1'), (context) => route.respond(context, shop));
+    app.on(method, path.replace(/\{(\w+)\}/g, ':$1'), door(shop, `${method} ${path}`, importanceOf(route), route.respond));
   }
 
   let description: object | undefined;
-  app.get('/openapi.json', (context) => {
-    description ??= describeApi(routes.map((route) => route.endpoint));
-    return publicReply(description, context.req);
-  });
+  app.get(
+    '/openapi.json',
+    door(shop, 'GET /openapi.json', 'browsing', (context) => {
+      description ??= describeApi(routes.map((route) => route.endpoint));
+      return Promise.resolve(publicReply(description, context.req));
+    }),
+  );
 
-  app.notFound(() => new Refusal('not_found').toResponse());
-  app.onError((cause, context) => {
-    if (cause instanceof Refusal) return cause.toResponse();
-    shop.log.error('request_failed', cause, { method: context.req.method, path: context.req.path });
-    return new Refusal('internal_error').toResponse();
-  });
+  app.options('*', cors({ maxAge: 86_400 }));
+  app.notFound(door(shop, 'unknown', 'browsing', () => Promise.reject(new Refusal('not_found'))));
   return app;
 }

@@ -1,8 +1,10 @@
-import { type Environment, parseSettings } from '@bookstore/vendors/settings';
+import { type Environment, parseSettings, SettingsError } from '@bookstore/vendors/settings';
+import { vendorsInUse } from '@bookstore/vendors/vendors';
 import { z } from 'zod';
 
 const address = z.url({ protocol: /^https?$/ }).transform((url) => url.replace(/\/+$/, ''));
 const databaseUrl = z.url({ protocol: /^postgres(ql)?$/ });
+const secret = z.string().min(32);
 
 export const settingsSchema = z.object({
   DATABASE_URL: databaseUrl,
@@ -10,12 +12,18 @@ export const settingsSchema = z.object({
   CATALOGUE_DATABASE_URL: databaseUrl,
   DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(10),
   SUPABASE_URL: address,
-  SUPABASE_PUBLISHABLE_KEY: z.string(),
+  SUPABASE_PUBLISHABLE_KEY: z
+    .string()
+    .refine((key) => !key.startsWith('sb_secret_'), 'is a secret key, and this one is shown to everyone'),
   /** Only for an Auth server that signs with a shared secret. Otherwise its JWKS is used. */
-  SUPABASE_JWT_SECRET: z.string().min(32).optional(),
+  SUPABASE_JWT_SECRET: secret.optional(),
   /** Where the web app is: links in e-mails and the return from the payment page lead there. */
   PUBLIC_URL: address,
-  JOBS_SECRET: z.string().min(32),
+  JOBS_SECRET: secret.optional(),
+  METRICS_TOKEN: secret.optional(),
+  MIN_APP_VERSION: z.string().regex(/^\d+\.\d+\.\d+$/, 'expected a version such as 1.4.0').optional(),
+  CLIENT_ADDRESS_HEADER: z.string().regex(/^[\w-]+$/, 'expected the name of a header').optional(),
+  PROXY_HOPS: z.coerce.number().int().min(1).default(1),
   SANDBOX: z.stringbool().default(false),
 });
 
@@ -36,4 +44,38 @@ export function readSettingsOnUse(given: Environment): Settings {
     { get: () => parseSettings(z.object({ [name]: schema }), env)[name] },
   ]);
   return Object.defineProperties({ env }, Object.fromEntries(getters) as PropertyDescriptorMap) as never;
+}
+
+export function faultsIn(schema: z.ZodType, env: Environment): string[] {
+  try {
+    parseSettings(schema, env);
+    return [];
+  } catch (error) {
+    if (error instanceof SettingsError) return error.faults;
+    throw error;
+  }
+}
+
+/** The sandbox marks its keys and addresses with this word. Vendors' own test systems are on HTTPS. */
+function isSandboxValue(name: string, value = ''): boolean {
+  if (name === 'SANDBOX') return z.stringbool().safeParse(value).data ?? false;
+  return /sandbox/i.test(value) && !value.startsWith('https://');
+}
+
+interface ServerNeeds {
+  required?: (keyof Settings)[];
+  allowSandbox?: boolean;
+}
+
+/** For a server: checks its own settings and every vendor's, and reports all that is wrong at once. */
+export function readServerSettings(env: Environment, { required = [], allowSandbox }: ServerNeeds = {}): Settings {
+  const schemas = [settingsSchema, ...vendorsInUse(env).map(([, vendor]) => vendor.settings)];
+  const names = allowSandbox ? [] : schemas.flatMap((schema) => Object.keys(schema.shape));
+  const faults = [
+    ...schemas.flatMap((schema) => faultsIn(schema, env)),
+    ...required.filter((name) => !env[name]).map((name) => `${name}: not set`),
+    ...names.filter((name) => isSandboxValue(name, env[name])).map((name) => `${name}: belongs to a sandbox`),
+  ];
+  if (faults.length > 0) throw new SettingsError(faults);
+  return readSettings(env);
 }

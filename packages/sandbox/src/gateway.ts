@@ -5,8 +5,6 @@ import { getRequestListener, type HttpBindings } from '@hono/node-server';
 
 import { listen, LOOPBACK } from './net/listen';
 
-export const API_PATH = '/functions/v1/api';
-
 /** A Hono app's `fetch` fits. It sees the whole path, prefix included. */
 export type Handler = (request: Request, connection: HttpBindings) => Response | Promise<Response>;
 

@@ -100,6 +100,7 @@ async function assemble(
     SUPABASE_PUBLISHABLE_KEY: secrets.publishableKey,
     SUPABASE_JWT_SECRET: secrets.jwt,
     JOBS_SECRET: secrets.jobs,
+    METRICS_TOKEN: secrets.jobs,
   };
 
   if (data.isNew) {

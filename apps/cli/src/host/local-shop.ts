@@ -1,13 +1,11 @@
 import { createApp } from '@bookstore/api/app';
-import { Refusal } from '@bookstore/api/http/refusal';
-import type { Log } from '@bookstore/api/log';
+import { errorsOnly, type Log } from '@bookstore/api/log';
 import { readSettings } from '@bookstore/api/settings';
 import { openShop, type Shop } from '@bookstore/api/shop';
 import type { SettingsRecord } from '@bookstore/sandbox/folder-lock';
-import { API_PATH } from '@bookstore/sandbox/gateway';
+import { API_PATH } from '@bookstore/domain/hosting';
 import { unlessOffline } from '@bookstore/sandbox/page/offline';
 import { startSandbox, type Sandbox, type SandboxOptions } from '@bookstore/sandbox/sandbox';
-import { Hono } from 'hono';
 
 import { startJobTimer } from './job-timer';
 import { webApp } from './web-app';
@@ -33,12 +31,10 @@ export async function startLocalShop(options: LocalShopOptions): Promise<LocalSh
   const sandbox = await startSandbox(options);
   try {
     const settings = { ...sandbox.settings, ...options.settings?.(sandbox) };
-    const api = openShop(readSettings({ ...options.env, ...settings }), options.log);
+    const api = openShop(readSettings({ ...options.env, ...settings }), options.log ?? errorsOnly);
     const { gateway } = sandbox;
-    const app = new Hono()
-      .route(API_PATH, createApp(api))
-      .notFound(() => new Refusal('not_found').toResponse());
-    gateway.mount(API_PATH, unlessOffline(gateway.url, (request) => app.fetch(request, { address: '127.0.0.1' })));
+    const app = createApp(api);
+    gateway.mount(API_PATH, unlessOffline(gateway.url, (request, { incoming }) => app.fetch(request, { peerAddress: incoming.socket.remoteAddress })));
     gateway.mount('/config.json', () => Response.json({ supabaseUrl: api.settings.SUPABASE_URL, publishableKey: api.settings.SUPABASE_PUBLISHABLE_KEY }));
 
     const stopJobs = options.jobTimer ? startJobTimer(api, JOB_INTERVAL_MS) : undefined;

@@ -3,6 +3,7 @@ import pg from 'pg';
 
 import { consoleLog, type Log } from '../log';
 import type { DB } from './generated/schema';
+import type { PoolQueue } from './pool-queue';
 
 /** A pool or a transaction. Tables are in the schema `shop`, and columns are named in camelCase. */
 export type Database = Kysely<DB>;
@@ -11,7 +12,7 @@ const CONNECT_DEADLINE_MS = 10_000;
 
 export function openDatabase(
   url: string,
-  { poolSize = 4, log = consoleLog }: { poolSize?: number; log?: Log } = {},
+  { poolSize = 4, log = consoleLog, queue }: { poolSize?: number; log?: Log; queue?: PoolQueue } = {},
 ): Database {
   const pool = new pg.Pool({
     connectionString: url,
@@ -23,7 +24,7 @@ export function openDatabase(
   pool.on('connect', (client) => client.on('error', () => undefined));
 
   return new Kysely<DB>({
-    dialect: new PostgresDialect({ pool }),
+    dialect: new PostgresDialect({ pool: queue?.watch(pool) ?? pool }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   }).withSchema('shop');
 }

@@ -1,6 +1,7 @@
 import { OpenApiGeneratorV31, OpenAPIRegistry, type RouteConfig } from '@asteasolutions/zod-to-openapi';
 import type { Access, Endpoint } from '@bookstore/domain/api/endpoint';
 import { type ProblemCode, problemSchema, problemStatus } from '@bookstore/domain/api/problems';
+import { API_PATH } from '@bookstore/domain/hosting';
 
 const SECURITY: Record<Access, RouteConfig['security']> = {
   public: [],
@@ -61,6 +62,6 @@ export function describeApi(endpoints: Endpoint[]): object {
   return new OpenApiGeneratorV31(registry.definitions).generateDocument({
     openapi: '3.1.0',
     info: { title: 'Online Bookstore API', version: '1' },
-    servers: [{ url: '/functions/v1/api' }],
+    servers: [{ url: API_PATH }],
   });
 }

@@ -12,7 +12,7 @@ import { privateReply, publicReply } from './reply';
 
 export interface Route {
   endpoint: Endpoint;
-  respond(context: Context, shop: Shop): Promise<Response>;
+  respond: (context: Context, shop: Shop) => Promise<Response>;
 }
 
 /** A reply before it is JSON, when a time may still be a Date. */
@@ -48,7 +48,7 @@ async function admit<E extends Endpoint>(
   if (endpoint.access === 'customer' && customerId === null) throw new Refusal('not_signed_in');
 
   const input = await readInput(endpoint, context.req);
-  const address = addressOf(context);
+  const address = addressOf(context, shop);
   if (allowance && endpoint.access !== 'public') {
     await spendAllowance(shop.db, `${endpoint.method} ${endpoint.path} ${customerId ?? address}`, allowance);
   }

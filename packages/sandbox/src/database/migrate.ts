@@ -1,6 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { newerDatabaseMessage } from '@bookstore/domain/hosting';
 import pg from 'pg';
 
 import { packageRoot } from '../package-root';
@@ -14,7 +15,7 @@ interface Migration {
   name: string;
 }
 
-export function listMigrations(): Migration[] {
+function listMigrations(): Migration[] {
   return readdirSync(migrationsFolder)
     .sort()
     .flatMap((file) => {
@@ -22,6 +23,8 @@ export function listMigrations(): Migration[] {
       return version && name ? [{ file, version, name }] : [];
     });
 }
+
+export const migrationVersions = (): string[] => listMigrations().map(({ version }) => version);
 
 /** The Supabase CLI keeps the same table, so either tool can carry on where the other stopped. */
 const HISTORY = `
@@ -34,13 +37,10 @@ async function pendingMigrations(client: pg.Client): Promise<Migration[]> {
   const { rows } = await client.query<{ version: string }>(
     'select version from supabase_migrations.schema_migrations',
   );
-  const applied = new Set(rows.map(({ version }) => version));
-  const known = listMigrations();
-  const newer = [...applied].find((version) => known.every((migration) => migration.version < version));
-  if (newer) {
-    throw new Error(`The database is newer than this program (it has migration ${newer}); upgrade bookstore.`);
-  }
-  return known.filter(({ version }) => !applied.has(version));
+  const applied = rows.map(({ version }) => version);
+  const newer = newerDatabaseMessage(applied, migrationVersions());
+  if (newer) throw new Error(newer);
+  return listMigrations().filter(({ version }) => !applied.includes(version));
 }
 
 async function apply(client: pg.Client, { file, version, name }: Migration): Promise<void> {

@@ -1,9 +1,10 @@
 import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { API_PATH } from '@bookstore/domain/hosting';
 import { Hono } from 'hono';
 
-import { API_PATH, type Gateway } from '../gateway';
+import type { Gateway } from '../gateway';
 import { readJson, writeJson } from '../json-file';
 import { unlessOffline } from '../page/offline';
 import { obey, type Fault } from './faults';

@@ -3,8 +3,11 @@ import { sql } from 'kysely';
 import { z } from 'zod';
 
 import type { Feature } from '../../feature';
+import { requireSecret } from '../../http/operator';
 import { Refusal } from '../../http/refusal';
 import { privateReply } from '../../http/reply';
+import { signedRoute } from '../../http/route';
+import { readMetrics } from './metrics';
 
 const getHealth = endpoint({
   method: 'GET',
@@ -26,6 +29,14 @@ export const operations: Feature = {
         return privateReply({ status: 'ok' });
       },
     },
+    signedRoute(
+      { method: 'GET', path: '/metrics', summary: 'Metrics in the Prometheus text format', problems: ['bad_signature'] },
+      async (context, shop) => {
+        await requireSecret(context, shop.settings.METRICS_TOKEN);
+        const headers = { 'content-type': shop.metrics.contentType, 'cache-control': 'no-store' };
+        return new Response(await readMetrics(shop), { headers });
+      },
+    ),
   ],
   jobs: [
     {
