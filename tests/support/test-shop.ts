@@ -71,7 +71,11 @@ async function signUp(shop: LocalShop, form: SignUpForm = {}): Promise<Customer>
 }
 
 /** A real shop of the test's own: Postgres, Auth, the API and the stand-ins, all over HTTP on loopback. */
-export async function startTestShop({ size = 'empty', template, ...options }: TestShopOptions = {}): Promise<TestShop> {
+export async function startTestShop({
+  size = 'empty',
+  template,
+  ...options
+}: TestShopOptions = {}): Promise<TestShop> {
   template ??= await templateFolder(size);
   const folder = mkdtempSync(join(tmpdir(), 'bookstore-test-'));
   cpSync(template, folder, { recursive: true });

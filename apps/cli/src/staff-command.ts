@@ -64,7 +64,9 @@ export async function withShop<Result>(
       : await openSandbox(resolve(data ?? defaultDataFolder));
   try {
     const shop = openShop(readSettingsOnUse({ ...process.env, ...target.settings }), errorsOnly);
-    return await checkSchema(shop.db, migrationVersions()).then(() => work(shop)).finally(shop.close);
+    return await checkSchema(shop.db, migrationVersions())
+      .then(() => work(shop))
+      .finally(shop.close);
   } finally {
     await target.close?.();
   }

@@ -42,7 +42,11 @@ export function createApp(shop: Shop, { prefix = API_PATH, extra = [] }: AppOpti
 
   for (const route of routes) {
     const { method, path } = route.endpoint;
-    app.on(method, path.replace(/\{(\w+)\}/g, ':$1'), door(shop, `${method} ${path}`, importanceOf(route), route.respond));
+    app.on(
+      method,
+      path.replace(/\{(\w+)\}/g, ':$1'),
+      door(shop, `${method} ${path}`, importanceOf(route), route.respond),
+    );
   }
 
   let description: object | undefined;

@@ -23,7 +23,10 @@ const REDACTIONS: [RegExp, string][] = [
 ];
 
 export function redact(message: string): string {
-  return REDACTIONS.reduce((text, [pattern, mask]) => text.replace(pattern, mask), message.slice(0, MOST_MESSAGE_LENGTH));
+  return REDACTIONS.reduce(
+    (text, [pattern, mask]) => text.replace(pattern, mask),
+    message.slice(0, MOST_MESSAGE_LENGTH),
+  );
 }
 
 const line = (level: string, event: string, fields?: Fields): string =>

@@ -21,8 +21,14 @@ export const settingsSchema = z.object({
   PUBLIC_URL: address,
   JOBS_SECRET: secret.optional(),
   METRICS_TOKEN: secret.optional(),
-  MIN_APP_VERSION: z.string().regex(/^\d+\.\d+\.\d+$/, 'expected a version such as 1.4.0').optional(),
-  CLIENT_ADDRESS_HEADER: z.string().regex(/^[\w-]+$/, 'expected the name of a header').optional(),
+  MIN_APP_VERSION: z
+    .string()
+    .regex(/^\d+\.\d+\.\d+$/, 'expected a version such as 1.4.0')
+    .optional(),
+  CLIENT_ADDRESS_HEADER: z
+    .string()
+    .regex(/^[\w-]+$/, 'expected the name of a header')
+    .optional(),
   PROXY_HOPS: z.coerce.number().int().min(1).default(1),
   SANDBOX: z.stringbool().default(false),
 });
@@ -68,7 +74,10 @@ interface ServerNeeds {
 }
 
 /** For a server: checks its own settings and every vendor's, and reports all that is wrong at once. */
-export function readServerSettings(env: Environment, { required = [], allowSandbox }: ServerNeeds = {}): Settings {
+export function readServerSettings(
+  env: Environment,
+  { required = [], allowSandbox }: ServerNeeds = {},
+): Settings {
   const schemas = [settingsSchema, ...vendorsInUse(env).map(([, vendor]) => vendor.settings)];
   const names = allowSandbox ? [] : schemas.flatMap((schema) => Object.keys(schema.shape));
   const faults = [

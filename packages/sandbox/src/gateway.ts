@@ -24,7 +24,9 @@ export async function startGateway(port: number): Promise<Gateway> {
   const fetch: Handler = (request, connection) => {
     const path = `${new URL(request.url).pathname}/`;
     const handler = mounts.find(({ prefix }) => path.startsWith(`${prefix}/`))?.handler;
-    return handler ? handler(request, connection) : new Response('Nothing is served here yet.', { status: 503 });
+    return handler
+      ? handler(request, connection)
+      : new Response('Nothing is served here yet.', { status: 503 });
   };
 
   const server = createServer({ keepAliveTimeout: 65_000 }, (incoming, outgoing) => {

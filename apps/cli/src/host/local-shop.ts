@@ -34,8 +34,18 @@ export async function startLocalShop(options: LocalShopOptions): Promise<LocalSh
     const api = openShop(readSettings({ ...options.env, ...settings }), options.log ?? errorsOnly);
     const { gateway } = sandbox;
     const app = createApp(api);
-    gateway.mount(API_PATH, unlessOffline(gateway.url, (request, { incoming }) => app.fetch(request, { peerAddress: incoming.socket.remoteAddress })));
-    gateway.mount('/config.json', () => Response.json({ supabaseUrl: api.settings.SUPABASE_URL, publishableKey: api.settings.SUPABASE_PUBLISHABLE_KEY }));
+    gateway.mount(
+      API_PATH,
+      unlessOffline(gateway.url, (request, { incoming }) =>
+        app.fetch(request, { peerAddress: incoming.socket.remoteAddress }),
+      ),
+    );
+    gateway.mount('/config.json', () =>
+      Response.json({
+        supabaseUrl: api.settings.SUPABASE_URL,
+        publishableKey: api.settings.SUPABASE_PUBLISHABLE_KEY,
+      }),
+    );
 
     const stopJobs = options.jobTimer ? startJobTimer(api, JOB_INTERVAL_MS) : undefined;
     sandbox.share(settings);

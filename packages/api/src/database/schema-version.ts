@@ -7,7 +7,9 @@ export class SchemaMismatch extends Error {}
 
 /** Throws unless the database has exactly the migrations that this program was built with. */
 export async function checkSchema(db: Database, known: string[]): Promise<void> {
-  const { rows } = await sql<{ version: string }>`select version from supabase_migrations.schema_migrations`.execute(db);
+  const { rows } = await sql<{
+    version: string;
+  }>`select version from supabase_migrations.schema_migrations`.execute(db);
   const applied = rows.map(({ version }) => version);
 
   const newer = newerDatabaseMessage(applied, known);

@@ -16,12 +16,20 @@ const DEFAULTS = {
 };
 
 /** The API as a Supabase Edge Function named `api`. Until it can work, it says why in its log and answers 503. */
-export function edgeFunction(env: Environment, migrations: string[]): (request: Request) => Promise<Response> {
+export function edgeFunction(
+  env: Environment,
+  migrations: string[],
+): (request: Request) => Promise<Response> {
   let shop: Shop | undefined;
   let starting: Promise<App> | undefined;
 
   async function start(): Promise<App> {
-    shop ??= openShop(readServerSettings({ ...DEFAULTS, ...env }, { required: ['JOBS_SECRET'], allowSandbox: env.SANDBOX === 'true' }));
+    shop ??= openShop(
+      readServerSettings(
+        { ...DEFAULTS, ...env },
+        { required: ['JOBS_SECRET'], allowSandbox: env.SANDBOX === 'true' },
+      ),
+    );
     await checkSchema(shop.db, migrations);
     return createApp(shop, { prefix: '/api', extra: [edgeJobs] });
   }
@@ -33,7 +41,10 @@ export function edgeFunction(env: Environment, migrations: string[]): (request: 
     } catch (cause) {
       starting = undefined;
       consoleLog.error('start_failed', cause);
-      return new Refusal('try_later', cause instanceof SchemaMismatch ? { detail: cause.message } : {}).toResponse();
+      return new Refusal(
+        'try_later',
+        cause instanceof SchemaMismatch ? { detail: cause.message } : {},
+      ).toResponse();
     }
   };
 }

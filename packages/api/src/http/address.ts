@@ -14,10 +14,13 @@ export function callerAddress(
   header: (name: string) => string | undefined,
   { CLIENT_ADDRESS_HEADER, PROXY_HOPS }: ProxySettings,
 ): string {
-  const forwarded = CLIENT_ADDRESS_HEADER && header(CLIENT_ADDRESS_HEADER)?.split(',').at(-PROXY_HOPS)?.trim();
+  const forwarded =
+    CLIENT_ADDRESS_HEADER && header(CLIENT_ADDRESS_HEADER)?.split(',').at(-PROXY_HOPS)?.trim();
   const text = [forwarded, peer].find((candidate) => candidate && ipaddr.isValid(candidate));
   if (!text) return 'unknown';
   const address = ipaddr.process(text);
   // One IPv6 subscriber has a whole /64 to pick addresses from.
-  return (address.kind() === 'ipv6' ? ipaddr.IPv6.networkAddressFromCIDR(`${address.toString()}/64`) : address).toString();
+  return (
+    address.kind() === 'ipv6' ? ipaddr.IPv6.networkAddressFromCIDR(`${address.toString()}/64`) : address
+  ).toString();
 }

@@ -34,7 +34,11 @@ export async function dueJobs(shop: Shop): Promise<string[]> {
 }
 
 /** Steps the named jobs in turn while `mayGoOn` allows; one that has more goes to the back. Gives those left. */
-export async function takeTurns(shop: Shop, names: string[], mayGoOn: (steps: number) => boolean): Promise<string[]> {
+export async function takeTurns(
+  shop: Shop,
+  names: string[],
+  mayGoOn: (steps: number) => boolean,
+): Promise<string[]> {
   const waiting = names.flatMap((name) => jobs.filter((job) => job.name === name));
   for (let steps = 0; mayGoOn(steps); steps++) {
     const job = waiting.shift();
@@ -48,6 +52,10 @@ export async function takeTurns(shop: Shop, names: string[], mayGoOn: (steps: nu
 export async function runDueJobs(shop: Shop, budgetMs = 10_000, stop?: AbortSignal): Promise<boolean> {
   const deadline = Date.now() + budgetMs;
   const due = await dueJobs(shop);
-  const left = await takeTurns(shop, due, (steps) => !stop?.aborted && (steps < due.length || Date.now() < deadline));
+  const left = await takeTurns(
+    shop,
+    due,
+    (steps) => !stop?.aborted && (steps < due.length || Date.now() < deadline),
+  );
   return left.length > 0;
 }
