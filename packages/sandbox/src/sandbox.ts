@@ -112,7 +112,8 @@ async function assemble(
   await moveCovers(databaseUrl, `${gateway.url}${STAND_INS_PATH}/storage`);
   if (data.isNew && options.demo) {
     const { seedShop } = await import('./demo/seed');
-    await seedShop({ ...options.demo, databaseUrl, settings: { ...options.env, ...settings } });
+    const { objects } = standIns.storage;
+    await seedShop({ ...options.demo, databaseUrl, objects, settings: { ...options.env, ...settings } });
   }
   if (data.isNew) data.markComplete();
 
