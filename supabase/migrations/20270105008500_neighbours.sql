@@ -88,7 +88,7 @@ $$;
 
 -- A neighbour's weight is the share of this work's fans who chose it too, less most of the share that
 -- chance would give, so that a book everyone buys is not everyone's neighbour. Ten imagined fans damp
--- small samples, and squaring lets one close tie outweigh several loose ones.
+-- small samples, and the power lets one close tie outweigh several loose ones.
 create function shop.find_neighbours(after uuid) returns uuid
 language plpgsql set search_path = '' as $$
 declare
@@ -122,7 +122,7 @@ begin
   cross join lateral (
     select array_agg(id order by weight desc, id), array_agg(weight order by weight desc, id)
     from (
-      select pair.id, (excess / (work.sampled + 10) / other.fans ^ 0.1) ^ 2 as weight
+      select pair.id, (excess / (work.sampled + 10) / other.fans ^ 0.12) ^ 2.5 as weight
       from (
         select chosen.id, count(*) as shared
         from (select customer_id from shop.work_fans where work_id = work.work_id limit sample_size) fan
@@ -133,9 +133,9 @@ begin
         group by chosen.id having count(*) >= 3
       ) pair
       cross join lateral (select fans from shop.work_fan_counts where work_id = pair.id limit 1) other
-      cross join lateral (select pair.shared - 0.75 * work.sampled * other.fans / customers) chance (excess)
+      cross join lateral (select pair.shared - 0.6 * work.sampled * other.fans / customers) chance (excess)
       where excess > 0
-      order by weight desc, id limit 40
+      order by weight desc, id limit 50
     ) strongest
   ) nearest (ids, weights)
   where nearest.ids is not null;
