@@ -33,7 +33,8 @@ function decoderFor(encoding: string, fatal: boolean) {
 
 export async function openSource(path: string, options: ReadOptions = {}): Promise<Source> {
   const stats = await stat(path).catch(() => null);
-  if (!stats?.isFile()) throw new FeedError(`There is no file at ${path}.`);
+  if (!stats) throw new FeedError(`There is no file at ${path}.`);
+  if (!stats.isFile()) throw new FeedError(`${path} is a folder or a pipe. Name a saved file.`);
   if (stats.size === 0) throw new FeedError('The file is empty.');
 
   const head = await buffer(createReadStream(path, { end: 1023 }));
@@ -44,7 +45,8 @@ export async function openSource(path: string, options: ReadOptions = {}): Promi
 
   const marked = Object.entries(BYTE_ORDER_MARKS).find(([mark]) => magic.startsWith(mark))?.[1];
   const start = decoderFor(marked ?? options.encoding ?? 'utf-8', false).decode(head, { stream: true });
-  const declared = /^\s*<\?xml[^>]*encoding=["']([\w-]+)/.exec(start)?.[1];
+  // A declaration that reads without a UTF-16 mark is wrong to say UTF-16, as some exporters do.
+  const declared = /^\s*<\?xml[^>]*encoding=["'](?!utf-16)([\w-]+)/i.exec(start)?.[1];
   const kind = magic === ZIP ? 'xlsx' : start.trimStart().startsWith('<') ? 'xml' : 'text';
   if (kind !== 'xlsx' && start.includes('\0')) {
     throw new FeedError(
