@@ -18,6 +18,8 @@ export default defineConfig({
     timezoneId: 'Europe/Tallinn',
     contextOptions: { reducedMotion: 'reduce' },
     launchOptions: launchOptions(),
+    // The offline worker would download the whole app again for every test.
+    serviceWorkers: 'block',
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
   },

@@ -26,7 +26,7 @@ test.each([
   '/auth/v1/../../_system/info',
   '/auth/v1/%2e%2e/%2e%2e/_system/info',
 ])("the Auth server's other routes are not served: %s", async (path) => {
-  expect((await fetch(shop.url + path)).status).toBe(503);
+  expect((await fetch(shop.url + path)).status).toBe(404);
 });
 
 test('the shop is owned by a role that is no superuser', async () => {

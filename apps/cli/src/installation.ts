@@ -14,3 +14,9 @@ export async function webAppFolder(): Promise<string> {
   const { buildWebApp } = await import('./source-tree/web-build');
   return buildWebApp();
 }
+
+export async function edgeFunctionFolder(): Promise<string> {
+  if (!isCheckout) return join(packageRoot, 'dist', 'edge');
+  const { buildEdgeFunction } = await import('./source-tree/edge-build');
+  return buildEdgeFunction();
+}

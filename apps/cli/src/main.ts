@@ -1,3 +1,4 @@
+#!/usr/bin/env node
 import { constants } from 'node:os';
 
 import { Command } from '@commander-js/extra-typings';
@@ -9,6 +10,7 @@ import { addCoversCommands } from './commands/covers';
 import { addEbooksCommands } from './commands/ebooks';
 import { addModerationCommands } from './commands/moderation';
 import { addOrdersCommands } from './commands/orders';
+import { addProductionCommands } from './commands/production';
 import { addSandboxCommands } from './commands/sandbox';
 import { addSearchCommands } from './commands/search';
 import { explain } from './terminal/explain';
@@ -24,6 +26,7 @@ const topics = {
   Content: addContentCommands,
   Orders: addOrdersCommands,
   Moderation: addModerationCommands,
+  Production: addProductionCommands,
 };
 for (const [heading, addCommands] of Object.entries(topics)) {
   addCommands(program.commandsGroup(`${heading}:`));

@@ -31,6 +31,12 @@ interface Target {
   close?: () => Promise<void>;
 }
 
+export async function runningSandbox(folder: string): Promise<SettingsRecord> {
+  const settings = (await holderOf(folder))?.settings;
+  if (!settings) throw new Error(`No shop is running in ${folder}; run "bookstore start".`);
+  return settings;
+}
+
 /** Joins a running sandbox, or starts a stopped one for as long as the command takes. */
 export async function openSandbox(folder: string): Promise<Target> {
   for (;;) {

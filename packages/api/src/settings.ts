@@ -52,7 +52,7 @@ export function readSettingsOnUse(given: Environment): Settings {
   return Object.defineProperties({ env }, Object.fromEntries(getters) as PropertyDescriptorMap) as never;
 }
 
-export function faultsIn(schema: z.ZodType, env: Environment): string[] {
+function faultsIn(schema: z.ZodType, env: Environment): string[] {
   try {
     parseSettings(schema, env);
     return [];
@@ -69,22 +69,22 @@ function isSandboxValue(name: string, value = ''): boolean {
 }
 
 interface ServerNeeds {
-  required?: (keyof Settings)[];
+  /** What this kind of server needs besides. */
+  also: z.ZodObject;
   allowSandbox?: boolean;
 }
 
 /** For a server: checks its own settings and every vendor's, and reports all that is wrong at once. */
 export function readServerSettings(
   env: Environment,
-  { required = [], allowSandbox }: ServerNeeds = {},
+  { also, allowSandbox }: ServerNeeds,
 ): Settings {
-  const schemas = [settingsSchema, ...vendorsInUse(env).map(([, vendor]) => vendor.settings)];
+  const schemas = [settingsSchema, also, ...vendorsInUse(env).map(([, vendor]) => vendor.settings)];
   const names = allowSandbox ? [] : schemas.flatMap((schema) => Object.keys(schema.shape));
   const faults = [
     ...schemas.flatMap((schema) => faultsIn(schema, env)),
-    ...required.filter((name) => !env[name]).map((name) => `${name}: not set`),
     ...names.filter((name) => isSandboxValue(name, env[name])).map((name) => `${name}: belongs to a sandbox`),
   ];
-  if (faults.length > 0) throw new SettingsError(faults);
+  if (faults.length > 0) throw new SettingsError([...new Set(faults)]);
   return readSettings(env);
 }

@@ -1,10 +1,9 @@
 import { resolve } from 'node:path';
 
-import { holdsShop } from '@bookstore/sandbox/data-folder';
-import { holderOf } from '@bookstore/sandbox/folder-lock';
 import { Option, type Command } from '@commander-js/extra-typings';
 
 import { defaultDataFolder, isCheckout } from '../installation';
+import { runningSandbox } from '../staff-command';
 import { parsePort } from '../terminal/arguments';
 
 export function addSandboxCommands(program: Command): void {
@@ -14,6 +13,7 @@ export function addSandboxCommands(program: Command): void {
     .option('--data <dir>', 'where the shop keeps its data', defaultDataFolder)
     .option('--port <number>', 'the port to listen on; 0 picks a free one', parsePort, 4400)
     .option('--empty', 'give a new shop its stores and delivery prices, but no books')
+    .option('--lan [address]', 'also serve phones on the same network')
     .addOption(new Option('--dev', 'serve the app from its sources, with fast refresh').hideHelp(!isCheckout))
     .action(async (options) => {
       const { start } = await import('../host/start');
@@ -24,13 +24,5 @@ export function addSandboxCommands(program: Command): void {
     .command('db-url')
     .description("print a running sandbox's Postgres connection string")
     .option('--data <dir>', "the sandbox's data folder", defaultDataFolder)
-    .action(async ({ data }) => {
-      const folder = resolve(data);
-      const url = (await holderOf(folder))?.settings?.DATABASE_URL;
-      if (!url)
-        throw new Error(
-          `${holdsShop(folder) ? 'The shop is stopped' : 'There is no shop'} in ${folder}; run "bookstore start".`,
-        );
-      console.log(url);
-    });
+    .action(async ({ data }) => console.log((await runningSandbox(resolve(data))).DATABASE_URL));
 }

@@ -6,9 +6,11 @@ import type { SettingsRecord } from '@bookstore/sandbox/folder-lock';
 import { API_PATH } from '@bookstore/domain/hosting';
 import { unlessOffline } from '@bookstore/sandbox/page/offline';
 import { startSandbox, type Sandbox, type SandboxOptions } from '@bookstore/sandbox/sandbox';
+import { parseSettings } from '@bookstore/vendors/settings';
 
+import { serveSiteFiles, serveWebApp } from '../site/serve-site';
+import { siteSettingsSchema } from '../site/site';
 import { startJobTimer } from './job-timer';
-import { webApp } from './web-app';
 
 const JOB_INTERVAL_MS = 1000;
 
@@ -40,12 +42,8 @@ export async function startLocalShop(options: LocalShopOptions): Promise<LocalSh
         app.fetch(request, { peerAddress: incoming.socket.remoteAddress }),
       ),
     );
-    gateway.mount('/config.json', () =>
-      Response.json({
-        supabaseUrl: api.settings.SUPABASE_URL,
-        publishableKey: api.settings.SUPABASE_PUBLISHABLE_KEY,
-      }),
-    );
+    const site = { ...parseSettings(siteSettingsSchema, api.settings.env), apiOrigin: gateway.url };
+    serveSiteFiles(gateway, site);
 
     const stopJobs = options.jobTimer ? startJobTimer(api, JOB_INTERVAL_MS) : undefined;
     sandbox.share(settings);
@@ -53,7 +51,7 @@ export async function startLocalShop(options: LocalShopOptions): Promise<LocalSh
       ...sandbox,
       settings,
       api,
-      serveApp: (folder) => gateway.mount('', webApp(folder).fetch),
+      serveApp: (folder) => serveWebApp(gateway, site, folder),
       async close() {
         await stopJobs?.();
         await api.close();

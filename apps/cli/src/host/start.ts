@@ -1,7 +1,10 @@
 import { resolve } from 'node:path';
 
+import { renderUnicodeCompact } from 'uqr';
+
 import { webAppFolder } from '../installation';
 import { withProgress } from '../terminal/progress';
+import { lanAddress, openToLan, type Lan } from './lan';
 import { endWithParent, untilStopped } from './lifetime';
 import { startLocalShop } from './local-shop';
 
@@ -10,10 +13,21 @@ export interface StartOptions {
   port: number;
   empty?: boolean;
   dev?: boolean;
+  lan?: string | true;
 }
 
-export async function start({ data, port, empty, dev }: StartOptions): Promise<void> {
+function directionsFor({ url, secureUrl }: Lan, publishableKey: string): string {
+  return [
+    renderUnicodeCompact(secureUrl),
+    `In a phone's browser, accept the certificate of ${secureUrl}`,
+    'For a development build, start Metro in apps/mobile with:',
+    `  EXPO_PUBLIC_SUPABASE_URL=${url} EXPO_PUBLIC_PUBLISHABLE_KEY=${publishableKey} EXPO_PUBLIC_SANDBOX=true npx expo start`,
+  ].join('\n');
+}
+
+export async function start({ data, port, empty, dev, lan }: StartOptions): Promise<void> {
   endWithParent();
+  const address = lan && lanAddress(lan);
   // On a first start the app is built while the shop is filled, but not before the port and folder are ours.
   let building: Promise<string> | undefined;
   const buildApp = (): Promise<string> => (building ??= webAppFolder());
@@ -35,6 +49,7 @@ export async function start({ data, port, empty, dev }: StartOptions): Promise<v
   );
 
   let stopDevServer: (() => Promise<unknown>) | undefined;
+  let phones: Lan | undefined;
   try {
     if (dev) {
       const { startDevServer } = await import('../source-tree/dev-server');
@@ -45,12 +60,15 @@ export async function start({ data, port, empty, dev }: StartOptions): Promise<v
         shop.serveApp(await buildApp().finally(() => clearTimeout(notice)));
       });
     }
+    if (address) phones = await openToLan(shop.gateway, address, data, port);
+
     const stopped = untilStopped();
+    if (phones) console.log(directionsFor(phones, shop.api.settings.SUPABASE_PUBLISHABLE_KEY));
     console.log(`Ready: ${shop.url}`);
     console.log(`Test cards, barcodes and the editor's buttons: ${shop.url}/sandbox`);
     await stopped;
   } finally {
-    await stopDevServer?.();
+    await Promise.all([stopDevServer?.(), phones?.close()]);
     await shop.close();
   }
 }

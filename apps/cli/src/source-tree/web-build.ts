@@ -6,6 +6,7 @@ import { promisify } from 'node:util';
 import { packageRoot } from '@bookstore/sandbox/package-root';
 
 import { cachedBuild } from './cache';
+import { finishWebBuild } from './finish-web-build';
 
 /** How to run Expo's command in the app's folder, offline and unwatched. */
 export function expoCommand(...args: string[]): [string, string[], { cwd: string; env: NodeJS.ProcessEnv }] {
@@ -19,11 +20,12 @@ export function expoCommand(...args: string[]): [string, string[], { cwd: string
 export function buildWebApp(): Promise<string> {
   return cachedBuild({
     name: 'web',
-    sources: ['apps/mobile', 'packages/domain', 'packages/reader', 'package-lock.json'],
+    sources: ['apps/mobile', 'packages/domain', 'packages/reader', 'package-lock.json', 'apps/cli/src/source-tree'],
     async build(folder) {
       const exporting = promisify(execFile)(...expoCommand('export', '--platform', 'web', '--output-dir', folder));
       process.once('exit', () => exporting.child.kill());
       await exporting;
+      finishWebBuild(folder);
     },
   });
 }

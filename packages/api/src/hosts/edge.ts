@@ -1,4 +1,5 @@
 import type { Environment } from '@bookstore/vendors/settings';
+import { z } from 'zod';
 
 import { type App, createApp } from '../app';
 import { checkSchema, SchemaMismatch } from '../database/schema-version';
@@ -27,7 +28,7 @@ export function edgeFunction(
     shop ??= openShop(
       readServerSettings(
         { ...DEFAULTS, ...env },
-        { required: ['JOBS_SECRET'], allowSandbox: env.SANDBOX === 'true' },
+        { also: z.object({ JOBS_SECRET: z.string() }), allowSandbox: env.SANDBOX === 'true' },
       ),
     );
     await checkSchema(shop.db, migrations);

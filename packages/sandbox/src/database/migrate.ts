@@ -7,7 +7,7 @@ import pg from 'pg';
 import { packageRoot } from '../package-root';
 import { withClient } from './client';
 
-export const migrationsFolder = join(packageRoot, 'supabase', 'migrations');
+const migrationsFolder = join(packageRoot, 'supabase', 'migrations');
 
 interface Migration {
   file: string;
@@ -26,12 +26,36 @@ function listMigrations(): Migration[] {
 
 export const migrationVersions = (): string[] => listMigrations().map(({ version }) => version);
 
+/** Servers that are deployed together take turns. */
+const TAKE_TURN = "begin; select pg_advisory_xact_lock(hashtext('bookstore migrate'))";
+
 /** The Supabase CLI keeps the same table, so either tool can carry on where the other stopped. */
 const HISTORY = `
   create schema if not exists supabase_migrations;
   create table if not exists supabase_migrations.schema_migrations (
     version text primary key, statements text[], name text
   )`;
+
+/** A hosted project has all of this. A plain Postgres has only what Supabase Auth itself made. */
+const PREREQUISITES = `
+  do $$
+  declare
+    wanted name;
+  begin
+    if current_setting('server_version_num')::integer < 170000 then
+      raise exception 'The shop needs Postgres 17 or later, and this is %.', current_setting('server_version');
+    elsif to_regclass('auth.users') is null then
+      raise exception 'The database has no auth.users: start Supabase Auth on it first.';
+    end if;
+    foreach wanted in array array['anon', 'authenticated'] loop
+      if to_regrole(wanted) is null then
+        execute format('create role %I nologin noinherit', wanted);
+        execute format('grant %I to current_user', wanted);
+        execute format('grant usage on schema auth to %I', wanted);
+      end if;
+    end loop;
+  end
+  $$`;
 
 async function pendingMigrations(client: pg.Client): Promise<Migration[]> {
   const { rows } = await client.query<{ version: string }>(
@@ -62,9 +86,9 @@ async function apply(client: pg.Client, { file, version, name }: Migration): Pro
 export async function migrate(url: string, cataloguePassword?: string): Promise<string[]> {
   return withClient(url, async (client) => {
     const applied: string[] = [];
+    await client.query(`${TAKE_TURN}; ${PREREQUISITES}; ${HISTORY}; commit`);
     for (;;) {
-      // Servers that are deployed together take turns.
-      await client.query(`begin; select pg_advisory_xact_lock(hashtext('bookstore migrate')); ${HISTORY}`);
+      await client.query(TAKE_TURN);
       const [next] = await pendingMigrations(client);
       if (!next) break;
       await apply(client, next);
