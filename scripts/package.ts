@@ -9,11 +9,16 @@ import { buildCommand } from './lib/command-build';
 
 // npm runs `prepare` to pack the package or install it from git, but also after a plain install in a checkout.
 const { npm_command = '', INIT_CWD = '.' } = process.env;
-const isPlainInstall = ['install', 'ci'].includes(npm_command) && !relative(packageRoot, INIT_CWD).startsWith('..');
+const isPlainInstall =
+  ['install', 'ci'].includes(npm_command) && !relative(packageRoot, INIT_CWD).startsWith('..');
 
 if (!isPlainInstall) {
   console.error('Building the package…');
-  const parts = { command: dirname(await buildCommand()), edge: await buildEdgeFunction(), web: await buildWebApp() };
+  const parts = {
+    command: dirname(await buildCommand()),
+    edge: await buildEdgeFunction(),
+    web: await buildWebApp(),
+  };
   const dist = join(packageRoot, 'dist');
   rmSync(dist, { recursive: true, force: true });
   for (const [name, folder] of Object.entries(parts)) cpSync(folder, join(dist, name), { recursive: true });

@@ -21,7 +21,10 @@ async function dropOlderBuilds() {
 async function page(request) {
   const kept = await caches.match('/', { ignoreVary: true });
   if (!kept) return fetch(request);
-  const latest = fetch(request).then((reply) => (reply.status < 500 ? reply : kept), () => kept);
+  const latest = fetch(request).then(
+    (reply) => (reply.status < 500 ? reply : kept),
+    () => kept,
+  );
   return Promise.race([latest, new Promise((resolve) => setTimeout(resolve, WEAK_SIGNAL_MS, kept))]);
 }
 

@@ -75,10 +75,7 @@ interface ServerNeeds {
 }
 
 /** For a server: checks its own settings and every vendor's, and reports all that is wrong at once. */
-export function readServerSettings(
-  env: Environment,
-  { also, allowSandbox }: ServerNeeds,
-): Settings {
+export function readServerSettings(env: Environment, { also, allowSandbox }: ServerNeeds): Settings {
   const schemas = [settingsSchema, also, ...vendorsInUse(env).map(([, vendor]) => vendor.settings)];
   const names = allowSandbox ? [] : schemas.flatMap((schema) => Object.keys(schema.shape));
   const faults = [

@@ -35,9 +35,7 @@ export async function startGateway(port: number, host = LOOPBACK): Promise<Gatew
   const fetch: Handler = (request, connection) => {
     const path = `${new URL(request.url).pathname}/`;
     const handler = mounts.find(({ prefix }) => path.startsWith(`${prefix}/`))?.handler;
-    return handler
-      ? handler(request, connection)
-      : new Response('Not found', { status: 404 });
+    return handler ? handler(request, connection) : new Response('Not found', { status: 404 });
   };
 
   // Longer than a load balancer keeps an idle connection, so that it never reuses one as we close it.

@@ -29,7 +29,10 @@ export function addProductionCommands(program: Command): void {
     .description('bring the database at DATABASE_URL up to date')
     .action(async () => {
       const { DATABASE_URL, CATALOGUE_DATABASE_URL } = parseSettings(migrateSettings, process.env);
-      const applied = await migrate(DATABASE_URL, CATALOGUE_DATABASE_URL && cataloguePassword(CATALOGUE_DATABASE_URL));
+      const applied = await migrate(
+        DATABASE_URL,
+        CATALOGUE_DATABASE_URL && cataloguePassword(CATALOGUE_DATABASE_URL),
+      );
       console.log([...applied.map((file) => `Applied ${file}`), 'The database is up to date.'].join('\n'));
     });
 
@@ -37,7 +40,9 @@ export function addProductionCommands(program: Command): void {
     .command('serve')
     .description('run the API, its jobs and the web app, with settings from the environment')
     .option('--host <address>', 'the address to listen on', '127.0.0.1')
-    .addOption(new Option('--port <number>', 'the port to listen on').env('PORT').argParser(parsePort).default(8080))
+    .addOption(
+      new Option('--port <number>', 'the port to listen on').env('PORT').argParser(parsePort).default(8080),
+    )
     .option('--no-jobs', 'leave the jobs to other servers')
     .option('--no-web', 'leave the web app to a static host')
     .option('--data <dir>', 'rehearse: be one more server of this running sandbox')
@@ -56,16 +61,24 @@ export function addProductionCommands(program: Command): void {
       await writeSupabaseProject(join(out, 'supabase'), settings);
       writeSite(join(out, 'site'), { ...settings, apiOrigin: settings.SUPABASE_URL }, await webAppFolder());
       console.log(`Wrote ${join(out, 'supabase')} and ${join(out, 'site')}.`);
-      if (!settings.APPLE_TEAM_ID) console.log('APPLE_TEAM_ID is not set, so links will not open the iOS app.');
-      if (!settings.ANDROID_CERT_SHA256) console.log('ANDROID_CERT_SHA256 is not set, so links will not open the Android app.');
+      if (!settings.APPLE_TEAM_ID)
+        console.log('APPLE_TEAM_ID is not set, so links will not open the iOS app.');
+      if (!settings.ANDROID_CERT_SHA256)
+        console.log('ANDROID_CERT_SHA256 is not set, so links will not open the Android app.');
     });
 
-  staffCommand(program, 'doctor', 'check the settings, the database, Auth and each vendor').action(async (options) => {
-    const sandbox = options.data === undefined ? undefined : await openSandbox(resolve(options.data));
-    const findings = await examine({ ...process.env, ...sandbox?.settings }, Boolean(sandbox)).finally(sandbox?.close);
-    print(options, findings, () =>
-      findings.map(({ name, fault }) => (fault ? `FAILED  ${name}: ${fault}` : `ok      ${name}`)).join('\n'),
-    );
-    if (findings.some(({ fault }) => fault)) process.exitCode = 1;
-  });
+  staffCommand(program, 'doctor', 'check the settings, the database, Auth and each vendor').action(
+    async (options) => {
+      const sandbox = options.data === undefined ? undefined : await openSandbox(resolve(options.data));
+      const findings = await examine({ ...process.env, ...sandbox?.settings }, Boolean(sandbox)).finally(
+        sandbox?.close,
+      );
+      print(options, findings, () =>
+        findings
+          .map(({ name, fault }) => (fault ? `FAILED  ${name}: ${fault}` : `ok      ${name}`))
+          .join('\n'),
+      );
+      if (findings.some(({ fault }) => fault)) process.exitCode = 1;
+    },
+  );
 }

@@ -31,8 +31,13 @@ async function checkAuth({ settings }: Shop): Promise<void> {
   await call('Auth', `${auth}/settings`, jsonOf(z.object({ external: z.object({}) })), { headers });
   if (settings.SUPABASE_JWT_SECRET) return;
 
-  const { keys } = await call('Auth', `${auth}/.well-known/jwks.json`, jsonOf(z.object({ keys: z.array(z.unknown()) })));
-  if (keys.length === 0) throw new Error('Auth publishes no signing key; give it one, or set SUPABASE_JWT_SECRET.');
+  const { keys } = await call(
+    'Auth',
+    `${auth}/.well-known/jwks.json`,
+    jsonOf(z.object({ keys: z.array(z.unknown()) })),
+  );
+  if (keys.length === 0)
+    throw new Error('Auth publishes no signing key; give it one, or set SUPABASE_JWT_SECRET.');
 }
 
 /** Tries each thing that the shop depends on, with harmless calls. */
@@ -43,9 +48,17 @@ export async function examine(env: Environment, allowSandbox: boolean): Promise<
     ['Database', () => checkSchema(shop.db, migrationVersions())],
     ['Catalogue role', () => checkCatalogueRole(shop)],
     ['Auth', () => checkAuth(shop)],
-    ...vendorsInUse(env).map(([key, vendor]): [string, () => unknown] => [vendor.name, () => vendor.probe(shop.vendors[key])]),
+    ...vendorsInUse(env).map(([key, vendor]): [string, () => unknown] => [
+      vendor.name,
+      () => vendor.probe(shop.vendors[key]),
+    ]),
   ];
   return Promise.all(
-    checks.map(async ([name, check]) => ({ name, fault: await Promise.resolve().then(check).then(() => null, explain) })),
+    checks.map(async ([name, check]) => ({
+      name,
+      fault: await Promise.resolve()
+        .then(check)
+        .then(() => null, explain),
+    })),
   ).finally(shop.close);
 }

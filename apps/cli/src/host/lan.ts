@@ -24,7 +24,9 @@ export interface Lan {
 }
 
 export function lanAddress(choice: string | true): string {
-  const addresses = Object.values(networkInterfaces()).flatMap((list = []) => list.map(({ address }) => address));
+  const addresses = Object.values(networkInterfaces()).flatMap((list = []) =>
+    list.map(({ address }) => address),
+  );
   const address = choice === true ? addresses.find((own) => PRIVATE_RANGE.test(own)) : choice;
   if (!address || !isIPv4(address) || address === '0.0.0.0') {
     throw new Error("Give this machine's IPv4 address on the phones' network, as in --lan 192.168.1.20.");
@@ -51,16 +53,30 @@ async function certificateFor(address: string, folder: string): Promise<{ key: s
 }
 
 /** The shop knows itself by its loopback address, so that is swapped for the phone's, both ways. */
-async function forward(gateway: Gateway, origin: string, request: Request, connection: HttpBindings): Promise<Response> {
+async function forward(
+  gateway: Gateway,
+  origin: string,
+  request: Request,
+  connection: HttpBindings,
+): Promise<Response> {
   const { pathname, search } = new URL(request.url);
-  if (STAFF_ONLY.test(pathname)) return new Response('Open this page on the computer that runs the shop.', { status: 403 });
+  if (STAFF_ONLY.test(pathname))
+    return new Response('Open this page on the computer that runs the shop.', { status: 403 });
 
   const inward = (text: string): string =>
-    text.replaceAll(origin, gateway.url).replaceAll(encodeURIComponent(origin), encodeURIComponent(gateway.url));
+    text
+      .replaceAll(origin, gateway.url)
+      .replaceAll(encodeURIComponent(origin), encodeURIComponent(gateway.url));
   const outward = (text: string): string => text.replaceAll(gateway.url, origin);
-  async function rewritten(message: Request | Response, swap: typeof inward): Promise<{ headers: Headers; body: BodyInit | null }> {
-    const headers = new Headers([...message.headers].map(([name, value]): [string, string] => [name, swap(value)]));
-    const isText = HOLDS_ADDRESSES.test(headers.get('content-type') ?? '') && !headers.has('content-encoding');
+  async function rewritten(
+    message: Request | Response,
+    swap: typeof inward,
+  ): Promise<{ headers: Headers; body: BodyInit | null }> {
+    const headers = new Headers(
+      [...message.headers].map(([name, value]): [string, string] => [name, swap(value)]),
+    );
+    const isText =
+      HOLDS_ADDRESSES.test(headers.get('content-type') ?? '') && !headers.has('content-encoding');
     if (!message.body || !isText) return { headers, body: message.body };
     headers.delete('content-length');
     return { headers, body: swap(await message.text()) };
@@ -68,27 +84,44 @@ async function forward(gateway: Gateway, origin: string, request: Request, conne
 
   const asked = { ...(await rewritten(request, inward)), method: request.method, duplex: 'half' };
   asked.headers.set('host', new URL(gateway.url).host);
-  const response = await gateway.fetch(new Request(gateway.url + pathname + inward(search), asked), connection);
+  const response = await gateway.fetch(
+    new Request(gateway.url + pathname + inward(search), asked),
+    connection,
+  );
   const { headers, body } = await rewritten(response, outward);
   return new Response(body, { status: response.status, headers });
 }
 
 /** Opens the shop to phones at `address`: plainly on the shop's own port, and with TLS on the next. */
-export async function openToLan(gateway: Gateway, address: string, folder: string, port: number): Promise<Lan> {
+export async function openToLan(
+  gateway: Gateway,
+  address: string,
+  folder: string,
+  port: number,
+): Promise<Lan> {
   const servers: Server[] = [];
   const close = (): Promise<unknown> => Promise.all(servers.map(closeNow));
 
   async function open(scheme: string, server: Server, wantedPort: number): Promise<string> {
     const origin = `${scheme}://${address}:${await listen(server, wantedPort, address)}`;
     servers.push(server);
-    const answer = getRequestListener((request, connection) => forward(gateway, origin, request, connection as HttpBindings));
-    server.on('request', (incoming: IncomingMessage, outgoing: ServerResponse) => void answer(incoming, outgoing));
+    const answer = getRequestListener((request, connection) =>
+      forward(gateway, origin, request, connection as HttpBindings),
+    );
+    server.on(
+      'request',
+      (incoming: IncomingMessage, outgoing: ServerResponse) => void answer(incoming, outgoing),
+    );
     return origin;
   }
 
   try {
     const url = await open('http', createServer(), port);
-    const secureUrl = await open('https', createSecureServer(await certificateFor(address, folder)), port && port + 1);
+    const secureUrl = await open(
+      'https',
+      createSecureServer(await certificateFor(address, folder)),
+      port && port + 1,
+    );
     return { url, secureUrl, close };
   } catch (error) {
     await close();

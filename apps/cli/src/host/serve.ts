@@ -29,7 +29,9 @@ export interface ServeOptions {
 /** One of any number of equal servers: the API, its jobs and the web app. */
 export async function serve(env: Environment, options: ServeOptions): Promise<void> {
   endWithParent();
-  const shop = openShop(readServerSettings(env, { also: siteSettingsSchema, allowSandbox: options.allowSandbox }));
+  const shop = openShop(
+    readServerSettings(env, { also: siteSettingsSchema, allowSandbox: options.allowSandbox }),
+  );
   try {
     await checkSchema(shop.db, migrationVersions());
     const webFolder = options.web ? await webAppFolder() : undefined;
@@ -38,7 +40,9 @@ export async function serve(env: Environment, options: ServeOptions): Promise<vo
     const app = createApp(shop);
     const site = { ...parseSettings(siteSettingsSchema, env), apiOrigin: shop.settings.PUBLIC_URL };
     const gateway = await startGateway(options.port, options.host);
-    gateway.mount(API_PATH, (request, { incoming }) => app.fetch(request, { peerAddress: incoming.socket.remoteAddress }));
+    gateway.mount(API_PATH, (request, { incoming }) =>
+      app.fetch(request, { peerAddress: incoming.socket.remoteAddress }),
+    );
     serveSiteFiles(gateway, site);
     if (webFolder) serveWebApp(gateway, site, webFolder);
     const stopJobs = options.jobs ? startJobTimer(shop, JOB_INTERVAL_MS) : undefined;

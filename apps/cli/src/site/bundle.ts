@@ -19,11 +19,15 @@ export async function writeSupabaseProject(
   settings: Pick<SiteSettings, 'SUPABASE_URL' | 'SUPABASE_PUBLISHABLE_KEY'>,
 ): Promise<void> {
   const source = join(packageRoot, 'supabase');
-  for (const name of ['migrations', 'config.toml']) cpSync(join(source, name), join(folder, name), { recursive: true });
+  for (const name of ['migrations', 'config.toml'])
+    cpSync(join(source, name), join(folder, name), { recursive: true });
 
   const jobsUrl = `${settings.SUPABASE_URL}${API_PATH}/jobs/run`.replaceAll("'", "''");
   const schedule = readFileSync(join(source, 'schedule.sql'), 'utf8');
-  write(join(folder, 'schedule.sql'), schedule.replace('{{JOBS_URL}}', () => jobsUrl));
+  write(
+    join(folder, 'schedule.sql'),
+    schedule.replace('{{JOBS_URL}}', () => jobsUrl),
+  );
 
   const bundled = { migrations: migrationVersions(), publishableKey: settings.SUPABASE_PUBLISHABLE_KEY };
   const code = readFileSync(join(await edgeFunctionFolder(), 'index.js'), 'utf8');
@@ -33,14 +37,21 @@ export async function writeSupabaseProject(
 /** The web app as static files. `_headers` and `_redirects` are in the form that Netlify reads. */
 export function writeSite(folder: string, settings: SiteSettings, webFolder: string): void {
   cpSync(webFolder, folder, { recursive: true, filter: (path) => !path.endsWith('.gz') });
-  for (const [path, content] of Object.entries(siteFiles(settings))) write(join(folder, path), JSON.stringify(content));
+  for (const [path, content] of Object.entries(siteFiles(settings)))
+    write(join(folder, path), JSON.stringify(content));
 
   const rules: [string, Record<string, string>][] = [
     ['/*', siteHeaders(settings, webFolder)],
     ['/.well-known/*', { 'Content-Type': 'application/json' }],
-    ...IMMUTABLE_FOLDERS.map((path): [string, Record<string, string>] => [`${path}*`, { 'Cache-Control': CACHE_FOR_EVER }]),
+    ...IMMUTABLE_FOLDERS.map((path): [string, Record<string, string>] => [
+      `${path}*`,
+      { 'Cache-Control': CACHE_FOR_EVER },
+    ]),
   ];
-  const lines = rules.flatMap(([path, headers]) => [path, ...Object.entries(headers).map(([name, value]) => `  ${name}: ${value}`)]);
+  const lines = rules.flatMap(([path, headers]) => [
+    path,
+    ...Object.entries(headers).map(([name, value]) => `  ${name}: ${value}`),
+  ]);
   write(join(folder, '_headers'), `${lines.join('\n')}\n`);
   write(join(folder, '_redirects'), '/* /index.html 200\n');
 }

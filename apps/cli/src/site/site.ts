@@ -19,10 +19,16 @@ export const siteSettingsSchema = settingsSchema
   .pick({ PUBLIC_URL: true, SUPABASE_URL: true, SUPABASE_PUBLISHABLE_KEY: true, SANDBOX: true })
   .extend({
     MAPBOX_TOKEN: z.string().startsWith('pk.', 'expected a public token, which starts pk.').optional(),
-    APPLE_TEAM_ID: z.string().regex(/^[A-Z0-9]{10}$/, 'expected ten capitals and digits').optional(),
+    APPLE_TEAM_ID: z
+      .string()
+      .regex(/^[A-Z0-9]{10}$/, 'expected ten capitals and digits')
+      .optional(),
     ANDROID_CERT_SHA256: z
       .string()
-      .regex(new RegExp(`^${FINGERPRINT}(,${FINGERPRINT})*$`), 'expected fingerprints such as AB:12:…, split by commas')
+      .regex(
+        new RegExp(`^${FINGERPRINT}(,${FINGERPRINT})*$`),
+        'expected fingerprints such as AB:12:…, split by commas',
+      )
       .optional(),
   });
 
@@ -44,7 +50,9 @@ export function siteFiles(settings: SiteSettings): Record<string, unknown> {
     },
     '/.well-known/apple-app-site-association': {
       applinks: {
-        details: APPLE_TEAM_ID ? [{ appIDs: [`${APPLE_TEAM_ID}.${brand.appId}`], components: [{ '/': '*' }] }] : [],
+        details: APPLE_TEAM_ID
+          ? [{ appIDs: [`${APPLE_TEAM_ID}.${brand.appId}`], components: [{ '/': '*' }] }]
+          : [],
       },
     },
     '/.well-known/assetlinks.json': ANDROID_CERT_SHA256
@@ -75,7 +83,14 @@ export function siteHeaders(settings: SiteSettings, webFolder: string): Record<s
     // Suppliers host their own covers.
     'img-src': ["'self'", 'https:', 'data:', 'blob:'],
     'font-src': ["'self'", 'data:', 'blob:'],
-    'connect-src': ["'self'", ...servers, 'https://storage.googleapis.com', 'https://api.mapbox.com', 'data:', 'blob:'],
+    'connect-src': [
+      "'self'",
+      ...servers,
+      'https://storage.googleapis.com',
+      'https://api.mapbox.com',
+      'data:',
+      'blob:',
+    ],
     // The payment page passes through banks' own.
     'frame-src': ["'self'", 'https:', 'blob:'],
     'worker-src': ["'self'", 'blob:'],
@@ -85,7 +100,9 @@ export function siteHeaders(settings: SiteSettings, webFolder: string): Record<s
     'frame-ancestors': ["'self'"],
   };
   return {
-    'Content-Security-Policy': Object.entries(policy).map((directive) => directive.flat().join(' ')).join('; '),
+    'Content-Security-Policy': Object.entries(policy)
+      .map((directive) => directive.flat().join(' '))
+      .join('; '),
     'Permissions-Policy': 'camera=(self), geolocation=(self), accelerometer=(self), microphone=()',
     'Referrer-Policy': 'strict-origin',
     'X-Content-Type-Options': 'nosniff',

@@ -19,7 +19,14 @@ Object.assign(globalThis, {
 export function buildEdgeFunction(): Promise<string> {
   return cachedBuild({
     name: 'edge',
-    sources: ['supabase/functions', 'packages/api', 'packages/vendors', 'packages/domain', 'package-lock.json', 'apps/cli/src/source-tree'],
+    sources: [
+      'supabase/functions',
+      'packages/api',
+      'packages/vendors',
+      'packages/domain',
+      'package-lock.json',
+      'apps/cli/src/source-tree',
+    ],
     async build(outdir) {
       const { build } = await import('esbuild');
       await build({
@@ -32,7 +39,9 @@ export function buildEdgeFunction(): Promise<string> {
         target: 'deno2.1',
         minifyWhitespace: true,
         external: ['pg-native'],
-        alias: Object.fromEntries(builtinModules.filter((name) => /^[a-z_]+$/.test(name)).map((name) => [name, `node:${name}`])),
+        alias: Object.fromEntries(
+          builtinModules.filter((name) => /^[a-z_]+$/.test(name)).map((name) => [name, `node:${name}`]),
+        ),
         banner: { js: NODE_GLOBALS },
       });
     },

@@ -14,12 +14,19 @@ export function finishWebBuild(folder: string): void {
   const at = (path: string): string => join(folder, path);
   const files = readdirSync(folder, { recursive: true, encoding: 'utf8' })
     .map((path) => `/${path.replaceAll(sep, '/')}`)
-    .filter((path) => IMMUTABLE_FOLDERS.some((prefix) => path.startsWith(prefix)) && statSync(at(path)).isFile());
+    .filter(
+      (path) => IMMUTABLE_FOLDERS.some((prefix) => path.startsWith(prefix)) && statSync(at(path)).isFile(),
+    );
 
   const page = readFileSync(at('index.html'), 'utf8');
-  writeFileSync(at('index.html'), page.replace('</body>', '<script src="/register-worker.js" defer></script></body>'));
+  writeFileSync(
+    at('index.html'),
+    page.replace('</body>', '<script src="/register-worker.js" defer></script></body>'),
+  );
 
-  const id = createHash('sha1').update(page + files.join()).digest('hex');
+  const id = createHash('sha1')
+    .update(page + files.join())
+    .digest('hex');
   const build = { id, files: ['/', '/register-worker.js', ...files] };
   writeFileSync(at('worker-files.js'), `self.build = ${JSON.stringify(build)};`);
 

@@ -14,15 +14,27 @@ export function expoCommand(...args: string[]): [string, string[], { cwd: string
   const expo = createRequire(join(cwd, 'package.json')).resolve('expo/bin/cli');
   // A test runner's NODE_ENV would change what Babel makes of the app.
   const { NODE_ENV, ...env } = process.env;
-  return [process.execPath, [expo, ...args], { cwd, env: { ...env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' } }];
+  return [
+    process.execPath,
+    [expo, ...args],
+    { cwd, env: { ...env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' } },
+  ];
 }
 
 export function buildWebApp(): Promise<string> {
   return cachedBuild({
     name: 'web',
-    sources: ['apps/mobile', 'packages/domain', 'packages/reader', 'package-lock.json', 'apps/cli/src/source-tree'],
+    sources: [
+      'apps/mobile',
+      'packages/domain',
+      'packages/reader',
+      'package-lock.json',
+      'apps/cli/src/source-tree',
+    ],
     async build(folder) {
-      const exporting = promisify(execFile)(...expoCommand('export', '--platform', 'web', '--output-dir', folder));
+      const exporting = promisify(execFile)(
+        ...expoCommand('export', '--platform', 'web', '--output-dir', folder),
+      );
       process.once('exit', () => exporting.child.kill());
       await exporting;
       finishWebBuild(folder);
