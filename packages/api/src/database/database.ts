@@ -20,7 +20,7 @@ export function openDatabase(
     connectionTimeoutMillis: CONNECT_DEADLINE_MS,
   });
   // With no listener, a connection lost in a Postgres restart would end the process.
-  pool.on('error', (cause) => log.error('database_connection_lost', cause));
+  pool.on('error', (cause) => pool.ending || log.error('database_connection_lost', cause));
   pool.on('connect', (client) => client.on('error', () => undefined));
 
   return new Kysely<DB>({
