@@ -1,6 +1,11 @@
-import { placeholder } from '@/navigation/placeholder';
-import { route } from '@/navigation/route';
+import { lazyScreen, route } from '@/navigation/route';
+
+import { IsbnScreen } from './IsbnScreen';
 
 export const scanRoutes = {
-  Scan: route(placeholder('Scan'), { path: 'scan', modal: true, noShake: true }),
+  Scan: route(
+    lazyScreen(() => import('./ScanScreen').then((module) => module.ScanScreen)),
+    { path: 'scan', noShake: true },
+  ),
+  Isbn: route(IsbnScreen, { path: 'isbn/:isbn' }),
 };

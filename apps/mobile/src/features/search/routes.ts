@@ -1,8 +1,10 @@
-import { placeholder } from '@/navigation/placeholder';
 import { route } from '@/navigation/route';
 
+import { SearchScreen } from './SearchScreen';
+import { AuthorScreen, SeriesScreen } from './WorksScreens';
+
 export const searchRoutes = {
-  Search: route(placeholder('Search'), { path: 'search' }),
-  Author: route(placeholder<{ name: string }>('Author'), { path: 'authors/:name' }),
-  Series: route(placeholder<{ name: string }>('Series'), { path: 'series/:name' }),
+  Search: route(SearchScreen, { path: 'search' }),
+  Author: route(AuthorScreen, { path: 'authors/:name' }),
+  Series: route(SeriesScreen, { path: 'series/:name' }),
 };
