@@ -35,7 +35,10 @@ test('acceptance check 2: a stocked book’s barcode opens its details', async (
   await expect(page).toHaveURL('/scan');
 });
 
-test('acceptance check 3: an unknown book shows outside details and cannot be bought', async ({ page, context }) => {
+test('acceptance check 3: an unknown book shows outside details and cannot be bought', async ({
+  page,
+  context,
+}) => {
   await camera.show(await barcodeOf(sampleIsbns.otherEdition));
   await context.grantPermissions(['camera']);
 
@@ -48,7 +51,11 @@ test('acceptance check 3: an unknown book shows outside details and cannot be bo
   await expectAccessible(page);
 });
 
-test('acceptance check 4: with the camera denied, an ISBN is entered by hand', async ({ page, context, shop }) => {
+test('acceptance check 4: with the camera denied, an ISBN is entered by hand', async ({
+  page,
+  context,
+  shop,
+}) => {
   await context.grantPermissions([]);
   await page.goto('/scan');
   await expect(page.getByRole('button', { name: 'Open Settings' })).toBeVisible();

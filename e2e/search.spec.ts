@@ -1,6 +1,8 @@
 import { expect, expectAccessible, test } from './support/fixtures';
 
-test('a reader searches, narrows, follows an author and a series, and finds the search again', async ({ page }) => {
+test('a reader searches, narrows, follows an author and a series, and finds the search again', async ({
+  page,
+}) => {
   const box = page.getByRole('searchbox');
   const book = (name: RegExp) => page.getByRole('link', { name });
 

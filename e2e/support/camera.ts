@@ -21,7 +21,10 @@ export function fakeCamera(): FakeCamera {
   const file = join(tmpdir(), `bookstore-camera-${process.pid}.y4m`);
   return {
     file,
-    launchOptions: launchOptions('--use-fake-device-for-media-stream', `--use-file-for-fake-video-capture=${file}`),
+    launchOptions: launchOptions(
+      '--use-fake-device-for-media-stream',
+      `--use-file-for-fake-video-capture=${file}`,
+    ),
     async show(picture) {
       const brightness = await sharp(picture)
         .flatten({ background: 'white' })
@@ -30,7 +33,10 @@ export function fakeCamera(): FakeCamera {
         .raw()
         .toBuffer();
       const header = Buffer.from(`YUV4MPEG2 W${WIDTH} H${HEIGHT} F5:1 Ip A1:1 C420jpeg\nFRAME\n`);
-      writeFileSync(`${file}.new`, Buffer.concat([header, brightness, Buffer.alloc((WIDTH * HEIGHT) / 2, NO_COLOUR)]));
+      writeFileSync(
+        `${file}.new`,
+        Buffer.concat([header, brightness, Buffer.alloc((WIDTH * HEIGHT) / 2, NO_COLOUR)]),
+      );
       renameSync(`${file}.new`, file);
     },
   };

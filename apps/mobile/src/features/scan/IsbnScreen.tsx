@@ -49,7 +49,11 @@ function NotSoldHere({ outside, editions }: { outside: OutsideBook; editions: Bo
           </Column>
         </Section>
       ) : (
-        <Button variant="secondary" label={t('scan.searchFor', { q })} onPress={() => open('Search', { q })} />
+        <Button
+          variant="secondary"
+          label={t('scan.searchFor', { q })}
+          onPress={() => open('Search', { q })}
+        />
       )}
     </>
   );

@@ -66,7 +66,9 @@ function ManualEntry({ lookup }: { lookup: Lookup }): ReactNode {
       autoCorrect={false}
       autoComplete="off"
       maxLength={40}
-      trailing={<Button label={t('scan.find')} variant="quiet" compact loading={lookup.isBusy} onPress={submit} />}
+      trailing={
+        <Button label={t('scan.find')} variant="quiet" compact loading={lookup.isBusy} onPress={submit} />
+      }
     />
   );
 }

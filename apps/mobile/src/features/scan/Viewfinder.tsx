@@ -29,7 +29,12 @@ export function Viewfinder({ isAllowed, lookup, onFail }: Props): ReactNode {
     <ThemeContext value={darkTheme}>
       <View style={styles.finder}>
         {isOn && (
-          <BarcodeCamera torch={torch} onCode={lookup.onSighting} onReady={lookup.onCameraReady} onFail={onFail} />
+          <BarcodeCamera
+            torch={torch}
+            onCode={lookup.onSighting}
+            onReady={lookup.onCameraReady}
+            onFail={onFail}
+          />
         )}
         <View style={styles.frame} />
         <Text preset="caption" align="center" role="status" aria-live="polite" style={styles.hint}>

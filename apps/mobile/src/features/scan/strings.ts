@@ -17,7 +17,8 @@ export const scanStrings = defineStrings({
     browserSettings: 'Allow the camera from the icon in the address bar, then reload.',
     tryLater: 'Try later',
     advice: {
-      not_a_book_barcode: '{{code}} isn’t an ISBN. Check the digits, or look for the ISBN behind the title page.',
+      not_a_book_barcode:
+        '{{code}} isn’t an ISBN. Check the digits, or look for the ISBN behind the title page.',
       book_not_found: 'We know of no book with the ISBN {{code}}. Try searching for its title.',
       offline: 'Go online to look up {{code}}.',
       try_later: 'We couldn’t look up {{code}} just now.',

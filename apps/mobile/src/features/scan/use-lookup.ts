@@ -19,7 +19,10 @@ async function identify(code: string): Promise<() => void> {
   const isbn = parseIsbn(code);
   if (!isbn) throw new ApiError('not_a_book_barcode');
   try {
-    const found = await queryClient.fetchQuery({ ...apiQuery(lookUpIsbn, { params: { code: isbn } }), retry: false });
+    const found = await queryClient.fetchQuery({
+      ...apiQuery(lookUpIsbn, { params: { code: isbn } }),
+      retry: false,
+    });
     return () => ('book' in found ? openBook(found.book) : open('Isbn', { isbn }));
   } catch (error) {
     const book = hasCode(error, 'offline') && seenBook(isbn);

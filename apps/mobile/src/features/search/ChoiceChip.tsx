@@ -22,7 +22,13 @@ export function SheetChip({ title, summary, icon, children }: SheetChipProps): R
   }
   return (
     <>
-      <Chip role="button" icon={icon} label={summary ?? title} selected={summary !== undefined} onPress={show} />
+      <Chip
+        role="button"
+        icon={icon}
+        label={summary ?? title}
+        selected={summary !== undefined}
+        onPress={show}
+      />
       <Sheet open={isOpen} title={title} onClose={close}>
         {children(close)}
       </Sheet>

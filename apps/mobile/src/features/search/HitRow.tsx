@@ -14,5 +14,11 @@ interface Props {
 export function HitRow({ hit, ...row }: Props): ReactNode {
   const { t } = useI18n();
   const otherFormat = hit.format === 'print' ? 'ebook' : 'print';
-  return <BookRow {...row} book={hit} stockSuffix={hit.inBothFormats ? t(`search.alsoAs.${otherFormat}`) : undefined} />;
+  return (
+    <BookRow
+      {...row}
+      book={hit}
+      stockSuffix={hit.inBothFormats ? t(`search.alsoAs.${otherFormat}`) : undefined}
+    />
+  );
 }

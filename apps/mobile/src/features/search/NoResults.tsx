@@ -12,7 +12,11 @@ interface Props {
   onCorrect: (query: string) => void;
 }
 
-export function NoResults({ reply: { correction, isFilteredOut }, onClearFilters, onCorrect }: Props): ReactNode {
+export function NoResults({
+  reply: { correction, isFilteredOut },
+  onClearFilters,
+  onCorrect,
+}: Props): ReactNode {
   const { t } = useI18n();
   if (isFilteredOut) {
     return (
@@ -30,7 +34,9 @@ export function NoResults({ reply: { correction, isFilteredOut }, onClearFilters
       title={t('search.noneTitle')}
       message={t('search.noneMessage')}
       action={
-        correction ? { label: t('search.didYouMean', { correction }), onPress: () => onCorrect(correction) } : undefined
+        correction
+          ? { label: t('search.didYouMean', { correction }), onPress: () => onCorrect(correction) }
+          : undefined
       }
     />
   );

@@ -22,7 +22,10 @@ export function RecentSearches({ onPick }: { onPick: (query: string) => void }):
   }
 
   return (
-    <Section title={t('search.recent')} action={<Button label={t('search.clear')} variant="quiet" compact onPress={clear} />}>
+    <Section
+      title={t('search.recent')}
+      action={<Button label={t('search.clear')} variant="quiet" compact onPress={clear} />}
+    >
       <ChipRow wrap>
         {queries.map((query) => (
           <Chip key={query} icon={History} label={shortened(query)} onPress={() => onPick(query)} />

@@ -57,7 +57,9 @@ export function SearchScreen({ params }: ScreenProps<{ q?: string } | undefined>
           autoComplete="off"
           trailing={
             <Row>
-              {text !== '' && <IconButton icon={X} color="muted" label={t('search.clearText')} onPress={clear} />}
+              {text !== '' && (
+                <IconButton icon={X} color="muted" label={t('search.clearText')} onPress={clear} />
+              )}
               <IconButton icon={ScanBarcode} label={t('scan.title')} onPress={() => open('Scan')} />
             </Row>
           }

@@ -34,7 +34,8 @@ export function AuthorScreen({ params: { name } }: ScreenProps<{ name: string }>
 export function SeriesScreen({ params: { name } }: ScreenProps<{ name: string }>): ReactNode {
   const { t } = useI18n();
   const works = useApiPages(listSeriesBooks, { query: { name } });
-  const partOf = (part: number | null): string | undefined => (part === null ? undefined : t('search.part', { part }));
+  const partOf = (part: number | null): string | undefined =>
+    part === null ? undefined : t('search.part', { part });
   return (
     <Screen title={name} scroll={false}>
       <BookList

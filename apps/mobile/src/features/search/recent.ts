@@ -15,5 +15,7 @@ export function rememberSearch(query: string): void {
   if (query === '') return;
   // An earlier search that this one finishes was only a step on the way.
   const isReplaced = (earlier: string): boolean => query.toLowerCase().startsWith(earlier.toLowerCase());
-  recentSearches.update((all) => [query, ...all.filter((earlier) => !isReplaced(earlier))].slice(0, MOST_KEPT));
+  recentSearches.update((all) =>
+    [query, ...all.filter((earlier) => !isReplaced(earlier))].slice(0, MOST_KEPT),
+  );
 }

@@ -1,7 +1,7 @@
 import { html, raw } from 'hono/html';
 
 import { sampleIsbns } from '../../stand-ins/google-books/samples';
-import { appLink, copyable, type Html, type Panel } from '../panel';
+import { appLink, copyable, type Html, type Panel, type PanelContext } from '../panel';
 
 const openScan = html`${appLink('/scan', 'Open Scan')} and allow the camera.`;
 const showIt = 'Hold this barcode up to it from another screen or a print-out, or enter its number.';
@@ -15,20 +15,22 @@ async function barcode(isbn: string, caption: string): Promise<Html> {
   </figure>`;
 }
 
-export const scanPanel: Panel = {
-  cards: [
-    {
-      check: 2,
-      title: 'Scan a stocked book',
-      steps: [openScan, showIt, 'Book detail opens, with its cover, price and reviews.'],
-      async render({ db }) {
+      async function stockedBook({ db }: PanelContext): Promise<Html> {
         const { rows } = await db.query<{ isbn: string; title: string }>(
           `select isbn, books.title from shop.search_rows join shop.books on id = book_id
            where format = 'print' order by search_rows.popularity desc limit 1`,
         );
         const [book] = rows;
         return book ? barcode(book.isbn, book.title) : html`<p class="muted">The shop has no books yet.</p>`;
-      },
+      }
+
+export const scanPanel: Panel = {
+  cards: [
+    {
+      check: 2,
+      title: 'Scan a stocked book',
+      steps: [openScan, showIt, 'Book detail opens, with its cover, price and reviews.'],
+      render: stockedBook,
     },
     {
       check: 3,
