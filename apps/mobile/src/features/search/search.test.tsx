@@ -4,9 +4,19 @@ import { serve } from '@test/fake-api';
 import { renderApp } from '@test/render-app';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-const nothing: SearchReply = { items: [], nextCursor: null, suggestions: [], correction: null, isFilteredOut: false };
-const oneBook = (title: string): SearchReply => ({ ...nothing, items: [{ ...aBook({ title }), inBothFormats: true }] });
-const type = (text: string) => fireEvent.changeText(screen.getByPlaceholderText('Title, author or ISBN'), text);
+const nothing: SearchReply = {
+  items: [],
+  nextCursor: null,
+  suggestions: [],
+  correction: null,
+  isFilteredOut: false,
+};
+const oneBook = (title: string): SearchReply => ({
+  ...nothing,
+  items: [{ ...aBook({ title }), inBothFormats: true }],
+});
+const type = (text: string) =>
+  fireEvent.changeText(screen.getByPlaceholderText('Title, author or ISBN'), text);
 const press = (name: string, role = 'button') => fireEvent.press(screen.getByRole(role, { name }));
 
 test('a slow reply never replaces a newer one', async () => {
@@ -27,7 +37,9 @@ test('a slow reply never replaces a newer one', async () => {
 });
 
 test('no results offers a correction, which is then a recent search', async () => {
-  serve(searchBooks, ({ query }) => (query.q === 'kvd' ? { ...nothing, correction: 'kevade' } : oneBook('Kevade')));
+  serve(searchBooks, ({ query }) =>
+    query.q === 'kvd' ? { ...nothing, correction: 'kevade' } : oneBook('Kevade'),
+  );
   await renderApp({ path: '/search?q=kvd' });
   await screen.findByText('Check the spelling, or try fewer words.');
 
@@ -50,7 +62,12 @@ test('filters and the order reach the shop, and clearing the filters keeps the o
   press('Show books');
   const kept = { q: 'luts', sort: 'price', limit: 20 };
   await waitFor(() =>
-    expect(calls.at(-1)?.query).toEqual({ ...kept, inStock: 'true', minPriceCents: 1250, maxPriceCents: 2000 }),
+    expect(calls.at(-1)?.query).toEqual({
+      ...kept,
+      inStock: 'true',
+      minPriceCents: 1250,
+      maxPriceCents: 2000,
+    }),
   );
 
   fireEvent.press(await screen.findByText('Clear filters'));

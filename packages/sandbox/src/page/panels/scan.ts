@@ -15,14 +15,14 @@ async function barcode(isbn: string, caption: string): Promise<Html> {
   </figure>`;
 }
 
-      async function stockedBook({ db }: PanelContext): Promise<Html> {
-        const { rows } = await db.query<{ isbn: string; title: string }>(
-          `select isbn, books.title from shop.search_rows join shop.books on id = book_id
+async function stockedBook({ db }: PanelContext): Promise<Html> {
+  const { rows } = await db.query<{ isbn: string; title: string }>(
+    `select isbn, books.title from shop.search_rows join shop.books on id = book_id
            where format = 'print' order by search_rows.popularity desc limit 1`,
-        );
-        const [book] = rows;
-        return book ? barcode(book.isbn, book.title) : html`<p class="muted">The shop has no books yet.</p>`;
-      }
+  );
+  const [book] = rows;
+  return book ? barcode(book.isbn, book.title) : html`<p class="muted">The shop has no books yet.</p>`;
+}
 
 export const scanPanel: Panel = {
   cards: [
