@@ -74,20 +74,25 @@ export async function uploadFolder(db: Database, folder: string, task: FolderUpl
   }
 
   const report: FolderReport = { uploaded: 0, unchanged: 0, refused: [] };
+  let failure: { error: unknown } | undefined;
   await pMap(
     files,
     async (file) => {
+      if (failure) return;
       try {
         const outcome = await uploadOne(file);
         report[outcome] += 1;
       } catch (error) {
-        if (!(error instanceof FeedError)) throw error;
-        report.refused.push({ file: relative(folder, file.path), reason: error.message });
+        if (error instanceof FeedError)
+          report.refused.push({ file: relative(folder, file.path), reason: error.message });
+        else failure ??= { error };
       }
       task.onProgress?.(report.uploaded + report.unchanged + report.refused.length, files.length);
     },
     { concurrency: task.concurrency ?? 4 },
   );
+  // Only now, so that no upload is still running when the caller closes the database.
+  if (failure) throw failure.error;
   report.refused.sort((a, b) => a.file.localeCompare(b.file));
   return report;
 }
