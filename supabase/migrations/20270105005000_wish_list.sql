@@ -23,8 +23,8 @@ alter table shop.wish_items enable row level security;
 create policy own_rows on shop.wish_items to authenticated using (customer_id = (select auth.uid()));
 grant
   select, delete,
-  insert (customer_id, book_id, alert_below_cents, wants_restock),
-  update (alert_below_cents, wants_restock)
+  insert (customer_id, book_id),
+  update (added_at, added_price_cents, alert_below_cents, wants_restock)
 on shop.wish_items to authenticated;
 
 create function shop.price_new_wish() returns trigger
@@ -40,18 +40,45 @@ $$;
 create trigger price_new_wish before insert on shop.wish_items
 for each row when (new.added_price_cents is null) execute function shop.price_new_wish();
 
--- Whoever has the token sees the owner's display name and wish list. Revoking deletes the row.
+-- Whoever has a live token sees the owner's display name and wish list. A revoked link is kept, since the
+-- books that were bought from it stay taken.
 create table shop.gift_links (
-  customer_id uuid primary key references shop.customers on delete cascade,
-  token uuid not null unique default gen_random_uuid(),
-  created_at timestamptz not null default now()
+  token uuid primary key default gen_random_uuid(),
+  customer_id uuid not null references shop.customers on delete cascade,
+  created_at timestamptz not null default now(),
+  is_revoked boolean not null default false
 );
 
-alter table shop.gift_links enable row level security;
-create policy own_row on shop.gift_links to authenticated using (customer_id = (select auth.uid()));
-grant select, delete, insert (customer_id) on shop.gift_links to authenticated;
+create index gift_links_by_customer on shop.gift_links (customer_id);
+create unique index gift_links_live on shop.gift_links (customer_id) where not is_revoked;
 
--- Whose wish list a link opens; null once it is revoked.
-create function shop.gift_link_owner(link_token uuid) returns uuid
-language sql stable set search_path = ''
-return (select customer_id from shop.gift_links where token = link_token);
+alter table shop.gift_links enable row level security;
+create policy own_rows on shop.gift_links to authenticated using (customer_id = (select auth.uid()));
+grant select, insert (customer_id), update (is_revoked) on shop.gift_links to authenticated;
+
+-- The API's GiftList, or null for a link that is not live. Its owner never learns what is taken.
+create function shop.gift_list(link_token uuid) returns json
+language plpgsql stable security definer set search_path = '' as $$
+begin
+  return (
+    select json_build_object(
+      'displayName', owner.display_name,
+      'books', shop.cards_of(array(
+        select book_id from shop.wish_items where customer_id = owner.id order by added_at desc, book_id
+      )),
+      'takenIds', array(
+        select distinct wish.book_id
+        from shop.gift_links link
+        join shop.purchases gift on gift.gift_token = link.token
+        join shop.wish_items wish on wish.customer_id = owner.id and wish.book_id = gift.book_id
+        where link.customer_id = owner.id and gift.paid_at >= wish.added_at
+          and owner.id is distinct from auth.uid()
+      )
+    )
+    from shop.gift_links join shop.customers owner on owner.id = customer_id
+    where token = link_token and not is_revoked
+  );
+end
+$$;
+
+grant execute on function shop.gift_list to anon, authenticated;

@@ -26,11 +26,7 @@ from shop.books book
 left join shop.stock_claims claims on claims.book_id = book.id
 where book.format = 'print' and not book.hidden;
 
-grant select on shop.unsold_stock to authenticated;
-
 create function shop.low_stock_qty() returns integer language sql immutable parallel safe return 3;
-
-grant execute on function shop.low_stock_qty to authenticated;
 
 create function shop.note_price_changes() returns trigger
 language plpgsql security definer set search_path = '' as $$

@@ -1,3 +1,26 @@
-import type { Feature } from '../../feature';
+import { sendFeedback } from '@bookstore/domain/api/feedback';
 
-export const feedback: Feature = { routes: [] };
+import type { Feature } from '../../feature';
+import { Refusal } from '../../http/refusal';
+import { route } from '../../http/route';
+
+export const feedback: Feature = {
+  routes: [
+    route(
+      sendFeedback,
+      async ({ db, customerId, body: { email, ...message } }) => {
+        const guestEmail = customerId === null && message.wantsReply ? email : null;
+        if (guestEmail === undefined) {
+          throw new Refusal('invalid_request', {
+            detail: 'body.email: A guest who wants a reply must give one',
+          });
+        }
+        await db
+          .insertInto('feedback')
+          .values({ ...message, customerId, guestEmail })
+          .execute();
+      },
+      { allowance: { most: 10, perSeconds: 3600 } },
+    ),
+  ],
+};
