@@ -21,7 +21,8 @@ afterEach(async () => {
 /** Takes alerts as far as the push queue, and sends nothing. */
 const queueOnly = () => shop.sql('select shop.fan_out_alerts(1000); select shop.gather_pushes(0)');
 const skipWaits = () => shop.sql(`update shop.pushes set due_at = now() where state = 'waiting'`);
-const queued = (phone: string) => shop.sql('select state, attempts from shop.pushes where token = $1', [phone]);
+const queued = (phone: string) =>
+  shop.sql('select state, attempts from shop.pushes where token = $1', [phone]);
 const hasDevice = async (phone: string) =>
   (await shop.sql('select from shop.devices where token = $1', [phone])).length > 0;
 
@@ -51,11 +52,17 @@ test('many alerts at once become one push, however long the titles', async () =>
   await shop.runJobs();
 
   expect(await wisher.inbox()).toHaveLength(5);
-  expect(wisher.pushes()).toMatchObject([{ data: { kind: 'several' }, body: expect.stringMatching(/and 2 more$/) }]);
+  expect(wisher.pushes()).toMatchObject([
+    { data: { kind: 'several' }, body: expect.stringMatching(/and 2 more$/) },
+  ]);
 });
 
 test('a waiting push says what is true at its turn, and is dropped when nothing is', async () => {
-  const [raised, unwished, scarce] = [await wisherOfCheaperBook(), await wisherOfCheaperBook(), await wisherOfCheaperBook()];
+  const [raised, unwished, scarce] = [
+    await wisherOfCheaperBook(),
+    await wisherOfCheaperBook(),
+    await wisherOfCheaperBook(),
+  ];
   await setStock(scarce.book, 3);
   await queueOnly();
   await setPrice(raised.book, 2000);
@@ -64,7 +71,11 @@ test('a waiting push says what is true at its turn, and is dropped when nothing 
   await setStock(scarce.book, 1);
   await shop.runJobs();
 
-  expect([raised.pushes(), unwished.pushes(), scarce.pushes()]).toMatchObject([[], [], [{ title: 'Only 1 left' }]]);
+  expect([raised.pushes(), unwished.pushes(), scarce.pushes()]).toMatchObject([
+    [],
+    [],
+    [{ title: 'Only 1 left' }],
+  ]);
   expect(await queued(raised.phone)).toMatchObject([{ state: 'dropped' }]);
 });
 

@@ -78,7 +78,9 @@ describe('discount', () => {
   test('a hidden book raises nothing', async () => {
     const book = await shop.addBook({ priceCents: 2000 });
     const wisher = await addWisher(shop, [book]);
-    await shop.sql('update shop.books set price_cents = 100, stock_qty = 1, hidden = true where id = $1', [book.id]);
+    await shop.sql('update shop.books set price_cents = 100, stock_qty = 1, hidden = true where id = $1', [
+      book.id,
+    ]);
     await shop.runJobs();
     expect(await wisher.inbox()).toEqual([]);
   });
@@ -168,7 +170,10 @@ describe('offers', () => {
     const wisher = await addWisher(shop, [calledOff]);
     const offerId = await addOffer([book, calledOff], 50, '3 seconds');
     await wisher.call(addWish, { params: { bookId: book.id } });
-    await shop.sql('delete from shop.offer_books where offer_id = $1 and book_id = $2', [offerId, calledOff.id]);
+    await shop.sql('delete from shop.offer_books where offer_id = $1 and book_id = $2', [
+      offerId,
+      calledOff.id,
+    ]);
 
     await expect
       .poll(() => shop.runJobs().then(wisher.inbox), { timeout: 15_000, interval: 300 })
@@ -179,7 +184,7 @@ describe('offers', () => {
 test('a worker that dies midway loses and doubles nothing', async () => {
   const book = await shop.addBook({ priceCents: 2000 });
   await shop.sql(
-`insert into auth.users (id, email) select gen_random_uuid(), n || '@crowd.example' from generate_series(1, 60) n`,
+    `insert into auth.users (id, email) select gen_random_uuid(), n || '@crowd.example' from generate_series(1, 60) n`,
   );
   await shop.sql(
     `insert into shop.wish_items (customer_id, book_id) select id, $1 from shop.customers where email like '%@crowd.example'`,
@@ -187,7 +192,10 @@ test('a worker that dies midway loses and doubles nothing', async () => {
   );
   await setPrice(book, 1000);
   const told = async () =>
-    shop.sql('select count(*)::int as alerts, count(distinct customer_id)::int as customers from shop.alerts where book_id = $1', [book.id]);
+    shop.sql(
+      'select count(*)::int as alerts, count(distinct customer_id)::int as customers from shop.alerts where book_id = $1',
+      [book.id],
+    );
 
   await shop.sql('select shop.fan_out_alerts(25)');
   await withClient(shop.databaseUrl, async (dying) => {
@@ -207,7 +215,10 @@ test('the inbox pages newest first, and counts what is unread', async () => {
     await shop.runJobs();
   }
   const first = await wisher.call(listAlerts, { query: { limit: 2 } });
-  expect(first).toMatchObject({ unreadCount: 3, items: [{ priceCents: 1700, bookId: book.id }, { priceCents: 1800 }] });
+  expect(first).toMatchObject({
+    unreadCount: 3,
+    items: [{ priceCents: 1700, bookId: book.id }, { priceCents: 1800 }],
+  });
 
   await wisher.call(markAlertsRead, { body: { upToId: first.items[1]!.id } });
   expect(await wisher.call(listAlerts, { query: { cursor: first.nextCursor! } })).toMatchObject({

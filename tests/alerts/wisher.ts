@@ -21,7 +21,9 @@ export async function addWisher(shop: TestShop, books: BookRow[], locale = 'en')
     /** Oldest first, each as "kind figure". */
     async inbox() {
       const { items } = await customer.call(listAlerts, { query: {} });
-      return items.reverse().map((alert) => `${alert.kind} ${alert.priceCents ?? alert.stockQty ?? ''}`.trim());
+      return items
+        .reverse()
+        .map((alert) => `${alert.kind} ${alert.priceCents ?? alert.stockQty ?? ''}`.trim());
     },
   };
 }

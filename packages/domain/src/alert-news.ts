@@ -1,7 +1,6 @@
 import type { Alert, PushData } from './api/alerts';
 import { inLocale, type Locale, type Localised } from './locales';
 import { formatMoney } from './money';
-import { orderHeadline } from './order-news';
 
 export type AlertFacts = Omit<Alert, 'id' | 'book' | 'createdAt' | 'isRead'>;
 
@@ -65,7 +64,7 @@ function clip(text: string): string {
 
 export function alertNews(alert: AlertFacts, locale: Locale): News {
   const words = wordings[locale];
-  const { kind, orderEvent, orderNumber } = alert;
+  const { kind, orderNumber } = alert;
   const aboutBook = (title: string): News => ({
     title,
     body: clip(alert.bookTitle ?? ''),
@@ -87,8 +86,8 @@ export function alertNews(alert: AlertFacts, locale: Locale): News {
       };
     case 'order':
       return {
-        title: orderHeadline(orderEvent ?? 'paid', locale),
- body: `${words.order} ${orderNumber}`,
+        title: words.order,
+        body: `${words.order} ${orderNumber}`,
         data: { kind, orderId: alert.orderId ?? undefined },
       };
   }

@@ -5,10 +5,14 @@ import { endpoint } from './endpoint';
 import { id, instant, text } from './fields';
 
 export const MAX_DISPLAY_NAME_LENGTH = 50;
-/** Auth hashes with bcrypt, which reads no further. */
 export const PASSWORD_LENGTH = { least: 8, most: 72 };
 
 export const displayName = text(MAX_DISPLAY_NAME_LENGTH).trim().min(1);
+/** Auth hashes with bcrypt, whose limit is in bytes: a Cyrillic letter takes two. */
+export const newPassword = z
+  .string()
+  .min(PASSWORD_LENGTH.least)
+  .refine((password) => new TextEncoder().encode(password).length <= PASSWORD_LENGTH.most);
 export const emailAddress = z
   .string()
   .trim()

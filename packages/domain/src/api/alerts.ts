@@ -1,6 +1,5 @@
 import { z } from 'zod';
 
-import { orderNewsKinds } from '../order-news';
 import { bookSchema } from './catalogue';
 import { endpoint } from './endpoint';
 import { cents, id, instant, pageOf, pageQuery, staffText } from './fields';
@@ -26,7 +25,7 @@ const alertSchema = z
     percentOff: z.int().nullable(),
     orderId: id.nullable(),
     orderNumber: z.int().nullable(),
-    orderEvent: z.enum(orderNewsKinds).nullable(),
+    orderEvent: z.string().nullable(),
     createdAt: instant,
     isRead: z.boolean(),
   })

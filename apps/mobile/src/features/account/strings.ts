@@ -1,3 +1,8 @@
-import { defineStrings } from '@/i18n/define-strings';
+import { screenStrings } from './screen-strings';
+import { signInStrings } from './sign-in/strings';
 
-export const accountStrings = defineStrings({ en: {}, et: {}, ru: {} });
+export const accountStrings = {
+  en: { ...screenStrings.en, ...signInStrings.en },
+  et: { ...screenStrings.et, ...signInStrings.et },
+  ru: { ...screenStrings.ru, ...signInStrings.ru },
+};

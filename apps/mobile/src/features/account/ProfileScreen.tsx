@@ -1,0 +1,82 @@
+import { displayName, exportMyData } from '@bookstore/domain/api/account';
+import { useMutation } from '@tanstack/react-query';
+import Download from 'lucide-react-native/icons/download';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import Trash from 'lucide-react-native/icons/trash';
+import { type ReactNode, useState } from 'react';
+import { z } from 'zod';
+
+import { api } from '@/api/client';
+import { BlockedAuthors } from '@/features/reviews/BlockedAuthors';
+import { useI18n } from '@/i18n/use-i18n';
+import { open } from '@/navigation/navigate';
+import { saveJson } from '@/platform/save-json';
+import { Button } from '@/ui/Button';
+import { useZodForm } from '@/ui/form';
+import { Column } from '@/ui/layout';
+import { ListRow } from '@/ui/ListRow';
+import { QueryView } from '@/ui/QueryView';
+import { Screen } from '@/ui/Screen';
+import { Sheet } from '@/ui/Sheet';
+import { toast, toastError } from '@/ui/toast';
+
+import { ChangePasswordForm } from './ChangePasswordForm';
+import { useProfile, useProfileChange } from './profile';
+import { RowGroup } from './RowGroup';
+import { NameField } from './sign-in/fields';
+
+const nameSchema = z.object({ displayName });
+
+function NameForm({ name }: { name: string }): ReactNode {
+  const { t } = useI18n();
+  const { control, handleSubmit } = useZodForm(nameSchema, { displayName: name });
+  const { mutate, isPending } = useProfileChange();
+  const submit = (): void =>
+    void handleSubmit((form) => mutate(form, { onSuccess: () => toast(t('account.profile.nameSaved')) }))();
+
+  return (
+    <Column gap="md">
+      <NameField control={control} name="displayName" enterKeyHint="done" onSubmitEditing={submit} />
+      <Button label={t('common.save')} loading={isPending} onPress={submit} />
+    </Column>
+  );
+}
+
+export function ProfileScreen(): ReactNode {
+  const { t } = useI18n();
+  const [isChangingPassword, setChangingPassword] = useState(false);
+  const closeSheet = (): void => setChangingPassword(false);
+  const download = useMutation({
+    mutationFn: async () => saveJson('my-data.json', await api(exportMyData)),
+    onError: toastError,
+  });
+
+  return (
+    <Screen title={t('account.profile.title')}>
+      <QueryView query={useProfile()}>{(profile) => <NameForm name={profile.displayName} />}</QueryView>
+      <RowGroup>
+        <ListRow
+          icon={KeyRound}
+          title={t('account.password.change')}
+          onPress={() => setChangingPassword(true)}
+        />
+        <ListRow
+          icon={Download}
+          title={t('account.profile.download')}
+          detail={t(download.isPending ? 'common.loading' : 'account.profile.downloadDetail')}
+          onPress={() => download.mutate()}
+        />
+        <ListRow
+          icon={Trash}
+          destructive
+          title={t('account.delete.title')}
+          onPress={() => open('DeleteAccount')}
+        />
+      </RowGroup>
+      <BlockedAuthors />
+      <Sheet open={isChangingPassword} onClose={closeSheet} title={t('account.password.change')}>
+        <ChangePasswordForm onDone={closeSheet} />
+      </Sheet>
+    </Screen>
+  );
+}
