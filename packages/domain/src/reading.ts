@@ -32,3 +32,10 @@ export function mergeEdits(base: MarkEdit, mine: MarkEdit, theirs: MarkEdit): Ma
     removed: removed && !outlives,
   };
 }
+
+/** Drops what the server would refuse, since one refused mark would hold up the whole sync. */
+export function storable(text: string): string {
+  return Array.from(text)
+    .filter((character) => character !== '\0' && !/^[\uD800-\uDFFF]$/.test(character))
+    .join('');
+}

@@ -35,7 +35,6 @@ export interface Location {
   progress: number;
   /** An index into the contents. */
   chapter: number | null;
-  charactersShown: number;
   charactersLeftInChapter: number;
   layout: 'reflowable' | 'fixed' | 'unreadable';
   atSectionEnd: boolean;

@@ -16,8 +16,8 @@ export interface Host {
 
 export interface Connection {
   /** Takes what the page posted. */
-  receive(message: string): void;
-  send(command: Command): void;
+  receive: (message: string) => void;
+  send: (command: Command) => void;
 }
 
 function toBase64(bytes: Uint8Array): string {

@@ -149,7 +149,6 @@ export class Reading implements Scene {
           .join(''),
         progress: atBookEnd ? 1 : book.progressAt(section.index, start / (section.length || 1)),
         chapter,
-        charactersShown: shown.length,
         charactersLeftInChapter: charactersLeft,
         layout: section.unreadable ? 'unreadable' : section.item.fixed ? 'fixed' : 'reflowable',
         atSectionEnd,
