@@ -1,38 +1,23 @@
-import { defineConfig } from 'vitest/config';
+import { defineConfig, type TestProjectInlineConfiguration } from 'vitest/config';
 
-const onRealShop = {
-  globalSetup: 'tests/support/global-setup.ts',
-  testTimeout: 60_000,
-  hookTimeout: 120_000,
-};
+const MINUTE = 60_000;
+const globalSetup = 'tests/support/global-setup.ts';
+
+function project(name: string, minutes: number, test: TestProjectInlineConfiguration['test']) {
+  return { extends: true as const, test: { name, testTimeout: minutes * MINUTE, hookTimeout: 2 * minutes * MINUTE, ...test } };
+}
+
+const onShop = { include: ['tests/**/*.test.ts'], exclude: ['tests/{corpus,release}/**'], globalSetup };
 
 export default defineConfig({
   test: {
     silent: 'passed-only',
     expect: { poll: { timeout: 20_000 } },
     projects: [
-      {
-        extends: true,
-        test: {
-          name: 'unit',
-          include: ['{packages/*,apps/cli}/{src,test}/**/*.test.ts'],
-          testTimeout: 30_000,
-        },
-      },
-      {
-        extends: true,
-        test: { name: 'shop', include: ['tests/**/*.test.ts'], exclude: ['tests/corpus/**'], ...onRealShop },
-      },
-      {
-        extends: true,
-        test: {
-          name: 'corpus',
-          include: ['tests/corpus/**/*.test.ts'],
-          ...onRealShop,
-          testTimeout: 900_000,
-          hookTimeout: 900_000,
-        },
-      },
+      project('unit', 0.5, { include: ['{packages/*,apps/cli}/{src,test}/**/*.test.ts'] }),
+      project('shop', 1, onShop),
+      project('corpus', 15, { include: ['tests/corpus/**/*.test.ts'], globalSetup }),
+      project('release', 15, { include: ['tests/release/**/*.test.ts'], globalSetup }),
     ],
   },
 });

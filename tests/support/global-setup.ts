@@ -1,6 +1,10 @@
+import { buildEdgeFunction } from '@bookstore/cli/source-tree/edge-build';
+
+import { installDeno } from './edge/deno';
 import { templateFolder } from './template';
 
-/** Makes the template once, before the test files start and would each make it. */
+/** Builds once what the test files would otherwise each build. */
 export default async function setup(): Promise<void> {
   await templateFolder('empty');
+  if (process.env.API_HOST === 'edge') await Promise.all([installDeno(), buildEdgeFunction()]);
 }

@@ -14,6 +14,7 @@ import { API_PATH } from '@bookstore/domain/hosting';
 import { addBook, type BookRow, type NewBook } from './books';
 import { createCaller, type Caller, type Sql } from './caller';
 import { runBookstore, type Outcome } from './command';
+import type { EdgeHost } from './edge/edge-host';
 import { templateFolder } from './template';
 
 export interface Customer extends Caller {
@@ -31,6 +32,7 @@ export interface TestShop extends LocalShop {
   db: Database;
   sql: Sql;
   guest: Caller;
+  edge?: EdgeHost;
   /** What the API has logged as an error. */
   errors: { event: string; error: string }[];
   signUp: (form?: SignUpForm) => Promise<Customer>;
@@ -52,6 +54,8 @@ export interface TestShopOptions extends Partial<
 > {
   /** `empty` has the stores and delivery prices, and no books. */
   size?: DemoSize;
+  /** Where the API runs. `npm run test:edge` makes `edge` the default. */
+  host?: 'node' | 'edge';
   /** A stopped shop's folder to start from a copy of, in place of `size`. */
   template?: string;
 }
@@ -72,9 +76,7 @@ async function signUp(shop: LocalShop, form: SignUpForm = {}): Promise<Customer>
 
 /** A real shop of the test's own: Postgres, Auth, the API and the stand-ins, all over HTTP on loopback. */
 export async function startTestShop({
-  size = 'empty',
-  template,
-  ...options
+  size = 'empty', host = process.env.API_HOST === 'edge' ? 'edge' : 'node', template, ...options
 }: TestShopOptions = {}): Promise<TestShop> {
   template ??= await templateFolder(size);
   const folder = mkdtempSync(join(tmpdir(), 'bookstore-test-'));
@@ -89,6 +91,7 @@ export async function startTestShop({
     },
   };
   const shop = await startLocalShop({ folder, disposable: true, jobTimer: false, log, ...options });
+  const edge = host === 'edge' ? await (await import('./edge/edge-host')).moveToEdge(shop, folder, log) : undefined;
   const { db } = shop.api;
   const apiUrl = shop.url + API_PATH;
   const sql: Sql = (text, values) =>
@@ -101,15 +104,17 @@ export async function startTestShop({
     db,
     sql,
     errors,
+    edge,
     guest: createCaller(apiUrl, shop.databaseUrl),
     signUp: (form) => signUp(shop, form),
     addBook: (book) => addBook(db, book),
     bookstore: (...args) => runBookstore([...args, '--data', folder]),
     async runJobs(...periodic) {
       if (periodic.length > 0) await db.deleteFrom('jobSchedule').where('name', 'in', periodic).execute();
-      while (await runDueJobs(shop.api));
+      while (await (edge ? edge.wakeJobs() : runDueJobs(shop.api)));
     },
     async close() {
+      await edge?.close();
       await shop.close();
       rmSync(folder, { recursive: true, force: true });
     },

@@ -1,7 +1,8 @@
-import { builtinModules } from 'node:module';
+import { isBuiltin } from 'node:module';
 import { join } from 'node:path';
 
 import { packageRoot } from '@bookstore/sandbox/package-root';
+import type { Plugin } from 'esbuild';
 
 import { cachedBuild } from './cache';
 
@@ -14,6 +15,13 @@ const require = requireFrom(import.meta.url);
 Object.assign(globalThis, {
   Buffer: NodeBuffer, global: globalThis, setImmediate: nodeSetImmediate, clearImmediate: nodeClearImmediate,
 });`;
+
+/** Deno knows Node's modules only by their `node:` names. */
+const prefixBuiltins: Plugin = {
+  name: 'prefix-builtins',
+  setup: (build) =>
+    build.onResolve({ filter: /^[a-z_/]+$/ }, ({ path }) => (isBuiltin(path) ? { path: `node:${path}`, external: true } : null)),
+};
 
 /** A folder whose `index.js` is the whole API in one file. */
 export function buildEdgeFunction(): Promise<string> {
@@ -39,9 +47,7 @@ export function buildEdgeFunction(): Promise<string> {
         target: 'deno2.1',
         minifyWhitespace: true,
         external: ['pg-native'],
-        alias: Object.fromEntries(
-          builtinModules.filter((name) => /^[a-z_]+$/.test(name)).map((name) => [name, `node:${name}`]),
-        ),
+        plugins: [prefixBuiltins],
         banner: { js: NODE_GLOBALS },
       });
     },

@@ -19,6 +19,7 @@ section svg, section img { max-width: 100%; }
 ol { margin: 12px 0; padding-left: 22px; }
 pre { margin: 4px 0; font: inherit; white-space: pre-wrap; overflow-wrap: anywhere; }
 mark, .number { padding: 5px 12px; border-radius: 8px; background: var(--soft); color: var(--accent); font: 600 14px/1.5 system-ui, sans-serif; }
+mark { border: 1px solid var(--accent); background: var(--accent); color: var(--surface); font-size: 15px; padding: 4px 12px; }
 .muted { color: var(--muted); }
 .grow { flex: 1; }
 .rows { max-height: 480px; margin: 12px 0 0; padding: 0; overflow: auto; list-style: none; }
