@@ -18,7 +18,10 @@ export default {
       name: `direction-of-${folder.split('/').at(-1)}`,
       severity: 'error',
       from: { path: `^${folder}/` },
-      to: { path: '^(apps|packages|supabase|tests|e2e|bench|scripts)/', pathNot: [folder, ...allowed].map((path) => `^${path}/`) },
+      to: {
+        path: '^(apps|packages|supabase|tests|e2e|bench|scripts)/',
+        pathNot: [folder, ...allowed].map((path) => `^${path}/`),
+      },
     })),
     {
       name: 'no-cycles',
@@ -33,7 +36,12 @@ export default {
       to: { dependencyTypes: ['core'] },
     },
     // Otherwise a broken alias would hide imports from the rules above.
-    { name: 'resolvable', severity: 'error', from: {}, to: { couldNotResolve: true, path: '^(@bookstore/|@/|\\.)', pathNot: '/generated/' } },
+    {
+      name: 'resolvable',
+      severity: 'error',
+      from: {},
+      to: { couldNotResolve: true, path: '^(@bookstore/|@/|\\.)', pathNot: '/generated/' },
+    },
   ],
   options: {
     exclude: ['\\.test\\.tsx?$', '/(test|generated|dist|public)/', 'node_modules'],

@@ -4,7 +4,10 @@ const MINUTE = 60_000;
 const globalSetup = 'tests/support/global-setup.ts';
 
 function project(name: string, minutes: number, test: TestProjectInlineConfiguration['test']) {
-  return { extends: true as const, test: { name, testTimeout: minutes * MINUTE, hookTimeout: 2 * minutes * MINUTE, ...test } };
+  return {
+    extends: true as const,
+    test: { name, testTimeout: minutes * MINUTE, hookTimeout: 2 * minutes * MINUTE, ...test },
+  };
 }
 
 const onShop = { include: ['tests/**/*.test.ts'], exclude: ['tests/{corpus,release}/**'], globalSetup };

@@ -26,7 +26,9 @@ const suites: Steps = {
 const wanted = process.argv.slice(2);
 const unknown = wanted.find((name) => !(name in checks || name in suites));
 if (unknown) {
-  console.error(`There is no step "${unknown}". The steps are: ${Object.keys({ ...checks, ...suites }).join(', ')}.`);
+  console.error(
+    `There is no step "${unknown}". The steps are: ${Object.keys({ ...checks, ...suites }).join(', ')}.`,
+  );
   process.exit(2);
 }
 const chosen = (steps: Steps): Steps =>

@@ -16,7 +16,11 @@ export async function runSteps(steps: Steps, atOnce = 1): Promise<string[]> {
     for (let step = waiting.shift(); step; step = waiting.shift()) {
       const [name, command] = step;
       const started = Date.now();
-      const child = spawn(`${command} 2>&1`, { shell: true, env, stdio: ['ignore', atOnce > 1 ? 'pipe' : 'inherit', 'inherit'] });
+      const child = spawn(`${command} 2>&1`, {
+        shell: true,
+        env,
+        stdio: ['ignore', atOnce > 1 ? 'pipe' : 'inherit', 'inherit'],
+      });
       const [output] = await Promise.all([child.stdout && text(child.stdout), once(child, 'close')]);
       if (child.exitCode !== 0) failed.push(name);
       const seconds = Math.round((Date.now() - started) / 1000);

@@ -76,7 +76,10 @@ async function signUp(shop: LocalShop, form: SignUpForm = {}): Promise<Customer>
 
 /** A real shop of the test's own: Postgres, Auth, the API and the stand-ins, all over HTTP on loopback. */
 export async function startTestShop({
-  size = 'empty', host = process.env.API_HOST === 'edge' ? 'edge' : 'node', template, ...options
+  size = 'empty',
+  host = process.env.API_HOST === 'edge' ? 'edge' : 'node',
+  template,
+  ...options
 }: TestShopOptions = {}): Promise<TestShop> {
   template ??= await templateFolder(size);
   const folder = mkdtempSync(join(tmpdir(), 'bookstore-test-'));
@@ -91,7 +94,8 @@ export async function startTestShop({
     },
   };
   const shop = await startLocalShop({ folder, disposable: true, jobTimer: false, log, ...options });
-  const edge = host === 'edge' ? await (await import('./edge/edge-host')).moveToEdge(shop, folder, log) : undefined;
+  const edge =
+    host === 'edge' ? await (await import('./edge/edge-host')).moveToEdge(shop, folder, log) : undefined;
   const { db } = shop.api;
   const apiUrl = shop.url + API_PATH;
   const sql: Sql = (text, values) =>

@@ -48,7 +48,9 @@ export async function moveToEdge(shop: LocalShop, folder: string, log: Log): Pro
     CATALOGUE_DATABASE_URL: pooler.through(shop.api.settings.CATALOGUE_DATABASE_URL),
   };
   const running = await runFunction(join(project, 'functions', 'api', 'index.js'), env, (line) => {
-    const { event, error, ...fields } = line.startsWith('{') ? JSON.parse(line) : { event: 'deno', error: line };
+    const { event, error, ...fields } = line.startsWith('{')
+      ? JSON.parse(line)
+      : { event: 'deno', error: line };
     log.error(event, error, fields);
   });
 
@@ -71,6 +73,7 @@ export async function moveToEdge(shop: LocalShop, folder: string, log: Log): Pro
       if (!response.ok) throw new Error(`Waking the jobs gave ${response.status}: ${await response.text()}`);
       return (await response.json()).hasMore;
     },
-    close: () => Promise.all([running, pooler].map(({ process }) => process.kill('SIGKILL') && once(process, 'exit'))),
+    close: () =>
+      Promise.all([running, pooler].map(({ process }) => process.kill('SIGKILL') && once(process, 'exit'))),
   };
 }

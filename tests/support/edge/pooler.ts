@@ -17,7 +17,10 @@ export async function startPooler(folder: string, databaseUrl: string): Promise<
   const database = new URL(databaseUrl);
   const port = await freePort();
   const [users, config] = [join(folder, 'pooler-users.txt'), join(folder, 'pooler.ini')];
-  writeFileSync(users, ['postgres', 'shop_catalogue'].map((role) => `"${role}" "${database.password}"\n`).join(''));
+  writeFileSync(
+    users,
+    ['postgres', 'shop_catalogue'].map((role) => `"${role}" "${database.password}"\n`).join(''),
+  );
   const lines = [
     '[databases]',
     `postgres = host=${database.hostname} port=${database.port}`,

@@ -20,7 +20,9 @@ Object.assign(globalThis, {
 const prefixBuiltins: Plugin = {
   name: 'prefix-builtins',
   setup: (build) =>
-    build.onResolve({ filter: /^[a-z_/]+$/ }, ({ path }) => (isBuiltin(path) ? { path: `node:${path}`, external: true } : null)),
+    build.onResolve({ filter: /^[a-z_/]+$/ }, ({ path }) =>
+      isBuiltin(path) ? { path: `node:${path}`, external: true } : null,
+    ),
 };
 
 /** A folder whose `index.js` is the whole API in one file. */
