@@ -18,6 +18,7 @@ import { ConfirmDialog } from '@/ui/ConfirmDialog';
 import { ErrorState } from '@/ui/ErrorState';
 
 import { Backgrounds } from './Backgrounds';
+import { UpdateNotice } from './UpdateNotice';
 
 function Shop(): ReactNode {
   useEffect(watchConnection, []);
@@ -26,6 +27,7 @@ function Shop(): ReactNode {
       <Navigation />
       <Backgrounds />
       <ConfirmDialog />
+<UpdateNotice />
     </>
   );
 }

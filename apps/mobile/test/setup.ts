@@ -20,5 +20,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 
 configure({ asyncUtilTimeout: 20_000 });
 
+// The whole app runs here, so lists, tabs and queries update on their own timers, and tests wait for the result.
+const logError = console.error;
+console.error = (...message) => String(message[0]).includes('not wrapped in act') || logError(...message);
+
 beforeEach(resetApp);
 afterEach(() => require('@/ui/toast').dismissToast());

@@ -19,6 +19,10 @@ export function hasCode(error: unknown, ...codes: ErrorCode[]): error is ApiErro
   return error instanceof ApiError && codes.includes(error.code);
 }
 
+export function isGone(error: unknown): boolean {
+  return hasCode(error, 'not_found', 'book_not_found');
+}
+
 /** Whether the same request may well succeed later. */
 export function isTemporary(error: unknown): boolean {
   return hasCode(error, 'offline', 'try_later', 'internal_error', 'too_many_requests');

@@ -110,7 +110,7 @@ export function useApiPages<E extends Paged>(
 ): UseInfiniteQueryResult<Pages<E>> {
   const mayAsk = useMayAsk(endpoint);
   const queryKey = [...keyOf(endpoint, input), 'pages'];
-  const { query } = input as { query?: object };
+  const { query } = input as { query?: { cursor?: string } };
   const schema = (): z.ZodType =>
     z.object({ pages: z.array(endpoint.reply), pageParams: z.array(z.string().nullable()) });
   const firstPages = ({ pages, pageParams }: Pages<E>): Pages<E> => ({
@@ -123,7 +123,7 @@ export function useApiPages<E extends Paged>(
     ...(persist && persistence(endpoint, queryKey, schema, firstPages)),
     queryKey,
     queryFn: ({ pageParam }) =>
-      call(endpoint, { ...input, query: { ...query, cursor: pageParam ?? undefined } }),
+      call(endpoint, { ...input, query: { ...query, cursor: pageParam ?? query?.cursor } }),
     initialPageParam: null,
     getNextPageParam: (page) => (page as Page<unknown>).nextCursor,
     enabled: enabled && mayAsk,

@@ -2,29 +2,17 @@ import { brand } from '@bookstore/domain/brand';
 import {
   findFocusedRoute,
   getPathFromState,
-  getStateFromPath,
   type LinkingOptions,
   type NavigationState,
   type ParamListBase,
   type PartialState,
 } from '@react-navigation/native';
 
-import { actionToOpen } from './navigate';
-import type { RouteOptions } from './route';
-import { routes } from './routes';
-import { isTab, stackOf, TABS_ROUTE, type Tab } from './tabs';
+import { actionToOpen, routeOptions, screenAt, urlConfig } from './navigate';
+import { isTab, stackOf, tabs, TABS_ROUTE, type Tab } from './tabs';
 
 type State = PartialState<NavigationState>;
-type Target = { name: string; params?: object };
-
-const options: Record<string, RouteOptions> = routes;
-
-// A screen has one URL, whichever tab it was opened in, so URLs are matched against a flat list.
-const flat = {
-  screens: Object.fromEntries(
-    Object.entries(options).map(([name, { path, parse }]) => [name, { path, parse }]),
-  ),
-};
+type Target = ReturnType<typeof screenAt>;
 
 function inTab(tab: Tab, stack: Target[]): State['routes'][number] {
   const state = { index: stack.length - 1, routes: stack };
@@ -32,35 +20,26 @@ function inTab(tab: Tab, stack: Target[]): State['routes'][number] {
 }
 
 /** A linked screen opens over Home, so that Back has somewhere to go. */
-function stateFor({ name, params }: Target): State {
-  if (isTab(name)) return { routes: [inTab(name, [{ name, params }])] };
+function stateFor(target: Target): State {
+  if (isTab(target.name)) return { routes: [inTab(target.name, [target])] };
+  const { fullScreen, modal } = routeOptions.get(target.name) ?? {};
   const home = { name: 'Home' };
-  return (options[name]?.fullScreen ?? options[name]?.modal)
-    ? { index: 1, routes: [inTab('Home', [home]), { name, params }] }
-    : { routes: [inTab('Home', [home, { name, params }])] };
+  return (fullScreen ?? modal) ? { index: 1, routes: [inTab('Home', [home]), target] } : { routes: [inTab('Home', [home, target])] };
 }
 
-function targetOf(path: string): Target {
-  try {
-    return getStateFromPath(path, flat)?.routes[0] ?? { name: 'NotFound' };
-  } catch {
-    // Its percent-encoding is broken.
-    return { name: 'NotFound' };
-  }
+function targetOf(state: State | NavigationState): Target {
+  const { name = '', params } = findFocusedRoute(state) ?? {};
+  // A tab that has not drawn its stack yet is about to show its first screen.
+  return routeOptions.has(name) ? { name, params } : { name: tabs.find((tab) => stackOf(tab) === name) ?? 'Home' };
 }
 
 export const linking: LinkingOptions<ParamListBase> = {
   // The system hands over only links to the shop's own site.
-  prefixes: [`${brand.scheme}://`, 'https://*', 'http://*'],
-  getStateFromPath: (path) => stateFor(targetOf(path)),
-  getPathFromState: (state) => {
-    const { name = 'Home', params } = findFocusedRoute(state) ?? {};
-    // A tab that has not drawn its stack yet is about to show its first screen.
-    const screen = name in options ? { name, params } : { name: name.replace(/Stack$/, '') };
-    return screen.name in options ? getPathFromState({ routes: [screen] }, flat) : '/';
-  },
+  prefixes: [`${brand.scheme}://`, 'https://*'],
+  getStateFromPath: (path) => stateFor(screenAt(path)),
+  getPathFromState: (state) => getPathFromState({ routes: [targetOf(state)] }, urlConfig()),
   getActionFromState: (state) => {
-    const { name = 'Home', params } = findFocusedRoute(state) ?? {};
+    const { name, params } = targetOf(state);
     return actionToOpen(name, params) as ReturnType<NonNullable<typeof linking.getActionFromState>>;
   },
 };

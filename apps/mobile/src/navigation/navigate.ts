@@ -1,8 +1,7 @@
 import {
   CommonActions,
   createNavigationContainerRef,
-  StackActions,
-  type NavigationAction,
+  getStateFromPath, StackActions, type NavigationAction,
   type ParamListBase,
 } from '@react-navigation/native';
 import { hashKey } from '@tanstack/react-query';
@@ -25,10 +24,32 @@ type Destination = {
       : [name: Name, params: ScreenParams[Name]];
 }[keyof ScreenParams];
 
+const NOT_FOUND = { name: 'NotFound', params: undefined };
+
+let urls: ReturnType<typeof urlConfig> | undefined;
 let early: (() => void) | undefined;
 let afterSignIn: { action: (() => void) | undefined; depth: number } | undefined;
 
 const depth = (): number => navigationRef.getRootState()?.routes.length ?? 0;
+
+export function currentRouteOptions(): RouteOptions | undefined {
+  return navigationRef.isReady() ? routeOptions.get(navigationRef.getCurrentRoute()?.name ?? '') : undefined;
+}
+
+/** A screen has one URL, whichever tab it was opened in, so URLs are matched against a flat list. */
+export function urlConfig(): { screens: Record<string, Pick<RouteOptions, 'path' | 'parse'>> } {
+  return (urls ??= { screens: Object.fromEntries([...routeOptions].map(([name, { path, parse }]) => [name, { path, parse }])) });
+}
+
+export function screenAt(path: string): { name: string; params?: object } {
+  try {
+    const [{ name, params } = NOT_FOUND] = getStateFromPath(path, urlConfig())?.routes ?? [];
+    return { name, params };
+  } catch {
+    // Its percent-encoding is broken.
+    return NOT_FOUND;
+  }
+}
 
 export function actionToOpen(name: string, params: object | undefined): NavigationAction {
   if (!isTab(name)) return StackActions.push(name, params);
@@ -50,6 +71,12 @@ export function open(...[name, params]: Destination): void {
     const isDoubleTap = current?.name === name && hashKey([current.params]) === hashKey([params]);
     if (!isDoubleTap) navigationRef.dispatch(actionToOpen(name, params));
   });
+}
+
+/** Opens the screen that a link within the shop points to. */
+export function openPath(path: string): void {
+  const { name, params } = screenAt(path);
+  open(...([name, params] as Destination));
 }
 
 /** Opens a screen in place of the current one, so that Back skips it. */

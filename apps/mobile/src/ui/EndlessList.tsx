@@ -20,7 +20,7 @@ interface Props<Item> extends Omit<ListProps<Item>, 'items' | 'onEndReached'> {
   skeleton?: ReactNode;
 }
 
-function NextPage({ query }: { query: PagesQuery<unknown> }): ReactNode {
+export function NextPage({ query }: { query: PagesQuery<unknown> }): ReactNode {
   const { t, errorText } = useI18n();
   const { colors } = useTheme();
   return (

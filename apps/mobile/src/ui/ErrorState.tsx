@@ -3,7 +3,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 
-import { hasCode } from '@/api/error';
+import { hasCode, isGone } from '@/api/error';
 import { useI18n } from '@/i18n/use-i18n';
 import { open } from '@/navigation/navigate';
 
@@ -23,7 +23,7 @@ export function ErrorState({ error, onRetry }: { error: unknown; onRetry?: () =>
       />
     );
   }
-  if (hasCode(error, 'not_found', 'book_not_found')) {
+  if (isGone(error)) {
     const goHome = { label: t('states.goHome'), onPress: () => open('Home') };
     return (
       <EmptyState

@@ -6,6 +6,7 @@ import { Platform, View } from 'react-native';
 import { GUTTER, space } from '@/theme/tokens';
 
 import { useColumn } from './column';
+import { GRID_GAP } from './grid';
 import { Divider } from './layout';
 import { useRefreshControl } from './use-refresh-control';
 
@@ -43,20 +44,23 @@ export function List<Item>({
   // The list spans the window, so that it also scrolls from beside its column.
   const { side } = useColumn();
   useScrollToTop(list);
+// Each cell of a grid brings half of the gap, and the list's margins give that much back.
+const halfGap = columns > 1 ? GRID_GAP / 2 : 0;
+const cell = (content: ReactNode): ReactElement => <View style={{ paddingHorizontal: halfGap }}>{content}</View>;
 
   return (
     <View style={{ flex: 1, marginHorizontal: -side }}>
       <FlashList
         ref={list}
         data={items}
-        renderItem={({ item, index }) => renderItem(item, index)}
+        renderItem={({ item, index }) => cell(renderItem(item, index))}
         keyExtractor={keyOf}
         numColumns={columns}
-        ListHeaderComponent={<>{header}</>}
-        ListFooterComponent={<>{footer}</>}
-        ListEmptyComponent={<>{empty}</>}
+        ListHeaderComponent={cell(header)}
+        ListFooterComponent={cell(footer)}
+        ListEmptyComponent={cell(empty)}
         ItemSeparatorComponent={divided ? Divider : undefined}
-        contentContainerStyle={{ paddingHorizontal: side + GUTTER, paddingBottom: space.xxl }}
+        contentContainerStyle={{ paddingHorizontal: side + GUTTER - halfGap, paddingBottom: space.xxl }}
         maintainVisibleContentPosition={FREE_POSITION}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}

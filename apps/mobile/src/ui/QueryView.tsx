@@ -1,12 +1,14 @@
 import type { ReactNode } from 'react';
 
-import { hasCode } from '@/api/error';
+import { isGone } from '@/api/error';
 
 import { ErrorState } from './ErrorState';
 import { TextSkeleton } from './Skeleton';
 
+export interface Query<Data> { data: Data | undefined; error: unknown; refetch: () => Promise<unknown> }
+
 interface Props<Data> {
-  query: { data: Data | undefined; error: unknown; refetch: () => Promise<unknown> };
+  query: Query<Data>;
   skeleton?: ReactNode;
   children: (data: Data) => ReactNode;
 }
@@ -14,6 +16,6 @@ interface Props<Data> {
 /** A query's data, skeleton or error. Old data outlives a failed refresh, unless the thing itself is gone. */
 export function QueryView<Data>({ query, skeleton = <TextSkeleton />, children }: Props<Data>): ReactNode {
   const { data, error, refetch } = query;
-  if (data !== undefined && !hasCode(error, 'not_found', 'book_not_found')) return children(data);
+  if (data !== undefined && !isGone(error)) return children(data);
   return error ? <ErrorState error={error} onRetry={() => void refetch()} /> : skeleton;
 }

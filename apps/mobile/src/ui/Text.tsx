@@ -12,6 +12,12 @@ interface Props extends TextProps {
   heading?: 1 | 2 | 3;
 }
 
+/** A run inside a `Text`. It keeps whatever of its parent's look it does not change. */
+export function Span({ color, style, ...props }: TextProps & { color?: ColorRole }): ReactNode {
+  const { colors } = useTheme();
+  return <NativeText {...props} style={[color && { color: colors[color] }, style]} />;
+}
+
 export function Text({ preset = 'body', color = 'text', align, heading, style, ...props }: Props): ReactNode {
   const { colors } = useTheme();
   return (

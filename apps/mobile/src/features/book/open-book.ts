@@ -1,6 +1,6 @@
 import type { Book } from '@bookstore/domain/api/catalogue';
 
-import { open } from '@/navigation/navigate';
+import { navigationRef, open } from '@/navigation/navigate';
 
 let lastTapped: Book | undefined;
 
@@ -8,6 +8,12 @@ let lastTapped: Book | undefined;
 export function openBook(book: Book): void {
   lastTapped = book;
   open('Book', { id: book.id });
+}
+
+/** Shows another edition on the same screen. */
+export function switchEdition(book: Book): void {
+  lastTapped = book;
+  navigationRef.setParams({ id: book.id });
 }
 
 export function tappedBook(id: string): Book | undefined {

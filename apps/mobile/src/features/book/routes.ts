@@ -1,6 +1,5 @@
-import { placeholder } from '@/navigation/placeholder';
 import { route } from '@/navigation/route';
 
-export const bookRoutes = {
-  Book: route(placeholder<{ id: string }>('Book'), { path: 'books/:id' }),
-};
+import { BookScreen } from './BookScreen';
+
+export const bookRoutes = { Book: route(BookScreen, { path: 'books/:id' }) };

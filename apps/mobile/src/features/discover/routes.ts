@@ -1,8 +1,14 @@
-import { placeholder } from '@/navigation/placeholder';
 import { route } from '@/navigation/route';
 
+import { BestsellersScreen } from './BestsellersScreen';
+import { DiscoverScreen } from './DiscoverScreen';
+import { ListScreen } from './ListScreen';
+import { GenreScreen, NewReleasesScreen } from './ShelfScreens';
+
 export const discoverRoutes = {
-  Discover: route(placeholder('Discover'), { path: 'discover' }),
-  List: route(placeholder<{ id: string }>('List'), { path: 'lists/:id' }),
-  Genre: route(placeholder<{ genre: string }>('Genre'), { path: 'genres/:genre' }),
+  Discover: route(DiscoverScreen, { path: 'discover' }),
+  List: route(ListScreen, { path: 'lists/:id' }),
+  Bestsellers: route(BestsellersScreen, { path: 'bestsellers' }),
+  NewReleases: route(NewReleasesScreen, { path: 'new-releases' }),
+  Genre: route(GenreScreen, { path: 'genres/:genre' }),
 };

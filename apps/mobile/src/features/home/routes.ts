@@ -1,6 +1,5 @@
-import { placeholder } from '@/navigation/placeholder';
 import { route } from '@/navigation/route';
 
-export const homeRoutes = {
-  Home: route(placeholder('Home'), { path: '' }),
-};
+import { HomeScreen } from './HomeScreen';
+
+export const homeRoutes = { Home: route(HomeScreen, { path: '' }) };

@@ -1,3 +1,7 @@
 import { defineStrings } from '@/i18n/define-strings';
 
-export const homeStrings = defineStrings({ en: {}, et: {}, ru: {} });
+export const homeStrings = defineStrings({
+  en: { scan: 'Scan', demo: 'A demo shop: prices, news and reviews are invented.' },
+  et: { scan: 'Skanni', demo: 'Näidispood: hinnad ja lood on välja mõeldud.' },
+  ru: { scan: 'Сканер', demo: 'Демо-магазин: цены, новости и отзывы выдуманы.' },
+});

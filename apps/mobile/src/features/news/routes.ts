@@ -1,6 +1,8 @@
-import { placeholder } from '@/navigation/placeholder';
-import { route } from '@/navigation/route';
+import { lazyScreen, route } from '@/navigation/route';
 
 export const newsRoutes = {
-  Article: route(placeholder<{ id: string }>('Article'), { path: 'news/:id' }),
+  Article: route(
+    lazyScreen(async () => (await import('./ArticleScreen')).ArticleScreen),
+    { path: 'news/:id' },
+  ),
 };

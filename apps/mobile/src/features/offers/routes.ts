@@ -1,6 +1,5 @@
-import { placeholder } from '@/navigation/placeholder';
 import { route } from '@/navigation/route';
 
-export const offersRoutes = {
-  Offer: route(placeholder<{ id: string }>('Offer'), { path: 'offers/:id' }),
-};
+import { OfferScreen } from './OfferScreen';
+
+export const offersRoutes = { Offer: route(OfferScreen, { path: 'offers/:id' }) };

@@ -1,6 +1,5 @@
-import { placeholder } from '@/navigation/placeholder';
 import { route } from '@/navigation/route';
 
-export const recommendRoutes = {
-  Recommend: route(placeholder('Recommend'), { path: 'recommend' }),
-};
+import { RecommendScreen } from './RecommendScreen';
+
+export const recommendRoutes = { Recommend: route(RecommendScreen, { path: 'recommend' }) };

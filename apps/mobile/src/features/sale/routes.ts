@@ -1,6 +1,5 @@
-import { placeholder } from '@/navigation/placeholder';
 import { route } from '@/navigation/route';
 
-export const saleRoutes = {
-  Sale: route(placeholder('Sale'), { path: 'sale' }),
-};
+import { SaleScreen } from './SaleScreen';
+
+export const saleRoutes = { Sale: route(SaleScreen, { path: 'sale' }) };

@@ -1,6 +1,5 @@
-import { placeholder } from '@/navigation/placeholder';
 import { route } from '@/navigation/route';
 
-export const shakeRoutes = {
-  Shake: route(placeholder('Shake'), { path: 'shake' }),
-};
+import { ShakeScreen } from './ShakeScreen';
+
+export const shakeRoutes = { Shake: route(ShakeScreen, { path: 'shake' }) };

@@ -1,6 +1,5 @@
-import { placeholder } from '@/navigation/placeholder';
 import { route } from '@/navigation/route';
 
-export const storesRoutes = {
-  Stores: route(placeholder<{ bookId?: string }>('Stores'), { path: 'stores' }),
-};
+import { StoresScreen } from './StoresScreen';
+
+export const storesRoutes = { Stores: route(StoresScreen, { path: 'stores' }) };

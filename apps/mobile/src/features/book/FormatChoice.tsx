@@ -1,0 +1,91 @@
+import type { Book, BookDetails } from '@bookstore/domain/api/catalogue';
+import { formats } from '@bookstore/domain/books';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { endingText } from '@/features/offers/ending';
+import { BoughtNote } from '@/features/wishlist/BoughtNote';
+import { useI18n } from '@/i18n/use-i18n';
+import { makeStyles } from '@/theme/theme';
+import { radius, space } from '@/theme/tokens';
+import { Badge } from '@/ui/Badge';
+import { Column, Row } from '@/ui/layout';
+import { StockLabel } from '@/ui/StockLabel';
+import { Text } from '@/ui/Text';
+import { Touchable } from '@/ui/Touchable';
+
+import { BookPrice } from './BookPrice';
+import { otherFormat } from './editions';
+import { switchEdition } from './open-book';
+
+interface Props {
+  book: Book;
+  details?: BookDetails;
+  isLoading: boolean;
+}
+
+/** The book's price and stock, beside those of its other format. */
+export function FormatChoice({ book, details, isLoading }: Props): ReactNode {
+  const i18n = useI18n();
+  const { t } = i18n;
+  const styles = useStyles();
+  const other = details && otherFormat(details);
+  const offer = details?.offer;
+
+  return (
+    <Column gap="sm">
+      <Row role="radiogroup" aria-label={t('book.format')} gap="sm" align="stretch" wrap>
+        {formats.map((format) => {
+          const isChosen = format === book.format;
+          const edition = isChosen ? book : other;
+          if (!edition) return isLoading && <View key={format} style={[styles.card, styles.pending]} />;
+          return (
+            <Touchable
+              key={format}
+              role="radio"
+              aria-checked={isChosen}
+              onPress={() => switchEdition(edition)}
+              style={[styles.card, isChosen && styles.chosen]}
+            >
+              <Text preset="caption" color="muted">
+                {t(`formats.${format}`)}
+              </Text>
+              <BookPrice book={edition} />
+              {format === 'print' ? (
+                <StockLabel book={edition} />
+              ) : (
+                <Text preset="caption" color="success">
+                  {t('book.readAtOnce')}
+                </Text>
+              )}
+            </Touchable>
+          );
+        })}
+      </Row>
+      {offer && (
+        <Row gap="sm" wrap>
+          {offer.appOnly && <Badge tone="warning" label={t('offers.appOnly')} />}
+          <Text preset="caption" color="muted">
+            {endingText(offer.endsAt, new Date(), i18n)}
+          </Text>
+        </Row>
+      )}
+      <BoughtNote book={book} />
+    </Column>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  card: {
+    flexGrow: 1,
+    flexBasis: 128,
+    gap: space.xxs,
+    padding: space.md,
+    borderRadius: radius.md,
+    borderWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.surface,
+  },
+  chosen: { flexBasis: 140, flexGrow: 3, borderColor: colors.accent },
+  pending: { borderColor: colors.sunken, backgroundColor: colors.sunken },
+}));

@@ -1,0 +1,111 @@
+import type { Store } from '@bookstore/domain/api/stores';
+import { openingAt } from '@bookstore/domain/opening-hours';
+import StoreIcon from 'lucide-react-native/icons/store';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useBook } from '@/features/book/queries';
+import { useI18n } from '@/i18n/use-i18n';
+import type { ScreenProps } from '@/navigation/route';
+import { usePosition } from '@/platform/location';
+import { space } from '@/theme/tokens';
+import { EmptyState } from '@/ui/EmptyState';
+import { Column, Inset, Row } from '@/ui/layout';
+import { List } from '@/ui/List';
+import { QueryView } from '@/ui/QueryView';
+import { Screen } from '@/ui/Screen';
+import { TextSkeleton } from '@/ui/Skeleton';
+import { Text } from '@/ui/Text';
+import { Touchable } from '@/ui/Touchable';
+import { useNow } from '@/ui/use-now';
+
+import { openingText } from './opening-text';
+import { nearestFirst, useStores, type NearbyStore } from './queries';
+import { StoreSheet } from './StoreSheet';
+import { StoresMap } from './StoresMap';
+
+function StoreRow({ store, now, onPress }: { store: NearbyStore; now: Date; onPress: () => void }): ReactNode {
+  const i18n = useI18n();
+  const opening = openingAt(store, now);
+  return (
+    <Touchable onPress={onPress} style={styles.row}>
+      <Row gap="md" align="baseline" justify="space-between">
+        <Text preset="bookTitle" heading={2}>
+          {store.name}
+        </Text>
+        {store.km !== null && <Text preset="captionStrong" style={styles.distance}>{i18n.distance(store.km)}</Text>}
+      </Row>
+      <Text preset="caption" color="muted">{`${store.addressLine}, ${store.town}`}</Text>
+      <Text preset="caption" color={opening.state === 'open' ? 'success' : 'muted'}>
+        {openingText(opening, i18n)}
+      </Text>
+    </Touchable>
+  );
+}
+
+function Stores({ all, only, note }: { all: Store[]; only?: string[]; note?: string }): ReactNode {
+  const { t, locale } = useI18n();
+  const now = useNow();
+  const { position, status, request } = usePosition();
+  const [openId, setOpenId] = useState<string>();
+  const stores = useMemo(() => all.filter(({ id }) => !only || only.includes(id)), [all, only]);
+  const opened = stores.find(({ id }) => id === openId);
+
+  useEffect(request, [request]);
+
+  if (stores.length === 0) return <EmptyState icon={StoreIcon} title={t(only ? 'stores.onNoShelf' : 'stores.none')} />;
+
+  const header = (
+    <Column gap="xs" style={styles.header}>
+      {!!note && <Text preset="label">{note}</Text>}
+      <Text preset="caption" color="muted">
+        {t(position ? 'stores.byDistance' : status === 'denied' ? 'stores.locationOff' : 'stores.byName')}
+      </Text>
+    </Column>
+  );
+
+  return (
+    <>
+      <StoresMap stores={stores} onPress={setOpenId} />
+      <List
+        items={nearestFirst(stores, position, locale)}
+        keyOf={({ id }) => id}
+        header={header}
+        renderItem={(store) => <StoreRow store={store} now={now} onPress={() => setOpenId(store.id)} />}
+      />
+      {opened && <StoreSheet store={opened} now={now} onClose={() => setOpenId(undefined)} />}
+    </>
+  );
+}
+
+const skeleton = (
+  <Inset>
+    <TextSkeleton />
+  </Inset>
+);
+
+function StoresWithBook({ all, bookId }: { all: Store[]; bookId: string }): ReactNode {
+  const { t } = useI18n();
+  return (
+    <QueryView query={useBook(bookId)} skeleton={skeleton}>
+      {({ title, shelves }) => <Stores all={all} only={shelves} note={t('stores.withBook', { title })} />}
+    </QueryView>
+  );
+}
+
+export function StoresScreen({ params: { bookId } }: ScreenProps<{ bookId?: string }>): ReactNode {
+  const { t } = useI18n();
+  return (
+    <Screen title={t('stores.title')} scroll={false}>
+      <QueryView query={useStores()} skeleton={skeleton}>
+        {(all) => (bookId ? <StoresWithBook all={all} bookId={bookId} /> : <Stores all={all} />)}
+      </QueryView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingTop: space.sm },
+  row: { gap: space.xxs, paddingVertical: space.lg },
+  distance: { flexShrink: 0 },
+});

@@ -1,0 +1,23 @@
+import { listStores, type Store } from '@bookstore/domain/api/stores';
+import { distanceKm, type Position } from '@bookstore/domain/geo';
+import { intlTags, type Locale } from '@bookstore/domain/locales';
+import type { UseQueryResult } from '@tanstack/react-query';
+
+import { useApiQuery } from '@/api/queries';
+
+const HOUR_MS = 3_600_000;
+const itemsOf = ({ items }: { items: Store[] }): Store[] => items;
+
+export function useStores({ enabled = true } = {}): UseQueryResult<Store[]> {
+  return useApiQuery(listStores, {}, { persist: true, staleTime: HOUR_MS, select: itemsOf, enabled });
+}
+
+export type NearbyStore = Store & { km: number | null };
+
+/** Nearest first, or by name when the position is not known. */
+export function nearestFirst(stores: readonly Store[], position: Position | null, locale: Locale): NearbyStore[] {
+  const names = new Intl.Collator(intlTags[locale]);
+  return stores
+    .map((store) => ({ ...store, km: position && distanceKm(position, store) }))
+    .sort((a, b) => (a.km ?? 0) - (b.km ?? 0) || names.compare(a.name, b.name));
+}
