@@ -27,7 +27,7 @@ function Shop(): ReactNode {
       <Navigation />
       <Backgrounds />
       <ConfirmDialog />
-<UpdateNotice />
+      <UpdateNotice />
     </>
   );
 }

@@ -10,7 +10,11 @@ export function UpdateNotice(): ReactNode {
   const { t } = useI18n();
   const [wasClosed, setClosed] = useState(false);
   return (
-    <Sheet open={useIsOutdated() && !wasClosed} onClose={() => setClosed(true)} title={t('states.outdatedTitle')}>
+    <Sheet
+      open={useIsOutdated() && !wasClosed}
+      onClose={() => setClosed(true)}
+      title={t('states.outdatedTitle')}
+    >
       <Text>{t('states.outdatedMessage')}</Text>
     </Sheet>
   );

@@ -9,7 +9,8 @@ export async function resetApp() {
   const { resetFakeApi, SHOP_URL } = require('./fake-api');
 
   Object.assign(process.env, {
-    EXPO_PUBLIC_SUPABASE_URL: SHOP_URL, EXPO_PUBLIC_MAPBOX_TOKEN: 'pk.test',
+    EXPO_PUBLIC_SUPABASE_URL: SHOP_URL,
+    EXPO_PUBLIC_MAPBOX_TOKEN: 'pk.test',
     EXPO_PUBLIC_PUBLISHABLE_KEY: 'sb_publishable_test',
   });
   await require('@/api/config').loadConfig();

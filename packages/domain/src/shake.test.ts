@@ -40,7 +40,11 @@ function shakesIn(trace: Trace, durationMs: number, stepMs = 10) {
 }
 
 describe.each([10, 20, 40])('sampled every %i ms', (stepMs) => {
-  test.each([[3, 3.5], [4, 3], [6, 4]])('a hand shake at %i Hz and %f g counts once', (hertz, peakG) => {
+  test.each([
+    [3, 3.5],
+    [4, 3],
+    [6, 4],
+  ])('a hand shake at %i Hz and %f g counts once', (hertz, peakG) => {
     expect(shakesIn(handShake(hertz, peakG), 1000, stepMs)).toHaveLength(1);
   });
 

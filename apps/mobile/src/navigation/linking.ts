@@ -24,13 +24,17 @@ function stateFor(target: Target): State {
   if (isTab(target.name)) return { routes: [inTab(target.name, [target])] };
   const { fullScreen, modal } = routeOptions.get(target.name) ?? {};
   const home = { name: 'Home' };
-  return (fullScreen ?? modal) ? { index: 1, routes: [inTab('Home', [home]), target] } : { routes: [inTab('Home', [home, target])] };
+  return (fullScreen ?? modal)
+    ? { index: 1, routes: [inTab('Home', [home]), target] }
+    : { routes: [inTab('Home', [home, target])] };
 }
 
 function targetOf(state: State | NavigationState): Target {
   const { name = '', params } = findFocusedRoute(state) ?? {};
   // A tab that has not drawn its stack yet is about to show its first screen.
-  return routeOptions.has(name) ? { name, params } : { name: tabs.find((tab) => stackOf(tab) === name) ?? 'Home' };
+  return routeOptions.has(name)
+    ? { name, params }
+    : { name: tabs.find((tab) => stackOf(tab) === name) ?? 'Home' };
 }
 
 export const linking: LinkingOptions<ParamListBase> = {

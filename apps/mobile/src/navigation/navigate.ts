@@ -1,7 +1,9 @@
 import {
   CommonActions,
   createNavigationContainerRef,
-  getStateFromPath, StackActions, type NavigationAction,
+  getStateFromPath,
+  StackActions,
+  type NavigationAction,
   type ParamListBase,
 } from '@react-navigation/native';
 import { hashKey } from '@tanstack/react-query';
@@ -38,7 +40,9 @@ export function currentRouteOptions(): RouteOptions | undefined {
 
 /** A screen has one URL, whichever tab it was opened in, so URLs are matched against a flat list. */
 export function urlConfig(): { screens: Record<string, Pick<RouteOptions, 'path' | 'parse'>> } {
-  return (urls ??= { screens: Object.fromEntries([...routeOptions].map(([name, { path, parse }]) => [name, { path, parse }])) });
+  return (urls ??= {
+    screens: Object.fromEntries([...routeOptions].map(([name, { path, parse }]) => [name, { path, parse }])),
+  });
 }
 
 export function screenAt(path: string): { name: string; params?: object } {

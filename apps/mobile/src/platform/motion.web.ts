@@ -11,6 +11,8 @@ export function watchMotion(listener: (sample: MotionSample) => void): () => voi
 
 /** Safari reports motion only after asking, and asks only in answer to a tap. */
 export function allowMotion(): void {
-  const { DeviceMotionEvent } = window as { DeviceMotionEvent?: { requestPermission?: () => Promise<string> } };
+  const { DeviceMotionEvent } = window as {
+    DeviceMotionEvent?: { requestPermission?: () => Promise<string> };
+  };
   void DeviceMotionEvent?.requestPermission?.();
 }

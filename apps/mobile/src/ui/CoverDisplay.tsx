@@ -21,7 +21,14 @@ interface Props {
 }
 
 /** The picture of an article or a list. Until one has loaded, its first books stand as in a shop window. */
-export function CoverDisplay({ seed, imageUrl, books, width, height, arrangement = 'row' }: Props): ReactNode {
+export function CoverDisplay({
+  seed,
+  imageUrl,
+  books,
+  width,
+  height,
+  arrangement = 'row',
+}: Props): ReactNode {
   const { colors, isDark } = useTheme();
   const [loadedUrl, setLoadedUrl] = useState<string>();
   const shown = imageUrl && imageUrl === loadedUrl ? [] : books.slice(0, 3);
@@ -35,19 +42,34 @@ export function CoverDisplay({ seed, imageUrl, books, width, height, arrangement
         // In a fan the first book is in front, with the others to its left and right.
         const place = isFan && shown.length === 3 ? ([0, -1, 1][index] ?? 0) : index - (shown.length - 1) / 2;
         const transform = isFan
-          ? [{ translateX: place * coverWidth * 0.52 }, { translateY: Math.abs(place) * 8 }, { rotate: `${place * 9}deg` }]
+          ? [
+              { translateX: place * coverWidth * 0.52 },
+              { translateY: Math.abs(place) * 8 },
+              { rotate: `${place * 9}deg` },
+            ]
           : [{ translateX: place * coverWidth * 1.13 }];
         return (
-          <View key={book.id} style={{ position: 'absolute', top: height * 0.17, zIndex: 3 - index, transform }}>
+          <View
+            key={book.id}
+            style={{ position: 'absolute', top: height * 0.17, zIndex: 3 - index, transform }}
+          >
             <BookCover book={book} width={coverWidth} />
           </View>
         );
       })}
       {!!imageUrl && (
-        <Image source={imageUrl} recyclingKey={imageUrl} alt="" style={StyleSheet.absoluteFill} onLoad={() => setLoadedUrl(imageUrl)} />
+        <Image
+          source={imageUrl}
+          recyclingKey={imageUrl}
+          alt=""
+          style={StyleSheet.absoluteFill}
+          onLoad={() => setLoadedUrl(imageUrl)}
+        />
       )}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ window: { alignItems: 'center', overflow: 'hidden', borderRadius: radius.lg } });
+const styles = StyleSheet.create({
+  window: { alignItems: 'center', overflow: 'hidden', borderRadius: radius.lg },
+});

@@ -44,9 +44,11 @@ export function List<Item>({
   // The list spans the window, so that it also scrolls from beside its column.
   const { side } = useColumn();
   useScrollToTop(list);
-// Each cell of a grid brings half of the gap, and the list's margins give that much back.
-const halfGap = columns > 1 ? GRID_GAP / 2 : 0;
-const cell = (content: ReactNode): ReactElement => <View style={{ paddingHorizontal: halfGap }}>{content}</View>;
+  // Each cell of a grid brings half of the gap, and the list's margins give that much back.
+  const halfGap = columns > 1 ? GRID_GAP / 2 : 0;
+  const cell = (content: ReactNode): ReactElement => (
+    <View style={{ paddingHorizontal: halfGap }}>{content}</View>
+  );
 
   return (
     <View style={{ flex: 1, marginHorizontal: -side }}>

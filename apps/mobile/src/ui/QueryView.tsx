@@ -5,7 +5,11 @@ import { isGone } from '@/api/error';
 import { ErrorState } from './ErrorState';
 import { TextSkeleton } from './Skeleton';
 
-export interface Query<Data> { data: Data | undefined; error: unknown; refetch: () => Promise<unknown> }
+export interface Query<Data> {
+  data: Data | undefined;
+  error: unknown;
+  refetch: () => Promise<unknown>;
+}
 
 interface Props<Data> {
   query: Query<Data>;

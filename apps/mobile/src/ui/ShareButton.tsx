@@ -9,5 +9,11 @@ import { toastError } from './toast';
 
 export function ShareButton(link: { title: string; path: string }): ReactNode {
   const { t } = useI18n();
-  return <IconButton icon={Share} label={t('common.share')} onPress={() => void shareLink(link).catch(toastError)} />;
+  return (
+    <IconButton
+      icon={Share}
+      label={t('common.share')}
+      onPress={() => void shareLink(link).catch(toastError)}
+    />
+  );
 }

@@ -24,7 +24,9 @@ function Rating({ details: { ratingAvg, ratingCount } }: { details: BookDetails 
     <>
       {ratingAvg !== null && <Stars value={ratingAvg} />}
       <Text preset="caption" color="muted">
-        {ratingAvg === null ? t('book.notRated') : `${number(ratingAvg, 1)} · ${t('book.reviews', { count: ratingCount })}`}
+        {ratingAvg === null
+          ? t('book.notRated')
+          : `${number(ratingAvg, 1)} · ${t('book.reviews', { count: ratingCount })}`}
       </Text>
     </>
   );
@@ -34,7 +36,13 @@ export function BookHead({ book, details }: { book: Book; details?: BookDetails 
   return (
     <Column align="center">
       <BookCover book={book} width={useCoverWidth()} />
-      <Text selectable preset={book.title.length > LONG_TITLE ? 'heading' : 'title'} heading={1} align="center" style={styles.title}>
+      <Text
+        selectable
+        preset={book.title.length > LONG_TITLE ? 'heading' : 'title'}
+        heading={1}
+        align="center"
+        style={styles.title}
+      >
         {book.title}
       </Text>
       <Row wrap justify="center" style={styles.authors}>

@@ -32,14 +32,21 @@ export function BookScreen({ params: { id } }: ScreenProps<{ id: string }>): Rea
 
   const actions = (
     <>
-      {book && <ShareButton title={[book.title, ...book.authors.slice(0, 1)].join(' – ')} path={`/books/${id}`} />}
+      {book && (
+        <ShareButton title={[book.title, ...book.authors.slice(0, 1)].join(' – ')} path={`/books/${id}`} />
+      )}
       {book && <HeartButton book={book} />}
       <CartButton />
     </>
   );
 
   return (
-    <Screen pageTitle={book?.title} actions={actions} footer={book && <MainAction book={book} details={details} />} onRefresh={query.refetch}>
+    <Screen
+      pageTitle={book?.title}
+      actions={actions}
+      footer={book && <MainAction book={book} details={details} />}
+      onRefresh={query.refetch}
+    >
       {book ? <BookHead book={book} details={details} /> : query.isPending && <BookHeadSkeleton />}
       {book && <FormatChoice book={book} details={details} isLoading={query.isPending} />}
       <QueryView query={query}>{(loaded) => <BookAbout key={loaded.id} book={loaded} />}</QueryView>

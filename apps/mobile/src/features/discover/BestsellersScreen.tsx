@@ -19,7 +19,9 @@ export function BestsellersScreen(): ReactNode {
         query={query}
         books={query.data?.items}
         empty={<NoBooks />}
-        renderItem={(book, index) => <BookRow book={book} overline={t('discover.place', { place: index + 1 })} />}
+        renderItem={(book, index) => (
+          <BookRow book={book} overline={t('discover.place', { place: index + 1 })} />
+        )}
       />
     </ShelfScreen>
   );

@@ -32,7 +32,14 @@ function ListTile({ list, width }: { list: BookList; width: number }): ReactNode
   const { t, locale } = useI18n();
   return (
     <Touchable role="link" onPress={() => open('List', { id: list.id })} style={[styles.tile, { width }]}>
-      <CoverDisplay arrangement="fan" seed={list.id} imageUrl={list.coverUrl} books={list.books} width={width} height={Math.round(width * 0.74)} />
+      <CoverDisplay
+        arrangement="fan"
+        seed={list.id}
+        imageUrl={list.coverUrl}
+        books={list.books}
+        width={width}
+        height={Math.round(width * 0.74)}
+      />
       <Column gap="xxs">
         <Text preset="bookTitle" heading={3}>
           {inLocale(list.title, locale)}
@@ -96,4 +103,7 @@ export function DiscoverScreen(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ grid: { columnGap: GRID_GAP, rowGap: space.xl }, tile: { gap: space.sm } });
+const styles = StyleSheet.create({
+  grid: { columnGap: GRID_GAP, rowGap: space.xl },
+  tile: { gap: space.sm },
+});

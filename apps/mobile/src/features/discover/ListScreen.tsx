@@ -31,12 +31,18 @@ export function ListScreen({ params: { id } }: ScreenProps<{ id: string }>): Rea
   );
 
   return (
-    <Screen pageTitle={title} actions={!!title && <ShareButton title={title} path={`/lists/${id}`} />} scroll={false}>
+    <Screen
+      pageTitle={title}
+      actions={!!title && <ShareButton title={title} path={`/lists/${id}`} />}
+      scroll={false}
+    >
       <Books
         query={query}
         books={list?.books}
         header={header}
-        empty={<EmptyState icon={BookDashed} title={t('discover.noBooks')} message={t('discover.comeBack')} />}
+        empty={
+          <EmptyState icon={BookDashed} title={t('discover.noBooks')} message={t('discover.comeBack')} />
+        }
       />
     </Screen>
   );

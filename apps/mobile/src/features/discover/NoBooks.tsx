@@ -16,7 +16,11 @@ export function NoBooks({ title, message }: { title?: string; message?: string }
       icon={BookDashed}
       title={title ?? t('discover.noBooks')}
       message={isNarrowed ? t('discover.noneInLanguages') : (message ?? t('discover.comeBack'))}
-      action={isNarrowed ? { label: t('discover.showAllLanguages'), onPress: () => readingLanguages.set([]) } : undefined}
+      action={
+        isNarrowed
+          ? { label: t('discover.showAllLanguages'), onPress: () => readingLanguages.set([]) }
+          : undefined
+      }
     />
   );
 }

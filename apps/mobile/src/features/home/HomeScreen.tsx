@@ -74,7 +74,13 @@ function Feed(): ReactNode {
       <Column gap="sm">
         <Row gap="sm" wrap>
           <Button label={t('sale.title')} icon={Tag} grow onPress={() => open('Sale')} />
-          <Button label={t('home.scan')} icon={ScanBarcode} variant="secondary" grow onPress={() => open('Scan')} />
+          <Button
+            label={t('home.scan')}
+            icon={ScanBarcode}
+            variant="secondary"
+            grow
+            onPress={() => open('Scan')}
+          />
         </Row>
         {getConfig().sandbox && (
           <Text preset="caption" color="muted">
@@ -83,7 +89,12 @@ function Feed(): ReactNode {
         )}
       </Column>
       <ContinueReading />
-      <QueryView query={home} skeleton={[0, 1].map((key) => <BookShelfSkeleton key={key} />)}>
+      <QueryView
+        query={home}
+        skeleton={[0, 1].map((key) => (
+          <BookShelfSkeleton key={key} />
+        ))}
+      >
         {(data) => <Shelves home={data} />}
       </QueryView>
     </Column>
@@ -97,7 +108,9 @@ function Feed(): ReactNode {
       columns={columns}
       divided={false}
       header={header}
-      empty={home.data && <EmptyState icon={Newspaper} title={t('news.empty')} message={t('news.emptyMessage')} />}
+      empty={
+        home.data && <EmptyState icon={Newspaper} title={t('news.empty')} message={t('news.emptyMessage')} />
+      }
       footer={hasMore && <NextPage query={older} />}
       onRefresh={home.refetch}
       onEndReached={() => hasMore && void older.fetchNextPage({ cancelRefetch: false })}

@@ -17,9 +17,20 @@ export function useHome(): UseQueryResult<Home> {
 }
 
 /** Home brings the first page of news. The rest is fetched only as the reader scrolls to it. */
-export function useNewsFeed(first: Home['news'] | undefined): { cards: NewsCard[]; hasMore: boolean; older: PagesQuery<NewsCard> } {
-  const older = useApiPages(listNews, { query: { cursor: first?.nextCursor ?? undefined } }, { enabled: false });
+export function useNewsFeed(first: Home['news'] | undefined): {
+  cards: NewsCard[];
+  hasMore: boolean;
+  older: PagesQuery<NewsCard>;
+} {
+  const older = useApiPages(
+    listNews,
+    { query: { cursor: first?.nextCursor ?? undefined } },
+    { enabled: false },
+  );
   const pages = older.data?.pages;
-  const cards = useMemo(() => (first ? [first, ...(pages ?? [])].flatMap(({ items }) => items) : []), [first, pages]);
+  const cards = useMemo(
+    () => (first ? [first, ...(pages ?? [])].flatMap(({ items }) => items) : []),
+    [first, pages],
+  );
   return { cards, hasMore: !!first?.nextCursor && (!pages || older.hasNextPage), older };
 }

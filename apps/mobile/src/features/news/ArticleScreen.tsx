@@ -22,7 +22,11 @@ function ArticleBody({ article }: { article: Article }): ReactNode {
   const { t, locale, date } = useI18n();
   return (
     <>
-      <PageTitle overline={t(`news.kinds.${article.kind}`)} title={inLocale(article.title, locale)} detail={date(article.publishedAt)} />
+      <PageTitle
+        overline={t(`news.kinds.${article.kind}`)}
+        title={inLocale(article.title, locale)}
+        detail={date(article.publishedAt)}
+      />
       <NewsPicture card={article} width={useColumn().width} />
       <Markdown source={inLocale(article.bodyMd, locale)} />
       {article.books.length > 0 && (

@@ -11,7 +11,8 @@ import { Text } from '@/ui/Text';
 
 import { inline } from './MarkdownInline';
 
-const isPicture = (token: Token): token is Tokens.Image => token.type === 'image' && /^https?:\/\//i.test(String(token.href));
+const isPicture = (token: Token): token is Tokens.Image =>
+  token.type === 'image' && /^https?:\/\//i.test(String(token.href));
 
 function Picture({ image }: { image: Tokens.Image }): ReactNode {
   const [aspectRatio, setAspectRatio] = useState<number | null>(3 / 2);

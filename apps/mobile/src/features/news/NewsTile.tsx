@@ -13,7 +13,15 @@ import { Touchable } from '@/ui/Touchable';
 
 export function NewsPicture({ card, width }: { card: NewsCard; width: number }): ReactNode {
   if (!card.imageUrl && card.books.length === 0) return null;
-  return <CoverDisplay seed={card.id} imageUrl={card.imageUrl} books={card.books} width={width} height={Math.round(width * 0.44)} />;
+  return (
+    <CoverDisplay
+      seed={card.id}
+      imageUrl={card.imageUrl}
+      books={card.books}
+      width={width}
+      height={Math.round(width * 0.44)}
+    />
+  );
 }
 
 export function NewsTile({ card, width }: { card: NewsCard; width: number }): ReactNode {

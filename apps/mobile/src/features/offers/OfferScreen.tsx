@@ -27,7 +27,8 @@ export function OfferScreen({ params: { id } }: ScreenProps<{ id: string }>): Re
     { params: { id }, query: {} },
     {
       persist: true,
-      refetchInterval: ({ state }) => untilFirstEnds(state.data?.pages.map((page) => (page.hasEnded ? null : page.offer))),
+      refetchInterval: ({ state }) =>
+        untilFirstEnds(state.data?.pages.map((page) => (page.hasEnded ? null : page.offer))),
     },
   );
   const { offer, hasEnded } = query.data?.pages[0] ?? {};
@@ -52,7 +53,11 @@ export function OfferScreen({ params: { id } }: ScreenProps<{ id: string }>): Re
 
   return (
     <Screen pageTitle={title} actions={actions} scroll={false}>
-      <BookList query={query} header={header} empty={!hasEnded && <EmptyState icon={Tag} title={t('offers.empty')} action={toSale} />} />
+      <BookList
+        query={query}
+        header={header}
+        empty={!hasEnded && <EmptyState icon={Tag} title={t('offers.empty')} action={toSale} />}
+      />
     </Screen>
   );
 }

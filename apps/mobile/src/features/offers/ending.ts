@@ -8,7 +8,9 @@ const LONGEST_WAIT_MS = 3_600_000;
 const RECHECK_MS = 15_000;
 
 /** How long a reply that shows these offers stays true, as a query's `refetchInterval`. */
-export function untilFirstEnds(offers: readonly ({ endsAt: string } | null | undefined)[] = []): number | false {
+export function untilFirstEnds(
+  offers: readonly ({ endsAt: string } | null | undefined)[] = [],
+): number | false {
   const left = offers.flatMap((offer) => (offer ? [Date.parse(offer.endsAt) - Date.now()] : []));
   if (left.length === 0) return false;
   const soonest = Math.min(...left, LONGEST_WAIT_MS);

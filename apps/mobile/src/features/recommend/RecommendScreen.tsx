@@ -34,7 +34,9 @@ function reasonText(reason: Recommendation['reason'], { t, locale }: I18n): stri
     case 'author':
       return t('recommend.author', { author: reason.author });
     case 'popular':
-      return reason.genre ? t('recommend.popularIn', { genre: genreNames[reason.genre][locale] }) : t('recommend.popular');
+      return reason.genre
+        ? t('recommend.popularIn', { genre: genreNames[reason.genre][locale] })
+        : t('recommend.popular');
   }
 }
 
@@ -47,7 +49,12 @@ export function RecommendScreen(): ReactNode {
   const [ageBand, setAgeBand] = useState<AgeBand>();
   const [sheet, setSheet] = useState<'genres' | 'age'>();
 
-  const wishes = { ...useLanguagesQuery(), for: reader, genres: [...genres].sort().join(',') || undefined, ageBand };
+  const wishes = {
+    ...useLanguagesQuery(),
+    for: reader,
+    genres: [...genres].sort().join(',') || undefined,
+    ageBand,
+  };
   const query = useApiQuery(recommend, { query: wishes });
   const items = query.data?.items ?? [];
 
@@ -75,8 +82,20 @@ export function RecommendScreen(): ReactNode {
           />
         </Inset>
         <ChipRow>
-          <Chip role="button" icon={Shapes} label={genresLabel} selected={!!firstGenre} onPress={() => setSheet('genres')} />
-          <Chip role="button" icon={Baby} label={ageBand ? t(`ageBands.${ageBand}`) : t('recommend.age')} selected={!!ageBand} onPress={() => setSheet('age')} />
+          <Chip
+            role="button"
+            icon={Shapes}
+            label={genresLabel}
+            selected={!!firstGenre}
+            onPress={() => setSheet('genres')}
+          />
+          <Chip
+            role="button"
+            icon={Baby}
+            label={ageBand ? t(`ageBands.${ageBand}`) : t('recommend.age')}
+            selected={!!ageBand}
+            onPress={() => setSheet('age')}
+          />
           <LanguagesChip />
         </ChipRow>
       </Column>
@@ -86,17 +105,35 @@ export function RecommendScreen(): ReactNode {
         query={query}
         books={items.map(({ book }) => book)}
         header={
-          isGuest && reader === 'me' && <Banner text={t('recommend.guest')} action={{ label: t('common.signIn'), onPress: withAccount }} />
+          isGuest &&
+          reader === 'me' && (
+            <Banner
+              text={t('recommend.guest')}
+              action={{ label: t('common.signIn'), onPress: withAccount }}
+            />
+          )
         }
         empty={<NoBooks title={t('recommend.empty')} message={t('recommend.emptyMessage')} />}
-        renderItem={(book, index) => <BookRow book={book} note={items[index] && reasonText(items[index].reason, i18n)} />}
+        renderItem={(book, index) => (
+          <BookRow book={book} note={items[index] && reasonText(items[index].reason, i18n)} />
+        )}
       />
 
-      <Sheet open={sheet === 'genres'} onClose={close} title={t('discover.genres')} footer={<Button label={t('common.done')} onPress={close} />}>
+      <Sheet
+        open={sheet === 'genres'}
+        onClose={close}
+        title={t('discover.genres')}
+        footer={<Button label={t('common.done')} onPress={close} />}
+      >
         <ChipRow wrap>
           <Chip label={t('common.all')} selected={!firstGenre} onPress={() => setGenres([])} />
           {allGenres.map((genre) => (
-            <Chip key={genre} label={genreNames[genre][locale]} selected={genres.includes(genre)} onPress={() => toggle(genre)} />
+            <Chip
+              key={genre}
+              label={genreNames[genre][locale]}
+              selected={genres.includes(genre)}
+              onPress={() => toggle(genre)}
+            />
           ))}
         </ChipRow>
       </Sheet>
@@ -104,7 +141,13 @@ export function RecommendScreen(): ReactNode {
         <ChipRow wrap>
           <Chip role="radio" label={t('recommend.anyAge')} selected={!ageBand} onPress={() => chooseAge()} />
           {ageBands.map((band) => (
-            <Chip key={band} role="radio" label={t(`ageBands.${band}`)} selected={band === ageBand} onPress={() => chooseAge(band)} />
+            <Chip
+              key={band}
+              role="radio"
+              label={t(`ageBands.${band}`)}
+              selected={band === ageBand}
+              onPress={() => chooseAge(band)}
+            />
           ))}
         </ChipRow>
       </Sheet>

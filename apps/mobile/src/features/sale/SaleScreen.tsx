@@ -35,16 +35,30 @@ export function SaleScreen(): ReactNode {
     <Screen title={t('sale.title')} actions={actions} scroll={false}>
       <Column gap="sm">
         <Inset>
-          <Segmented label={t('sale.sort')} options={saleSorts.map((value) => ({ value, label: t(`sale.${value}`) }))} value={sort} onChange={setSort} />
+          <Segmented
+            label={t('sale.sort')}
+            options={saleSorts.map((value) => ({ value, label: t(`sale.${value}`) }))}
+            value={sort}
+            onChange={setSort}
+          />
         </Inset>
         <ChipRow>
           {formats.map((value) => (
-            <Chip key={value} label={t(`formats.${value}`)} selected={format === value} onPress={() => setFormat(format === value ? undefined : value)} />
+            <Chip
+              key={value}
+              label={t(`formats.${value}`)}
+              selected={format === value}
+              onPress={() => setFormat(format === value ? undefined : value)}
+            />
           ))}
           <LanguagesChip />
         </ChipRow>
       </Column>
-      <BookList key={JSON.stringify(filter)} query={query} empty={<NoBooks title={t('sale.empty')} message={t('sale.emptyMessage')} />} />
+      <BookList
+        key={JSON.stringify(filter)}
+        query={query}
+        empty={<NoBooks title={t('sale.empty')} message={t('sale.emptyMessage')} />}
+      />
     </Screen>
   );
 }

@@ -32,7 +32,13 @@ export function ShakeScreen(): ReactNode {
       scroll={false}
       footer={<Button label={t('shake.again')} icon={Dices} onPress={showNewDeals} />}
     >
-      <Books key={seed} query={query} books={query.data?.items} header={hint} empty={<NoBooks title={t('sale.empty')} message={t('sale.emptyMessage')} />} />
+      <Books
+        key={seed}
+        query={query}
+        books={query.data?.items}
+        header={hint}
+        empty={<NoBooks title={t('sale.empty')} message={t('sale.emptyMessage')} />}
+      />
     </Screen>
   );
 }

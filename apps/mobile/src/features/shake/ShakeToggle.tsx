@@ -9,5 +9,12 @@ import { shakeEnabled } from './shake';
 
 export function ShakeToggle(): ReactNode {
   const { t } = useI18n();
-  return <Toggle icon={Vibrate} label={t('shake.setting')} value={useStored(shakeEnabled)} onChange={shakeEnabled.set} />;
+  return (
+    <Toggle
+      icon={Vibrate}
+      label={t('shake.setting')}
+      value={useStored(shakeEnabled)}
+      onChange={shakeEnabled.set}
+    />
+  );
 }

@@ -4,7 +4,12 @@ import { create } from 'zustand';
 import { open } from '@/navigation/navigate';
 import { stored } from '@/storage/stored';
 
-export const shakeEnabled = stored({ scope: 'device', key: 'shakeEnabled', schema: z.boolean(), initial: true });
+export const shakeEnabled = stored({
+  scope: 'device',
+  key: 'shakeEnabled',
+  schema: z.boolean(),
+  initial: true,
+});
 
 const newSeed = (): string => Math.random().toString(36).slice(2);
 

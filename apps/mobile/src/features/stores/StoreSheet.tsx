@@ -14,7 +14,15 @@ import { Text } from '@/ui/Text';
 
 import { openingText } from './opening-text';
 
-export function StoreSheet({ store, now, onClose }: { store: Store; now: Date; onClose: () => void }): ReactNode {
+export function StoreSheet({
+  store,
+  now,
+  onClose,
+}: {
+  store: Store;
+  now: Date;
+  onClose: () => void;
+}): ReactNode {
   const i18n = useI18n();
   const { t, date } = i18n;
   const { phone } = store;
@@ -22,7 +30,9 @@ export function StoreSheet({ store, now, onClose }: { store: Store; now: Date; o
 
   const actions = (
     <Row gap="sm" wrap>
-      {!!phone && <Button label={t('stores.call')} icon={Phone} variant="secondary" grow onPress={() => call(phone)} />}
+      {!!phone && (
+        <Button label={t('stores.call')} icon={Phone} variant="secondary" grow onPress={() => call(phone)} />
+      )}
       <Button label={t('stores.route')} icon={Navigation} grow onPress={() => showRoute(store)} />
     </Row>
   );
@@ -31,7 +41,11 @@ export function StoreSheet({ store, now, onClose }: { store: Store; now: Date; o
     <Sheet open title={store.name} onClose={onClose} footer={actions}>
       <Column gap="xs">
         <Text selectable>{`${store.addressLine}, ${store.town}`}</Text>
-        {!!phone && <Text selectable color="muted">{phone}</Text>}
+        {!!phone && (
+          <Text selectable color="muted">
+            {phone}
+          </Text>
+        )}
         <Text preset="label" color={opening.state === 'open' ? 'success' : 'muted'}>
           {openingText(opening, i18n)}
         </Text>

@@ -21,14 +21,23 @@ const LOAD_DEADLINE_MS = 30_000;
 const nothing = (): null => null;
 
 /** Takes no room if the map cannot be shown, so that the list stands alone. */
-export function StoresMap({ stores, onPress }: { stores: readonly Store[]; onPress: (id: string) => void }): ReactNode {
+export function StoresMap({
+  stores,
+  onPress,
+}: {
+  stores: readonly Store[];
+  onPress: (id: string) => void;
+}): ReactNode {
   const { t } = useI18n();
   const styles = useStyles();
   const height = Math.min(useColumn().width * 0.66, useWindowDimensions().height * 0.34);
   const [state, setState] = useState<'loading' | 'shown' | 'failed'>('loading');
   const onLoad = useCallback(() => setState('shown'), []);
   const onFail = useCallback(() => setState('failed'), []);
-  const pins = useMemo(() => stores.map(({ id, town, lat, lng }) => ({ id, label: town, lat, lng })), [stores]);
+  const pins = useMemo(
+    () => stores.map(({ id, town, lat, lng }) => ({ id, label: town, lat, lng })),
+    [stores],
+  );
 
   useEffect(() => {
     if (state !== 'loading') return;
@@ -49,5 +58,11 @@ export function StoresMap({ stores, onPress }: { stores: readonly Store[]; onPre
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  map: { marginHorizontal: GUTTER, marginVertical: space.sm, overflow: 'hidden', borderRadius: radius.lg, backgroundColor: colors.sunken },
+  map: {
+    marginHorizontal: GUTTER,
+    marginVertical: space.sm,
+    overflow: 'hidden',
+    borderRadius: radius.lg,
+    backgroundColor: colors.sunken,
+  },
 }));

@@ -24,7 +24,15 @@ import { nearestFirst, useStores, type NearbyStore } from './queries';
 import { StoreSheet } from './StoreSheet';
 import { StoresMap } from './StoresMap';
 
-function StoreRow({ store, now, onPress }: { store: NearbyStore; now: Date; onPress: () => void }): ReactNode {
+function StoreRow({
+  store,
+  now,
+  onPress,
+}: {
+  store: NearbyStore;
+  now: Date;
+  onPress: () => void;
+}): ReactNode {
   const i18n = useI18n();
   const opening = openingAt(store, now);
   return (
@@ -33,7 +41,11 @@ function StoreRow({ store, now, onPress }: { store: NearbyStore; now: Date; onPr
         <Text preset="bookTitle" heading={2}>
           {store.name}
         </Text>
-        {store.km !== null && <Text preset="captionStrong" style={styles.distance}>{i18n.distance(store.km)}</Text>}
+        {store.km !== null && (
+          <Text preset="captionStrong" style={styles.distance}>
+            {i18n.distance(store.km)}
+          </Text>
+        )}
       </Row>
       <Text preset="caption" color="muted">{`${store.addressLine}, ${store.town}`}</Text>
       <Text preset="caption" color={opening.state === 'open' ? 'success' : 'muted'}>
@@ -53,7 +65,8 @@ function Stores({ all, only, note }: { all: Store[]; only?: string[]; note?: str
 
   useEffect(request, [request]);
 
-  if (stores.length === 0) return <EmptyState icon={StoreIcon} title={t(only ? 'stores.onNoShelf' : 'stores.none')} />;
+  if (stores.length === 0)
+    return <EmptyState icon={StoreIcon} title={t(only ? 'stores.onNoShelf' : 'stores.none')} />;
 
   const header = (
     <Column gap="xs" style={styles.header}>

@@ -15,7 +15,11 @@ export function useStores({ enabled = true } = {}): UseQueryResult<Store[]> {
 export type NearbyStore = Store & { km: number | null };
 
 /** Nearest first, or by name when the position is not known. */
-export function nearestFirst(stores: readonly Store[], position: Position | null, locale: Locale): NearbyStore[] {
+export function nearestFirst(
+  stores: readonly Store[],
+  position: Position | null,
+  locale: Locale,
+): NearbyStore[] {
   const names = new Intl.Collator(intlTags[locale]);
   return stores
     .map((store) => ({ ...store, km: position && distanceKm(position, store) }))

@@ -36,14 +36,29 @@ export function PinMap({ label, pins, onPinPress, onLoad, onFail }: PinMapProps)
       onMapLoadingError={() => !hasLoaded.current && onFail()}
     >
       <Camera defaultSettings={{ bounds: ESTONIA }} />
-      <ShapeSource id="pins" shape={pinFeatures(pins)} onPress={({ features }) => onPinPress(String(features[0]?.properties?.id))}>
+      <ShapeSource
+        id="pins"
+        shape={pinFeatures(pins)}
+        onPress={({ features }) => onPinPress(String(features[0]?.properties?.id))}
+      >
         <CircleLayer
           id="dots"
-          style={{ circleRadius: PIN.radius, circleColor: colors.accent, circleStrokeWidth: PIN.ringWidth, circleStrokeColor: colors.surface }}
+          style={{
+            circleRadius: PIN.radius,
+            circleColor: colors.accent,
+            circleStrokeWidth: PIN.ringWidth,
+            circleStrokeColor: colors.surface,
+          }}
         />
         <SymbolLayer
           id="labels"
-          style={{ textField: ['get', 'label'], textSize: PIN.fontSize, textAnchor: 'top', textOffset: [0, 0.8], textColor: colors.text }}
+          style={{
+            textField: ['get', 'label'],
+            textSize: PIN.fontSize,
+            textAnchor: 'top',
+            textOffset: [0, 0.8],
+            textColor: colors.text,
+          }}
         />
       </ShapeSource>
     </MapView>

@@ -19,7 +19,12 @@ function styleFor({ colors }: Theme, pins: readonly Pin[]): StyleSpecification {
     },
     layers: [
       { id: 'land', type: 'fill', source: 'land', paint: { 'fill-color': colors.surface } },
-      { id: 'coast', type: 'line', source: 'land', paint: { 'line-color': colors.outline, 'line-width': 0.6 } },
+      {
+        id: 'coast',
+        type: 'line',
+        source: 'land',
+        paint: { 'line-color': colors.outline, 'line-width': 0.6 },
+      },
       {
         id: 'dots',
         type: 'circle',
@@ -73,7 +78,13 @@ export function PinMap({ label, pins, onPinPress, onLoad, onFail }: PinMapProps)
     created.getCanvas().style.touchAction = 'none';
     created.on('load', onLoad);
     created.on('click', ({ point: { x, y } }) => {
-      const [pin] = created.queryRenderedFeatures([[x - REACH, y - REACH], [x + REACH, y + REACH]], { layers: ['dots'] });
+      const [pin] = created.queryRenderedFeatures(
+        [
+          [x - REACH, y - REACH],
+          [x + REACH, y + REACH],
+        ],
+        { layers: ['dots'] },
+      );
       if (pin) onPinPress(String(pin.properties.id));
     });
     return () => created.remove();
