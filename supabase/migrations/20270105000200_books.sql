@@ -59,18 +59,18 @@ comment on column shop.books.stock_qty is 'Copies counted in the warehouse, sold
 create index books_by_work on shop.books (work_id);
 call shop.make_public('shop.books');
 
+-- The feed's own name for the work, or else its title, first author and language. Null with no author.
+create function shop.work_id_of(work text, title text, author text, language text) returns uuid
+language sql immutable parallel safe
+return md5(coalesce(
+  'named|' || nullif(btrim(work), ''),
+  nullif(shop.fold(title), '') || '|' || nullif(shop.fold(author), '') || '|' || coalesce(language, '')
+))::uuid;
+
 create function shop.assign_work() returns trigger
 language plpgsql set search_path = '' as $$
-declare
-  title text := nullif(shop.fold(new.title), '');
-  author text := nullif(shop.fold(new.authors[1]), '');
 begin
-  -- A missing author makes the second choice null, so such books never merge.
-  new.work_id := coalesce(
-    md5('named|' || nullif(btrim(new.work), ''))::uuid,
-    md5(title || '|' || author || '|' || coalesce(new.language, ''))::uuid,
-    new.id
-  );
+  new.work_id := coalesce(shop.work_id_of(new.work, new.title, new.authors[1], new.language), new.id);
   return new;
 end
 $$;
