@@ -46,7 +46,7 @@ export function buildEdgeFunction(): Promise<string> {
         bundle: true,
         format: 'esm',
         platform: 'node',
-        target: 'deno2.1',
+        target: 'es2023',
         minifyWhitespace: true,
         external: ['pg-native'],
         plugins: [prefixBuiltins],
