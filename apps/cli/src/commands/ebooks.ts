@@ -1,5 +1,6 @@
 import { statSync } from 'node:fs';
 
+import { listTiers } from '@bookstore/api/features/billing/tiers';
 import { toDecimal } from '@bookstore/domain/money';
 import { readTiers } from '@bookstore/feeds/tiers';
 import { readIsbn } from '@bookstore/feeds/values/isbn';
@@ -11,7 +12,7 @@ import {
   ebooksWithoutFile,
 } from '@bookstore/staff/ebooks/attach';
 import { grantBook, revokeGift, setTester, unmatchedPurchases } from '@bookstore/staff/ebooks/customers';
-import { listTiers, replaceTiers, writeProductLists } from '@bookstore/staff/ebooks/tiers';
+import { replaceTiers, writeProductLists } from '@bookstore/staff/ebooks/tiers';
 import { isbnInName } from '@bookstore/staff/uploads/folder';
 import { Argument, type Command } from '@commander-js/extra-typings';
 

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { appStores } from '../ebooks';
 import { endpoint } from './endpoint';
-import { id, text } from './fields';
+import { cents, id, text } from './fields';
 
 const intentSchema = z.object({
   id: id.describe('Apple’s `appAccountToken`, Google’s `obfuscatedProfileId`.'),
@@ -11,6 +11,14 @@ const intentSchema = z.object({
 });
 
 export type PurchaseIntent = z.infer<typeof intentSchema>;
+
+export const getTiers = endpoint({
+  method: 'GET',
+  path: '/tiers',
+  summary: 'The store product of each e-book price',
+  access: 'public',
+  reply: z.object({ items: z.array(z.object({ priceCents: cents, productId: z.string() })) }),
+});
 
 export const intendPurchase = endpoint({
   method: 'POST',

@@ -12,7 +12,7 @@ const linkSchema = fileSchema.extend({ url: z.url().describe('Good for 15 minute
 
 export type FileLink = z.infer<typeof linkSchema>;
 
-const titleSchema = z.object({
+export const titleSchema = z.object({
   title: z.string(),
   authors: z.array(z.string()),
   language: z.string().nullable(),
@@ -21,6 +21,7 @@ const titleSchema = z.object({
 const ownedBookSchema = titleSchema
   .extend({
     id,
+    workId: id,
     coverUrl: z.string().nullable(),
     grantedAt: instant,
     file: fileSchema.nullable(),

@@ -12,10 +12,6 @@ export async function replaceTiers(db: Database, tiers: Tier[]): Promise<void> {
   });
 }
 
-export function listTiers(db: Database): Promise<Tier[]> {
-  return db.selectFrom('priceTiers').select(['priceCents', 'productId']).orderBy('priceCents').execute();
-}
-
 /** Writes one list a store, and returns the files' paths. */
 export async function writeProductLists(tiers: Tier[], folder: string): Promise<string[]> {
   await mkdir(folder, { recursive: true });

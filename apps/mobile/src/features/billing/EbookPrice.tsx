@@ -3,6 +3,10 @@ import type { ReactNode } from 'react';
 
 import { Price, type PriceSize } from '@/ui/Price';
 
+import { useStorePrice } from './queries';
+
 export function EbookPrice({ book, size }: { book: Book; size?: PriceSize }): ReactNode {
-  return <Price book={book} size={size} />;
+  const priceText = useStorePrice();
+  const oldText = book.oldPriceCents === null ? undefined : priceText(book.oldPriceCents);
+  return <Price book={book} size={size} text={priceText(book.priceCents)} oldText={oldText} />;
 }

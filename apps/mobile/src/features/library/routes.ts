@@ -1,6 +1,7 @@
-import { placeholder } from '@/navigation/placeholder';
 import { route } from '@/navigation/route';
 
+import { LibraryScreen } from './LibraryScreen';
+
 export const libraryRoutes = {
-  Library: route(placeholder('Library'), { path: 'library', signIn: true }),
+  Library: route(LibraryScreen, { path: 'library', signIn: true }),
 };

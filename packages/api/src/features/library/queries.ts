@@ -10,7 +10,7 @@ export function ownedBooks(db: Database, customerId: string) {
     .selectFrom('entitlements')
     .innerJoin('books', 'books.id', 'entitlements.bookId')
     .leftJoin('ebookFiles', 'ebookFiles.bookId', 'books.id')
-    .select(['books.id', 'title', 'authors', 'language', 'coverUrl', 'grantedAt'])
+    .select(['books.id', 'workId', 'title', 'authors', 'language', 'coverUrl', 'grantedAt'])
     .select(['objectName', 'sizeBytes', 'md5'])
     .where('customerId', '=', customerId)
     .where('revokedAt', 'is', null);
