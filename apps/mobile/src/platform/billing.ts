@@ -46,13 +46,17 @@ export const billing: Billing = {
         apple: { sku: productId, appAccountToken: id },
         google: { skus: [productId], obfuscatedAccountId: accountTag, obfuscatedProfileId: id },
       };
-      iap.requestPurchase({ type: 'in-app', request }).then((result) => [result ?? []].flat().forEach(succeed), fail);
+      iap
+        .requestPurchase({ type: 'in-app', request })
+        .then((result) => [result ?? []].flat().forEach(succeed), fail);
     }).finally(() => subscriptions.forEach((subscription) => subscription.remove()));
   },
 
   async unfinished() {
     await iap.initConnection();
-    const purchases = await (Platform.OS === 'ios' ? iap.getPendingTransactionsIOS() : iap.getAvailablePurchases());
+    const purchases = await (Platform.OS === 'ios'
+      ? iap.getPendingTransactionsIOS()
+      : iap.getAvailablePurchases());
     return purchases.map(receiptOf);
   },
 

@@ -25,7 +25,8 @@ async function unfinished(): Promise<StoreReceipt[]> {
 function showSheet(query: Record<string, string>): Promise<string> {
   const dialog = document.body.appendChild(document.createElement('dialog'));
   const frame = dialog.appendChild(document.createElement('iframe'));
-  const fill = 'width: 100%; height: 100%; max-width: none; max-height: none; margin: 0; padding: 0; border: 0';
+  const fill =
+    'width: 100%; height: 100%; max-width: none; max-height: none; margin: 0; padding: 0; border: 0';
   dialog.style.cssText = `${fill}; background: none; overflow: hidden`;
   frame.style.cssText = `${fill}; color-scheme: light`;
   frame.title = currentI18n().t('billing.storeSheet');
@@ -51,7 +52,12 @@ export const billing: Billing = {
   unfinished,
 
   async purchase({ id, productId }, label) {
-    const choice = await showSheet({ ...label, productId, appAccountToken: id, locale: currentI18n().locale });
+    const choice = await showSheet({
+      ...label,
+      productId,
+      appAccountToken: id,
+      locale: currentI18n().locale,
+    });
     isAwaitingApproval ||= choice === 'defer';
     if (choice === 'defer') return 'pending';
     return (choice === 'buy' && (await unfinished()).at(-1)) || 'cancelled';

@@ -49,6 +49,9 @@ export const files: Files = {
 
   async removeStartingWith(prefix) {
     const names = await keys<string>(store);
-    await delMany(names.filter((name) => name.startsWith(prefix)), store);
+    await delMany(
+      names.filter((name) => name.startsWith(prefix)),
+      store,
+    );
   },
 };

@@ -34,13 +34,16 @@ class Entry {
 export class File extends Entry {
   static async downloadFileAsync(url: string, file: File, download: Download) {
     const body = await new Promise<Uint8Array | number>((resolve, reject) => {
-      const abort = () => reject(Object.assign(new Error('The operation was aborted.'), { name: 'AbortError' }));
+      const abort = () =>
+        reject(Object.assign(new Error('The operation was aborted.'), { name: 'AbortError' }));
       if (download.signal?.aborted) return abort();
       download.signal?.addEventListener('abort', abort);
       Promise.resolve(disk.answer(url, download)).then(resolve, reject);
     });
     if (typeof body === 'number') {
-      throw new Error(`Unable to download a file: response has status${Platform.OS === 'ios' ? '' : ':'} ${body}`);
+      throw new Error(
+        `Unable to download a file: response has status${Platform.OS === 'ios' ? '' : ':'} ${body}`,
+      );
     }
     disk.files.set(file.uri, body);
     return new File(file.uri);

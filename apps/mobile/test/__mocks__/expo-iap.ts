@@ -70,7 +70,9 @@ export async function getPendingTransactionsIOS() {
 export async function requestPurchase({ request }: { request: Iap.RequestPurchasePropsByPlatforms }) {
   const { apple, google } = request;
   const [productId, intentId] =
-    Platform.OS === 'ios' ? [apple!.sku, apple!.appAccountToken!] : [google!.skus[0]!, google!.obfuscatedProfileId!];
+    Platform.OS === 'ios'
+      ? [apple!.sku, apple!.appAccountToken!]
+      : [google!.skus[0]!, google!.obfuscatedProfileId!];
   await store.reach('sheet');
   if (Platform.OS === 'android' && unfinished().some((purchase) => purchase.productId === productId)) {
     return refuse(ErrorCode.AlreadyOwned);
@@ -79,7 +81,13 @@ export async function requestPurchase({ request }: { request: Iap.RequestPurchas
   if (store.choice === 'fail') return refuse(ErrorCode.ServiceError);
 
   const purchaseState = store.choice === 'defer' ? 'pending' : 'purchased';
-  const purchase: Paid = { purchaseToken: `receipt-${Math.random()}`, productId, intentId, purchaseState, isFinished: false };
+  const purchase: Paid = {
+    purchaseToken: `receipt-${Math.random()}`,
+    productId,
+    intentId,
+    purchaseState,
+    isFinished: false,
+  };
   store.purchases.push(purchase);
   if (purchaseState === 'pending' && Platform.OS === 'ios') return refuse(ErrorCode.DeferredPayment);
   await store.reach('paid');
@@ -87,7 +95,13 @@ export async function requestPurchase({ request }: { request: Iap.RequestPurchas
   return null;
 }
 
-export async function finishTransaction({ purchase, isConsumable }: { purchase: Paid; isConsumable: boolean }) {
+export async function finishTransaction({
+  purchase,
+  isConsumable,
+}: {
+  purchase: Paid;
+  isConsumable: boolean;
+}) {
   await store.reach('finishing');
   if (purchase.isFinished && Platform.OS === 'android') throw failure(ErrorCode.ItemNotOwned);
   purchase.isFinished = isConsumable;

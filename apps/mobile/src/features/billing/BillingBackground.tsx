@@ -9,6 +9,9 @@ import { deliver } from './receipts';
 export function BillingBackground(): ReactNode {
   useUnfinishedPurchases();
   // While nobody is signed in, a purchase waits in the store.
-  useEffect(() => billing.listen((receipt) => currentAccount() && void deliver(receipt).catch(resendUnfinished)), []);
+  useEffect(
+    () => billing.listen((receipt) => currentAccount() && void deliver(receipt).catch(resendUnfinished)),
+    [],
+  );
   return null;
 }

@@ -44,7 +44,13 @@ export function BuyBar({ book, offer, children }: Props): ReactNode {
       {(progress === 'pending' || progress === 'undelivered') && <Banner text={t(`billing.${progress}`)} />}
       <Row gap="sm">
         {children}
-        <Button label={t('billing.buy', { price })} grow loading={progress === 'buying'} disabled={!productId} onPress={start} />
+        <Button
+          label={t('billing.buy', { price })}
+          grow
+          loading={progress === 'buying'}
+          disabled={!productId}
+          onPress={start}
+        />
       </Row>
       <Text preset="caption" color="muted" align="center">
         {t('billing.consent')}

@@ -18,7 +18,12 @@ export function EbookActions({ book, details }: { book: Book; details?: BookDeta
   return (
     <BuyBar book={book} offer={details?.ebook}>
       {details?.ebook?.hasSample && (
-        <Button label={t('billing.sample')} variant="secondary" grow onPress={() => open('Reader', { bookId, sample: true })} />
+        <Button
+          label={t('billing.sample')}
+          variant="secondary"
+          grow
+          onPress={() => open('Reader', { bookId, sample: true })}
+        />
       )}
     </BuyBar>
   );

@@ -8,7 +8,6 @@ import { useOwnedBook } from '@/features/library/queries';
 import { useI18n } from '@/i18n/use-i18n';
 import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
-import { Card } from '@/ui/Card';
 import { Column } from '@/ui/layout';
 import { ProgressBar } from '@/ui/ProgressBar';
 import { Skeleton } from '@/ui/Skeleton';
@@ -21,7 +20,8 @@ function TheRest({ bookId }: { bookId: string }): ReactNode {
   const transfer = useTransfer('book', bookId);
   const start = (): void => void download('book', bookId);
   if (!transfer) return <Button label={t('library.continueReading')} onPress={start} />;
-  if (transfer.state === 'running') return <ProgressBar value={transfer.fraction} label={t('library.gettingBook')} />;
+  if (transfer.state === 'running')
+    return <ProgressBar value={transfer.fraction} label={t('library.gettingBook')} />;
   const action = { label: t('common.retry'), onPress: start };
   return <Banner tone="error" text={t(`library.failures.${failureOf(transfer.error)}`)} action={action} />;
 }
@@ -31,7 +31,9 @@ function Offer({ bookId }: { bookId: string }): ReactNode {
   const { data, error, refetch } = useApiQuery(getBook, { params: { id: bookId } });
   if (data) return <BuyBar book={data} offer={data.ebook} />;
   if (!error) return <Skeleton height={50} />;
-  return <Banner text={errorText(error)} action={{ label: t('common.retry'), onPress: () => void refetch() }} />;
+  return (
+    <Banner text={errorText(error)} action={{ label: t('common.retry'), onPress: () => void refetch() }} />
+  );
 }
 
 /** Shown on a sample's last page. Once the book is bought and downloaded, it takes the sample's place. */
@@ -39,7 +41,7 @@ export function SampleEnd({ bookId }: { bookId: string }): ReactNode {
   const { t } = useI18n();
   const isOwned = useOwnedBook(bookId) !== undefined;
   return (
-    <Card>
+    <Column gap="md">
       <Column gap="xs">
         <Text preset="heading" heading={2}>
           {t('billing.sampleEnd')}
@@ -47,6 +49,6 @@ export function SampleEnd({ bookId }: { bookId: string }): ReactNode {
         <Text color="muted">{t(isOwned ? 'billing.restIsYours' : 'billing.carryOn')}</Text>
       </Column>
       {isOwned ? <TheRest bookId={bookId} /> : <Offer bookId={bookId} />}
-    </Card>
+    </Column>
   );
 }

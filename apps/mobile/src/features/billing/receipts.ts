@@ -17,7 +17,10 @@ function explainMismatch(reason: unknown): void {
   const { t } = currentI18n();
   if (reason === 'other_account') toast(t('billing.otherAccount'));
   else if (reason === 'unlisted_tester') toast(t('billing.testPurchase'));
-  else toast(t('billing.unmatched'), { action: { label: t('billing.writeToUs'), onPress: () => open('Feedback') } });
+  else
+    toast(t('billing.unmatched'), {
+      action: { label: t('billing.writeToUs'), onPress: () => open('Feedback') },
+    });
 }
 
 async function verify({ store, receipt }: StoreReceipt): Promise<Delivery> {

@@ -54,10 +54,21 @@ function DownloadStatus({ book, transfer, isOnPhone }: State): ReactNode {
   );
 }
 
-function RowButton({ book: { id, title }, transfer, isOnPhone, onMenu }: State & { onMenu: () => void }): ReactNode {
+function RowButton({
+  book: { id, title },
+  transfer,
+  isOnPhone,
+  onMenu,
+}: State & { onMenu: () => void }): ReactNode {
   const { t } = useI18n();
   if (transfer?.state === 'running') {
-    return <IconButton icon={CircleStop} label={t('library.cancel', { title })} onPress={() => cancelDownload('book', id)} />;
+    return (
+      <IconButton
+        icon={CircleStop}
+        label={t('library.cancel', { title })}
+        onPress={() => cancelDownload('book', id)}
+      />
+    );
   }
   if (isOnPhone) return <IconButton icon={Ellipsis} label={t('library.more', { title })} onPress={onMenu} />;
   return (

@@ -37,9 +37,24 @@ function BookMenu({ book, onClose }: { book: OwnedBook; onClose: () => void }): 
   return (
     <Sheet open title={book.title} onClose={onClose}>
       <Column>
-        <ListRow icon={BookOpen} title={t('library.read')} onPress={closing(() => open('Reader', { bookId: book.id }))} />
-        <ListRow icon={Info} title={t('library.aboutBook')} onPress={closing(() => open('Book', { id: book.id }))} />
-        <ListRow icon={Trash} title={t('library.remove')} detail={t('library.removeDetail')} trailing={null} destructive onPress={closing(remove)} />
+        <ListRow
+          icon={BookOpen}
+          title={t('library.read')}
+          onPress={closing(() => open('Reader', { bookId: book.id }))}
+        />
+        <ListRow
+          icon={Info}
+          title={t('library.aboutBook')}
+          onPress={closing(() => open('Book', { id: book.id }))}
+        />
+        <ListRow
+          icon={Trash}
+          title={t('library.remove')}
+          detail={t('library.removeDetail')}
+          trailing={null}
+          destructive
+          onPress={closing(remove)}
+        />
       </Column>
     </Sheet>
   );
@@ -71,7 +86,9 @@ export function LibraryScreen(): ReactNode {
           <List
             items={sortShelf(items, readings)}
             keyOf={(book) => book.id}
-            renderItem={(book) => <LibraryRow book={book} progress={readings[book.id]?.progress} onMenu={setMenuBook} />}
+            renderItem={(book) => (
+              <LibraryRow book={book} progress={readings[book.id]?.progress} onMenu={setMenuBook} />
+            )}
             empty={empty}
             footer={<RestoreButton />}
             onRefresh={library.refetch}

@@ -21,10 +21,16 @@ export function ReadingLine({ progress }: { progress: number | undefined }): Rea
   return (
     <Row gap="sm">
       <Column grow aria-hidden>
-        <ProgressBar value={progress} label={t('library.progress')} color={isFinished ? 'success' : 'accent'} />
+        <ProgressBar
+          value={progress}
+          label={t('library.progress')}
+          color={isFinished ? 'success' : 'accent'}
+        />
       </Column>
       <Text preset="caption" color="muted">
-        {isFinished ? t('library.finished') : t('library.percentRead', { percent: Math.round(progress * 100) })}
+        {isFinished
+          ? t('library.finished')
+          : t('library.percentRead', { percent: Math.round(progress * 100) })}
       </Text>
     </Row>
   );

@@ -12,8 +12,7 @@ import { copies, type Copy, keyOf, type Kind, setWanted, wantedBooks } from './c
 const KEPT_SAMPLES = 10;
 
 export type Transfer =
-  | { state: 'running'; fraction: number; controller: AbortController }
-  | { state: 'failed'; error: unknown };
+  { state: 'running'; fraction: number; controller: AbortController } | { state: 'failed'; error: unknown };
 
 const useTransfers = create<Record<string, Transfer | undefined>>(() => ({}));
 
@@ -33,7 +32,14 @@ async function fetchCopy(kind: Kind, bookId: string, controls: DownloadControls)
   const { title, authors, language, md5 } = link;
   const fileName = `${key}.${md5}.epub`;
   await files.download(fileName, link, controls);
-  return { title, authors, language, md5, fileName, sampleShare: 'sampleShare' in link ? link.sampleShare : null };
+  return {
+    title,
+    authors,
+    language,
+    md5,
+    fileName,
+    sampleShare: 'sampleShare' in link ? link.sampleShare : null,
+  };
 }
 
 async function keep(kind: Kind, bookId: string, copy: Copy): Promise<void> {
@@ -64,7 +70,8 @@ export async function download(kind: Kind, bookId: string): Promise<void> {
 
   try {
     const copy = await fetchCopy(kind, bookId, controls).catch((error: unknown) => {
-      if (error instanceof DownloadError && error.reason === 'link_refused') return fetchCopy(kind, bookId, controls);
+      if (error instanceof DownloadError && error.reason === 'link_refused')
+        return fetchCopy(kind, bookId, controls);
       throw error;
     });
     const isStillWanted = !controller.signal.aborted && key === keyOf(kind, bookId);
@@ -103,5 +110,8 @@ export async function followLibrary(books: OwnedBook[]): Promise<void> {
     const copy = held[id];
     return file && (copy ? copy.md5 !== file.md5 : wantedBooks.get().includes(id));
   });
-  await Promise.all([...lost.map((id) => removeCopy('book', id)), ...due.map(({ id }) => download('book', id))]);
+  await Promise.all([
+    ...lost.map((id) => removeCopy('book', id)),
+    ...due.map(({ id }) => download('book', id)),
+  ]);
 }

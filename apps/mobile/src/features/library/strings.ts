@@ -26,7 +26,11 @@ export const libraryStrings = defineStrings({
     gettingBook: 'Downloading your book',
     gettingSample: 'Getting the sample',
     notOwned: 'This book isn’t in your Library',
-    failures: { offline: 'Needs connection', noSpace: 'Not enough space on this device', other: 'Download failed, retry' },
+    failures: {
+      offline: 'Needs connection',
+      noSpace: 'Not enough space on this device',
+      other: 'Download failed, retry',
+    },
     advice: {
       offline: 'The download starts when you’re back online.',
       noSpace: 'Remove a downloaded book or free some space, then try again.',
@@ -58,7 +62,11 @@ export const libraryStrings = defineStrings({
     gettingBook: 'Laadin raamatut alla',
     gettingSample: 'Laadin katkendit',
     notOwned: 'Seda raamatut pole sinu raamatukogus',
-    failures: { offline: 'Vajab ühendust', noSpace: 'Seadmes pole piisavalt ruumi', other: 'Allalaadimine ebaõnnestus, proovi uuesti' },
+    failures: {
+      offline: 'Vajab ühendust',
+      noSpace: 'Seadmes pole piisavalt ruumi',
+      other: 'Allalaadimine ebaõnnestus, proovi uuesti',
+    },
     advice: {
       offline: 'Allalaadimine algab, kui ühendus taastub.',
       noSpace: 'Eemalda mõni allalaaditud raamat või vabasta ruumi ja proovi uuesti.',
@@ -90,7 +98,11 @@ export const libraryStrings = defineStrings({
     gettingBook: 'Загружаем книгу',
     gettingSample: 'Загружаем отрывок',
     notOwned: 'Этой книги нет в вашей библиотеке',
-    failures: { offline: 'Нужен интернет', noSpace: 'На устройстве не хватает места', other: 'Не удалось скачать, повторите' },
+    failures: {
+      offline: 'Нужен интернет',
+      noSpace: 'На устройстве не хватает места',
+      other: 'Не удалось скачать, повторите',
+    },
     advice: {
       offline: 'Загрузка начнётся, когда появится связь.',
       noSpace: 'Удалите одну из скачанных книг или освободите место и повторите.',

@@ -11,6 +11,11 @@ import { readRefunds } from './refunds';
 import { listTiers } from './tiers';
 
 export const billing: Feature = {
-  routes: [route(getTiers, async ({ db }) => ({ items: await listTiers(db) })), intentRoute, receiptRoute, notificationRoute],
+  routes: [
+    route(getTiers, async ({ db }) => ({ items: await listTiers(db) })),
+    intentRoute,
+    receiptRoute,
+    notificationRoute,
+  ],
   jobs: [closePlayTokens, ...appStores.map(readRefunds)],
 };
