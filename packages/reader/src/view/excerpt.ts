@@ -99,6 +99,7 @@ export function buildExcerpt(
         const copy = isAtom(child) ? copier.whole(child) : copier.shell(child);
         if (!copy) continue;
         parent.append(copy);
+        if (runs.length === 0) copy.setAttribute('data-opens', span.start > 0 ? 'page' : 'section');
         if (isAtom(child)) {
           if (end > start) runs.push({ node: copy, start, end });
         } else {

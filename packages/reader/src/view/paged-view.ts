@@ -23,7 +23,7 @@ export class PagedView implements View {
   private ruler!: Ruler;
   private page = 0;
   /** Batches by where their last page ends, so that turning back gives the pages that were just read. */
-  private readonly seen = new Map<string, Batch>();
+  private readonly seen = new Map<string, Omit<Batch, 'section'>>();
   private readonly lead: HTMLElement;
   private readonly extent: HTMLElement;
 
@@ -41,7 +41,6 @@ export class PagedView implements View {
   }
 
   async show(section: Section, offset: number, from: number): Promise<void> {
-    this.seen.clear();
     if (offset > 0 && !/\S/.test(section.text.slice(offset))) return this.showEnd(section);
     const size = this.batchSize;
     await this.layOutFrom(section, offset < size ? 0 : offset - from < size ? from : offset, offset);
@@ -65,7 +64,7 @@ export class PagedView implements View {
   }
 
   async redraw(): Promise<void> {
-    await this.restore(this.batch);
+    await this.layOut(this.batch.section, this.batch, this.batch.lead);
     this.goTo(this.page);
   }
 
@@ -103,10 +102,10 @@ export class PagedView implements View {
   }
 
   private async layOutUpTo(section: Section, end: number): Promise<void> {
-    const seen = this.seen.get(`${section.index}:${end}`);
+    const seen = this.seen.get(this.keyOf(section, end));
     if (seen) {
-      await this.restore(seen);
-      return this.adopt(seen, seen.lastPage);
+      await this.layOut(section, seen, seen.lead);
+      return this.adopt({ ...seen, section }, seen.lastPage);
     }
     for (let size = this.batchSize; ; size *= 2) {
       const start = end < size * 1.5 ? 0 : section.wordStart(end - size);
@@ -145,8 +144,8 @@ export class PagedView implements View {
     return this.countPages();
   }
 
-  private async restore(batch: Batch): Promise<void> {
-    await this.layOut(batch.section, batch, batch.lead);
+  private keyOf(section: Section, end: number): string {
+    return JSON.stringify([section.index, end, innerWidth, innerHeight, this.typesetter.scene.settings]);
   }
 
   private setLead(length: number): void {
@@ -165,7 +164,8 @@ export class PagedView implements View {
     // Columns overflow without their trailing padding, so the last page could not otherwise scroll into place.
     const length = (batch.lastPage + 1) * this.ruler.screen;
     this.extent.style.cssText = `position: absolute; inset-block-start: 0; inset-inline-start: ${length}px; padding: 1px`;
-    this.seen.set(`${batch.section.index}:${this.startOf(batch.lastPage + 1)}`, batch);
+    const { section, ...cut } = batch;
+    this.seen.set(this.keyOf(section, this.startOf(batch.lastPage + 1)), cut);
     this.goTo(page);
   }
 

@@ -6,6 +6,7 @@ import type { Scene } from './view';
 
 /** An average letter's width, in ems. */
 const LETTER_WIDTH = 0.5;
+const BRACKET = /^\s*[()[\]{}|]\s*$/;
 const SMALLEST_SCALE = 0.45;
 
 /** Shrinks formulas and tables that are wider than a line, which would otherwise run into the next page. */
@@ -23,6 +24,22 @@ function fitWideContent(frame: Frame, box: PageBox): void {
     element.style.fontSize = `${fontSize * Math.max(SMALLEST_SCALE, scale * 0.95)}px`;
     if (element.localName === 'table') element.style.overflowWrap = 'anywhere';
   }
+}
+
+/** Brackets grow around a matrix only with a maths font, which Android lacks. */
+function stretchBrackets(frame: Frame): void {
+  const brackets = Array.from(frame.document.querySelectorAll<MathMLElement>('mo:first-child, mo:last-child'))
+    .filter(
+      (operator) => BRACKET.test(operator.textContent) && operator.parentElement?.querySelector('mtable'),
+    )
+    .map((bracket) => {
+      const inside = bracket.nextElementSibling ?? bracket.previousElementSibling ?? bracket;
+      return {
+        bracket,
+        scale: inside.getBoundingClientRect().height / bracket.getBoundingClientRect().height,
+      };
+    });
+  for (const { bracket, scale } of brackets) if (scale > 1.3) bracket.style.scale = `1 ${scale}`;
 }
 
 /** Sets flowing text in a frame, for the paged and the scrolled view alike. */
@@ -63,5 +80,6 @@ export class Typesetter {
     frame.setStyle(typography(settings, isPlain ? null : this.writing, browserHyphenates));
     await frame.settle();
     fitWideContent(frame, this.box);
+    stretchBrackets(frame);
   }
 }

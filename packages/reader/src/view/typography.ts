@@ -126,7 +126,9 @@ export function typography(settings: Settings, writing: Writing | null, browserH
     img[width][height] { height: auto; }
     div, section, figure, table, p, blockquote { ${important('max-inline-size: 100%;')} }
     [data-skipped], [data-continued]::before { ${important('display: none;')} }
-    [data-continued] { ${important('margin-block-start: 0; padding-block-start: 0; border-block-start: 0;')} }
+    [data-opens] { ${important('break-before: auto;')} }
+    [data-opens=page] { ${important('margin-block-start: 0;')} }
+    [data-continued] { ${important('padding-block-start: 0; border-block-start: 0;')} }
     [data-continued]:not(:has(> :is(p, div, section, ol, ul, blockquote))) { ${important('text-indent: 0;')} }
     [data-continued]::first-letter, [data-continued]::first-line {
       ${important('font: inherit; float: none; margin: 0; padding: 0; text-transform: inherit; initial-letter: normal;')}
