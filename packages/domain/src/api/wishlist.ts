@@ -8,7 +8,7 @@ export const MAX_WISHES = 1000;
 
 const price = cents.max(10_000_000);
 
-const wishTermsSchema = z.object({
+export const wishTermsSchema = z.object({
   addedAt: instant,
   addedPriceCents: price,
   alertBelowCents: price.min(1).nullable().describe('When set, only a price below it raises an alert.'),

@@ -1,6 +1,7 @@
-import { placeholder } from '@/navigation/placeholder';
 import { route } from '@/navigation/route';
 
+import { AlertsScreen } from './AlertsScreen';
+
 export const alertsRoutes = {
-  Alerts: route(placeholder('Alerts'), { path: 'alerts', signIn: true }),
+  Alerts: route(AlertsScreen, { path: 'alerts', signIn: true }),
 };

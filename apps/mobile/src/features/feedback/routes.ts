@@ -1,6 +1,7 @@
-import { placeholder } from '@/navigation/placeholder';
 import { route } from '@/navigation/route';
 
+import { FeedbackScreen } from './FeedbackScreen';
+
 export const feedbackRoutes = {
-  Feedback: route(placeholder('Feedback'), { path: 'feedback' }),
+  Feedback: route(FeedbackScreen, { path: 'feedback', modal: true, noShake: true }),
 };

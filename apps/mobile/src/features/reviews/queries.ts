@@ -21,11 +21,7 @@ import { useI18n } from '@/i18n/use-i18n';
 import { toast, toastError } from '@/ui/toast';
 
 export function useMyReviews(): UseQueryResult<ReplyOf<typeof getMyReviews>> {
-  return useApiQuery(getMyReviews, {}, { persist: true, staleTime: 0 });
-}
-
-export function useOwnReview(workId: string | undefined): OwnReview | undefined {
-  return useMyReviews().data?.items.find((review) => review.workId === workId);
+  return useApiQuery(getMyReviews, {}, { persist: true });
 }
 
 /** Lists of reviews are the same for everyone. This leaves out my own, and those I blocked or reported. */

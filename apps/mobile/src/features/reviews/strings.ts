@@ -45,6 +45,11 @@ export const reviewsStrings = defineStrings({
     blockedAuthors: 'Blocked reviewers',
     unblock: 'Unblock',
     unblocked: 'Unblocked',
+    discard: {
+      question: 'Discard what you wrote?',
+      yes: 'Discard',
+      no: 'Keep writing',
+    },
     length: {
       counter: '{{typed}} / {{most}}',
       too_short: 'Write at least {{least}} characters.',
@@ -95,6 +100,11 @@ export const reviewsStrings = defineStrings({
     blockedAuthors: 'Blokeeritud arvustajad',
     unblock: 'Tühista',
     unblocked: 'Blokeering on tühistatud',
+    discard: {
+      question: 'Kas loobud kirjutatust?',
+      yes: 'Loobu',
+      no: 'Kirjutan edasi',
+    },
     length: {
       counter: '{{typed}} / {{most}}',
       too_short: 'Kirjuta vähemalt {{least}} märki.',
@@ -147,6 +157,11 @@ export const reviewsStrings = defineStrings({
     blockedAuthors: 'Заблокированные авторы',
     unblock: 'Разблокировать',
     unblocked: 'Автор разблокирован',
+    discard: {
+      question: 'Удалить написанное?',
+      yes: 'Удалить',
+      no: 'Продолжить',
+    },
     length: {
       counter: '{{typed}} / {{most}}',
       too_short: 'Напишите не менее {{least}} символов.',

@@ -1,6 +1,9 @@
-import { placeholder } from '@/navigation/placeholder';
 import { route } from '@/navigation/route';
 
+import { GiftListScreen } from './GiftListScreen';
+import { WishlistScreen } from './WishlistScreen';
+
 export const wishlistRoutes = {
-  Wishlist: route(placeholder('Wishlist'), { path: 'wishlist' }),
+  Wishlist: route(WishlistScreen, { path: 'wishlist' }),
+  GiftList: route(GiftListScreen, { path: 'gifts/:token' }),
 };

@@ -25,6 +25,7 @@ export const wishlistStrings = defineStrings({
       message: '“{{title}}” costs {{price}} now. Without a limit, we tell you of every drop.',
       label: 'Alert me below (€)',
       invalid: 'Enter a price of up to {{price}}.',
+      promise: 'We’ll tell you when it costs less than {{price}}',
       clear: 'Remove the limit',
     },
     store: {
@@ -77,6 +78,7 @@ export const wishlistStrings = defineStrings({
       message: '„{{title}}“ maksab praegu {{price}}. Ilma piirita anname teada igast hinnalangusest.',
       label: 'Teata, kui hind on alla (€)',
       invalid: 'Sisesta hind kuni {{price}}.',
+      promise: 'Anname teada, kui hind on alla {{price}}',
       clear: 'Eemalda piir',
     },
     store: {
@@ -129,6 +131,7 @@ export const wishlistStrings = defineStrings({
       message: '«{{title}}» сейчас стоит {{price}}. Без порога мы сообщаем о каждом снижении.',
       label: 'Сообщить, если ниже (€)',
       invalid: 'Введите цену не выше {{price}}.',
+      promise: 'Сообщим, когда цена станет ниже {{price}}',
       clear: 'Убрать порог',
     },
     store: {

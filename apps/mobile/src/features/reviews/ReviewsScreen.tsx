@@ -1,0 +1,78 @@
+import { type BookDetails, getBook } from '@bookstore/domain/api/catalogue';
+import { listReviews, type Review } from '@bookstore/domain/api/reviews';
+import MessageSquare from 'lucide-react-native/icons/message-square';
+import { type ReactNode, useState } from 'react';
+
+import { useApiPages, useApiQuery } from '@/api/queries';
+import { useI18n } from '@/i18n/use-i18n';
+import type { ScreenProps } from '@/navigation/route';
+import { Chip, ChipRow } from '@/ui/Chip';
+import { EmptyState } from '@/ui/EmptyState';
+import { EndlessList } from '@/ui/EndlessList';
+import { Column } from '@/ui/layout';
+import { Screen } from '@/ui/Screen';
+import { Text } from '@/ui/Text';
+
+import { OwnReview } from './OwnReview';
+import { useIsForMe } from './queries';
+import { BEST_FIRST, RatingSummary } from './RatingSummary';
+import { ReviewItem } from './ReviewItem';
+
+const keyOf = (review: Review): string => review.id;
+
+interface HeaderProps {
+  book: BookDetails;
+  stars: number | undefined;
+  onFilter: (stars: number | undefined) => void;
+}
+
+function Header({ book, stars, onFilter }: HeaderProps): ReactNode {
+  const { t } = useI18n();
+  const given = BEST_FIRST.filter((count) => book.starCounts[count - 1]);
+  return (
+    <Column gap="lg">
+      <Text preset="title">{book.title}</Text>
+      <RatingSummary book={book} />
+      <OwnReview book={book} />
+      <ChipRow wrap>
+        {[undefined, ...given].map((count) => (
+          <Chip
+            key={count ?? 0}
+            label={count ? t('common.stars', { count }) : t('common.all')}
+            selected={count === stars}
+            onPress={() => onFilter(count)}
+          />
+        ))}
+      </ChipRow>
+    </Column>
+  );
+}
+
+export function ReviewsScreen({ params }: ScreenProps<{ bookId: string }>): ReactNode {
+  const { t } = useI18n();
+  const [stars, setStars] = useState<number>();
+  const isForMe = useIsForMe();
+  const book = useApiQuery(getBook, { params: { id: params.bookId } }).data;
+  const query = useApiPages(
+    listReviews,
+    { params, query: { stars } },
+    {
+      select: (data) => ({
+        ...data,
+        pages: data.pages.map((page) => ({ ...page, items: page.items.filter(isForMe) })),
+      }),
+    },
+  );
+
+  return (
+    <Screen title={t('reviews.title')} scroll={false}>
+      <EndlessList
+        query={query}
+        keyOf={keyOf}
+        renderItem={(review) => <ReviewItem review={review} />}
+        header={book && <Header book={book} stars={stars} onFilter={setStars} />}
+        empty={<EmptyState icon={MessageSquare} title={t('reviews.noneToShow')} />}
+      />
+    </Screen>
+  );
+}
