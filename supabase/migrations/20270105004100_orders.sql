@@ -77,7 +77,7 @@ create table shop.order_lines (
   unit_cents integer not null check (unit_cents >= 0),
   shipped_qty integer not null default 0 check (shipped_qty between 0 and qty),
   refunded_qty integer not null default 0 check (refunded_qty between 0 and qty),
-  gift_token text,
+  gift_token uuid,
   primary key (order_id, book_id)
 );
 

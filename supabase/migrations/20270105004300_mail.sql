@@ -31,16 +31,21 @@ language sql set search_path = '' as $$
   values (recipient, subject, body, reply_to, customer_id)
 $$;
 
-create function shop.queue_order_mail() returns trigger
+create function shop.announce_order_event() returns trigger
 language plpgsql set search_path = '' as $$
+declare
+  customer shop.customers;
 begin
-  insert into shop.mail_outbox (recipient, customer_id, order_event_id)
-  select customer.email, customer.id, new.id
-  from shop.orders join shop.customers customer on customer.id = orders.customer_id
-  where orders.id = new.order_id and customer.email is not null;
+  select * into customer from shop.customers
+  where id = (select customer_id from shop.orders where id = new.order_id);
+
+  perform shop.alert_order(customer.id, new.order_id, new.kind::text);
+  if customer.email is not null then
+    insert into shop.mail_outbox (recipient, customer_id, order_event_id) values (customer.email, customer.id, new.id);
+  end if;
   return null;
 end
 $$;
 
-create trigger queue_order_mail after insert on shop.order_events
-for each row when (new.is_announced) execute function shop.queue_order_mail();
+create trigger announce_order_event after insert on shop.order_events
+for each row when (new.is_announced) execute function shop.announce_order_event();

@@ -140,18 +140,17 @@ begin
 end
 $$;
 
--- The last moment to withdraw: the end of the 14th day after delivery, in Estonia.
-create function shop.withdrawal_deadline(delivered_at timestamptz) returns timestamptz
+create function shop.last_day_to_withdraw(delivered_at timestamptz) returns date
 language sql stable parallel safe
-return ((delivered_at at time zone 'Europe/Tallinn')::date + 15)::timestamp at time zone 'Europe/Tallinn';
+return (delivered_at at time zone 'Europe/Tallinn')::date + 14;
 
 create function shop.can_withdraw(subject shop.orders) returns boolean
 language sql stable
 return subject.withdrawn_at is null
   and subject.status in ('shipped', 'ready', 'delivered')
-  and coalesce(now() < shop.withdrawal_deadline(subject.delivered_at), true);
+  and coalesce((now() at time zone 'Europe/Tallinn')::date <= shop.last_day_to_withdraw(subject.delivered_at), true);
 
-grant execute on function shop.withdrawal_deadline, shop.can_withdraw to authenticated;
+grant execute on function shop.last_day_to_withdraw, shop.can_withdraw to authenticated;
 
 -- The customer's own two steps. Each may be repeated, and returns a refusal's code or null.
 create function shop.cancel_order(order_id uuid) returns text

@@ -170,7 +170,7 @@ begin
 
     insert into shop.order_lines (order_id, book_id, position, isbn, title, authors, qty, unit_cents, gift_token)
     select placed.id, book.id, position, book.isbn, book.title, book.authors, (line ->> 'qty')::integer,
-      book."priceCents", request -> 'lines' -> (position::integer - 1) ->> 'giftToken'
+      book."priceCents", (request -> 'lines' -> (position::integer - 1) ->> 'giftToken')::uuid
     from jsonb_array_elements(quote -> 'lines') with ordinality quoted (line, position),
       jsonb_to_record(line -> 'book') book (id uuid, isbn text, title text, authors text[], "priceCents" integer);
 
@@ -186,7 +186,7 @@ begin
       'expiresAt', placed.expires_at, 'isPayable', placed.holds_stock and placed.expires_at > now(),
       'paymentUrl', placed.payment_url
     ),
-    'payer', jsonb_build_object('email', buyer.email, 'locale', buyer.locale)
+    'payer', jsonb_build_object('id', buyer.id, 'email', buyer.email, 'locale', buyer.locale)
   );
 end
 $$;

@@ -25,7 +25,7 @@ begin
       'minDays', min_days, 'maxDays', max_days, 'shippedAt', shipped_at,
       'canCancel', status = 'paid' or holds_stock,
       'canWithdraw', shop.can_withdraw(orders),
-      'withdrawBefore', shop.withdrawal_deadline(delivered_at),
+      'withdrawUntil', shop.last_day_to_withdraw(delivered_at),
       'lines', (
         select json_agg(json_build_object(
           'bookId', line.book_id, 'isbn', line.isbn, 'title', line.title, 'authors', line.authors,

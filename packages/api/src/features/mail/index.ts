@@ -1,3 +1,4 @@
 import type { Feature } from '../../feature';
+import { sendMail } from './send-mail';
 
-export const mail: Feature = { routes: [] };
+export const mail: Feature = { routes: [], jobs: [sendMail] };
