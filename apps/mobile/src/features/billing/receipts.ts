@@ -4,6 +4,7 @@ import { getLibrary } from '@bookstore/domain/api/library';
 import { api } from '@/api/client';
 import { hasCode } from '@/api/error';
 import { invalidate } from '@/api/queries';
+import { queryClient } from '@/api/query-client';
 import { setWanted } from '@/features/library/copies';
 import { currentI18n } from '@/i18n/use-i18n';
 import { open } from '@/navigation/navigate';
@@ -49,17 +50,17 @@ async function verifyAndFinish(purchase: StoreReceipt): Promise<Delivery> {
   return delivery;
 }
 
-const underWay = new Map<string, Promise<Delivery>>();
-
 /**
  * Takes a purchase to the server, and finishes it only once the server has it on record.
  * If this throws, or the app dies on the way, the store still holds the purchase.
  */
 export function deliver(purchase: StoreReceipt): Promise<Delivery> {
-  const { receipt } = purchase;
-  const delivery = underWay.get(receipt) ?? verifyAndFinish(purchase).finally(() => underWay.delete(receipt));
-  underWay.set(receipt, delivery);
-  return delivery;
+  // The sheet, the listener and the launch can each bring the same purchase, and then share one delivery.
+  return queryClient.fetchQuery({
+    queryKey: ['delivery', purchase.receipt],
+    queryFn: () => verifyAndFinish(purchase),
+    staleTime: 0,
+  });
 }
 
 export async function deliverUnfinished(): Promise<Delivery[]> {

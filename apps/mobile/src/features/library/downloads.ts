@@ -14,7 +14,7 @@ const KEPT_SAMPLES = 10;
 export type Transfer =
   { state: 'running'; fraction: number; controller: AbortController } | { state: 'failed'; error: unknown };
 
-const useTransfers = create<Record<string, Transfer | undefined>>(() => ({}));
+export const useTransfers = create<Record<string, Transfer | undefined>>(() => ({}));
 
 export function useTransfer(kind: Kind, bookId: string): Transfer | undefined {
   return useTransfers((transfers) => transfers[keyOf(kind, bookId)]);
