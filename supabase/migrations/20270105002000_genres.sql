@@ -57,7 +57,8 @@ end
 $$;
 
 -- In the order of the subjects, since a supplier names the main one first.
-create function shop.genres_of(subjects text[]) returns text[]
+-- A bulk load looks each subject up once, and passes the answers in `known`: {"Novels": "{fiction}"}.
+create function shop.genres_of(subjects text[], known jsonb default '{}') returns text[]
 language plpgsql stable set search_path = '' as $$
 declare
   genres text[] := '{}';
@@ -65,7 +66,7 @@ declare
   genre text;
 begin
   foreach subject in array array_remove(subjects, null) loop
-    foreach genre in array shop.genres_of_subject(subject) loop
+    foreach genre in array coalesce((known ->> subject)::text[], shop.genres_of_subject(subject)) loop
       if genre <> all (genres) then
         genres := genres || genre;
       end if;
@@ -87,7 +88,7 @@ begin
 end
 $$;
 
--- A bulk load gives both, having worked out the genres once for each distinct list of subjects.
+-- A bulk load gives both, and so skips this.
 create trigger derive_new_genres before insert on shop.books
 for each row when ((new.subjects = '{}') <> (new.genres = '{}')) execute function shop.derive_genres();
 

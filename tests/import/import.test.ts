@@ -53,6 +53,16 @@ describe('a table', () => {
     expect(await book(isbn)).toMatchObject({ subjects: ['romaanid', 'Klassika', 'Vargamäe'] });
   });
 
+  it('joins a new edition to the work that the back office’s book began', async () => {
+    const { workId } = await shop.addBook({ title: 'Sügis', authors: ['Oskar Luts'], language: 'et' });
+    const isbn = nextIsbn();
+    await load([
+      'isbn,title,authors,language,format,price,stock',
+      `${isbn},SÜGIS,Oskar Luts,et,e-raamat,5,9`,
+    ]);
+    expect(await book(isbn)).toMatchObject({ workId, format: 'ebook', stockQty: null });
+  });
+
   it('changes only what it carries, and writes nothing the second time', async () => {
     const before = await shop.addBook({ priceCents: 1000, oldPriceCents: 1500, publisher: 'Tuul' });
     const delta = ['isbn,publisher,price,old_price,stock', `${before.isbn},,,,3`];

@@ -15,21 +15,29 @@ const NEW_BOOK_DEFAULTS = {
   hidden: false,
 };
 
+const NEW_STOCK = sql`case when (book).format = 'print' then coalesce((book).stock_qty, 0) end`;
+
 const listOf = (columns: string[]) => sql.join(columns.map((column) => sql.id(column)));
 
 async function addBooks(db: Database): Promise<void> {
   const columns = [...fieldsByColumn.keys()];
+  const defaults = sql`(select jsonb_populate_record(null::shop.books, ${JSON.stringify(NEW_BOOK_DEFAULTS)}))`;
+  const values = columns.map((column) =>
+    column === 'stock_qty' ? NEW_STOCK : sql`(book).${sql.id(column)}`,
+  );
   await sql`
-    insert into shop.books (id, isbn, genres, ${listOf(columns)})
+    insert into shop.books (id, work_id, isbn, genres, ${listOf(columns)})
     with added as materialized (
-      select book_id, isbn,
-        jsonb_populate_record((select jsonb_populate_record(null::shop.books, ${JSON.stringify(NEW_BOOK_DEFAULTS)})), after) as book
+      select book_id, work_id, isbn, jsonb_populate_record(${defaults}, after) as book
       from planned where before is null order by book_id
     ),
-    derived as materialized (
-      select list, shop.genres_of(list) as genres from (select distinct (book).subjects from added) lists (list)
-    )
-    select book_id, isbn, genres, ${sql.join(columns.map((column) => sql`(book).${sql.id(column)}`))}
+    lists as materialized (select distinct (book).subjects as list from added),
+    known as materialized (
+      select jsonb_object_agg(subject, shop.genres_of_subject(subject)::text) as subjects
+      from (select distinct unnest(list) from lists) named (subject)
+    ),
+    derived as materialized (select list, shop.genres_of(list, (select subjects from known)) as genres from lists)
+    select book_id, work_id, isbn, genres, ${sql.join(values)}
     from added left join derived on list = (book).subjects
   `.execute(db);
 }

@@ -69,6 +69,7 @@ export async function plan(db: Database, options: PlanOptions): Promise<void> {
     create temporary table planned (
       isbn text collate "C" not null,
       book_id uuid not null,
+      work_id uuid,
       store_code text,
       before jsonb,
       after jsonb not null
@@ -77,11 +78,8 @@ export async function plan(db: Database, options: PlanOptions): Promise<void> {
   await lockCandidates(db, options);
   await planEdits(db, options);
   await sql`
-    insert into planned (isbn, book_id, after)
-    select isbn, gen_random_uuid(), case
-      when fields ->> 'format' = 'ebook' then fields - 'stock_qty'
-      else '{"stock_qty": 0}' || fields
-    end
+    insert into planned (isbn, book_id, work_id, after)
+    select isbn, gen_random_uuid(), work_id, fields
     from wanted where not exists (select from shop.books where isbn = wanted.isbn);
 
     insert into planned (isbn, book_id, store_code, before, after)

@@ -22,7 +22,8 @@ export async function createStaging(db: Database): Promise<void> {
       isbn text collate "C" not null,
       fields jsonb not null,
       store text,
-      store_qty integer
+      store_qty integer,
+      work_id uuid
     ) on commit drop;
     create temporary table left_out (
       position integer not null,
@@ -50,11 +51,20 @@ function leftOutRows(record: Exclude<FeedRecord, BookRecord>, position: number) 
   return [{ position, line, isbn, is_invalid: false, column: '', reason: passedOver }];
 }
 
+/** A new book's work is found here and not by its trigger, since Postgres is idle while the file is read. */
 function insertBatch(db: Database, staged: string[], leftOut: string[]): Promise<unknown> {
-  const rowsOf = (table: string, rows: string[]) =>
-    sql`insert into ${sql.id(table)}
-      select * from jsonb_populate_recordset(null::${sql.id(table)}, ${`[${rows.join(',')}]`})`;
-  return sql`with staged as (${rowsOf('staged_rows', staged)}) ${rowsOf('left_out', leftOut)}`.execute(db);
+  return sql`
+    with staged as (
+      insert into staged_rows
+      select position, line, isbn, fields, store, store_qty, case
+        when (select true from shop.books where isbn = batch.isbn) is null then shop.work_id_of(
+          fields ->> 'work', fields ->> 'title', fields -> 'authors' ->> 0, fields ->> 'language'
+        )
+      end
+      from jsonb_populate_recordset(null::staged_rows, ${`[${staged.join(',')}]`}) batch
+    )
+    insert into left_out select * from jsonb_populate_recordset(null::left_out, ${`[${leftOut.join(',')}]`})
+  `.execute(db);
 }
 
 /** Streams records into the working tables, reading the next batch while one is written. Gives their number. */

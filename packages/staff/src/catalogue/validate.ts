@@ -65,9 +65,9 @@ async function leaveOutDisagreements(db: Database): Promise<void> {
 async function mergeRecords(db: Database): Promise<void> {
   await sql`
     create temporary table wanted on commit drop as
-    select isbn, fields from staged_rows where not exists (select from repeated where isbn = staged_rows.isbn)
+    select isbn, work_id, fields from staged_rows where not exists (select from repeated where isbn = staged_rows.isbn)
     union all
-    select isbn, coalesce(jsonb_object_agg(key, value order by position) filter (where key is not null), '{}')
+    select isbn, null, coalesce(jsonb_object_agg(key, value order by position) filter (where key is not null), '{}')
     from staged_rows join repeated using (isbn) left join jsonb_each(fields) on true
     group by isbn;
     analyze wanted (isbn)
