@@ -1,11 +1,13 @@
-import { placeholder } from '@/navigation/placeholder';
 import { route } from '@/navigation/route';
 
+import { ReaderScreen } from './ReaderScreen';
+
 export const readerRoutes = {
-  Reader: route(placeholder<{ bookId: string; sample?: boolean }>('Reader'), {
+  Reader: route(ReaderScreen, {
     path: 'read/:bookId',
     fullScreen: true,
     noShake: true,
+    noSwipeBack: true,
     parse: { sample: (value) => value === 'true' },
   }),
 };

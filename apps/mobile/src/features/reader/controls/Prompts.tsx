@@ -1,0 +1,165 @@
+import type { Passage } from '@bookstore/reader/messages';
+import type { HighlightColour } from '@bookstore/reader/settings';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+
+import { SampleEnd } from '@/features/billing/SampleEnd';
+import { useI18n } from '@/i18n/use-i18n';
+import { withAccount } from '@/navigation/navigate';
+import { makeStyles } from '@/theme/theme';
+import { radius, space } from '@/theme/tokens';
+import { Banner } from '@/ui/Banner';
+import { Button } from '@/ui/Button';
+import { IconButton } from '@/ui/IconButton';
+import { Column, Row } from '@/ui/layout';
+import { Text } from '@/ui/Text';
+
+import { useReader, useSession } from '../session';
+import { addMark } from '../sync/marks';
+import { answerOffers, furtherOn, usePositions } from '../sync/positions';
+import { percent } from '../wording';
+import { ColourChoice } from './ColourChoice';
+
+function Card({ onClose, children }: { onClose?: () => void; children: ReactNode }): ReactNode {
+  const { t } = useI18n();
+  return (
+    <Row gap="xs" style={useStyles().card}>
+      {children}
+      {onClose && <IconButton icon={X} color="muted" label={t('reader.dismiss')} onPress={onClose} />}
+    </Row>
+  );
+}
+
+function SelectionActions({
+  selection,
+  progress,
+}: {
+  selection: Passage & { text: string };
+  progress: number;
+}): ReactNode {
+  const { t } = useI18n();
+  const { book, store, send, showPanel } = useSession();
+
+  const highlight = (colour: HighlightColour, then?: (id: string) => void): void =>
+    withAccount(() => {
+      const { cfi, endCfi, text } = selection;
+      const id = addMark({ bookId: book.id, cfi, endCfi, excerpt: text, progress, colour });
+      send({ type: 'deselect' });
+      store.setState({ selection: null });
+      then?.(id);
+    });
+
+  return (
+    <Card>
+      <ColourChoice onChange={(colour) => highlight(colour)} />
+      <Button
+        variant="quiet"
+        compact
+        icon={NotebookPen}
+        label={t('reader.highlight.note')}
+        onPress={() => highlight('yellow', (id) => showPanel({ name: 'highlight', id }))}
+      />
+    </Card>
+  );
+}
+
+/** What floats over the foot of the page: one thing at a time, the most pressing first. */
+export function Prompts({ scrolls }: { scrolls: boolean }): ReactNode {
+  const { t } = useI18n();
+  const styles = useStyles();
+  const { book, store, send, go, goBack } = useSession();
+  const { location, selection, trail, hidesSampleEnd } = useReader((state) => state);
+  const positions = usePositions();
+  if (!location) return null;
+
+  const further = furtherOn(positions, book.id, location.lastCfi);
+  const left = trail.at(-1);
+  const next = { label: t('reader.nextChapter'), onPress: () => send({ type: 'turn', step: 1 }) };
+  let prompt: ReactNode = null;
+
+  if (selection) {
+    prompt = (
+      <SelectionActions selection={selection} progress={location.progress * (book.sampleShare ?? 1)} />
+    );
+  } else if (book.sampleShare !== null && location.atBookEnd && !hidesSampleEnd) {
+    prompt = (
+      <Column style={[styles.card, styles.wide]}>
+        <Column align="flex-end">
+          <IconButton
+            icon={X}
+            color="muted"
+            label={t('reader.dismiss')}
+            onPress={() => store.setState({ hidesSampleEnd: true })}
+          />
+        </Column>
+        <SampleEnd bookId={book.id} />
+      </Column>
+    );
+  } else if (further) {
+    const jump = (): void => {
+      answerOffers(book.id);
+      go({ cfi: further.cfi });
+    };
+    prompt = (
+      <Card onClose={() => answerOffers(book.id)}>
+        <Text role="status" preset="caption" style={styles.words}>
+          {t('reader.furtherOn', { percent: percent(further.progress) })}
+        </Text>
+        <Button variant="quiet" compact label={t('reader.goThere')} onPress={jump} />
+      </Card>
+    );
+  } else if (location.layout === 'unreadable') {
+    prompt = (
+      <Column style={styles.wide}>
+        <Banner
+          tone="warning"
+          text={t('reader.failure.chapter')}
+          action={location.atBookEnd ? undefined : next}
+        />
+      </Column>
+    );
+  } else if (left) {
+    prompt = (
+      <Card onClose={() => store.setState({ trail: [] })}>
+        <Button
+          variant="quiet"
+          compact
+          icon={Undo2}
+          label={t('reader.backTo', { percent: percent(left.progress) })}
+          onPress={goBack}
+        />
+      </Card>
+    );
+  } else if (scrolls && location.layout === 'reflowable' && location.atSectionEnd && !location.atBookEnd) {
+    prompt = <Button {...next} variant="secondary" compact />;
+  }
+
+  return (
+    <Column align="center" style={styles.dock}>
+      {prompt}
+    </Column>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  dock: {
+    position: 'absolute',
+    left: space.md,
+    right: space.md,
+    bottom: space.xs,
+    pointerEvents: 'box-none',
+  },
+  card: {
+    maxWidth: '100%',
+    paddingHorizontal: space.sm,
+    borderRadius: radius.lg,
+    borderWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.surface,
+    boxShadow: `0 2px 12px ${colors.line}`,
+  },
+  wide: { width: 480, maxWidth: '100%', paddingBottom: space.sm },
+  words: { padding: space.sm },
+}));
