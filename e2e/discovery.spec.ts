@@ -11,7 +11,9 @@ const bookLinks = (page: Page) => page.getByRole('link').filter({ hasText: '€'
 async function shake(page: Page, startMs: number) {
   await page.evaluate((start) => {
     for (let ms = 0; ms <= 500; ms += 20) {
-      const event = new DeviceMotionEvent('devicemotion', { accelerationIncludingGravity: { x: 33, y: 0, z: 9.8 } });
+      const event = new DeviceMotionEvent('devicemotion', {
+        accelerationIncludingGravity: { x: 33, y: 0, z: 9.8 },
+      });
       dispatchEvent(Object.defineProperty(event, 'timeStamp', { value: start + ms }));
     }
   }, startMs);
@@ -38,7 +40,10 @@ test('acceptance check 1: a shake on Home shows discounted books with both price
   }).toPass();
 });
 
-test('acceptance check 11: without location, stores are sorted by name and the map shows', async ({ page, shop }) => {
+test('acceptance check 11: without location, stores are sorted by name and the map shows', async ({
+  page,
+  shop,
+}) => {
   const { items } = await shop.guest.call(listStores, {});
   await page.setViewportSize({ width: 390, height: 1800 });
   await page.goto('/stores');
@@ -46,7 +51,9 @@ test('acceptance check 11: without location, stores are sorted by name and the m
   await expect(page.getByText('Sorted by name. Allow location')).toBeVisible();
   const names = items.map(({ name }) => name).sort(new Intl.Collator('en').compare);
   await expect(page.getByRole('heading', { level: 2 })).toHaveText(names);
-  await expect(page.locator('[aria-busy=false]').getByRole('region', { name: 'Map of the stores' })).toBeVisible();
+  await expect(
+    page.locator('[aria-busy=false]').getByRole('region', { name: 'Map of the stores' }),
+  ).toBeVisible();
   await expectAccessible(page);
 });
 
@@ -64,7 +71,11 @@ test('with location, the nearest store is first and the position is not sent', a
   expect(sent.join()).not.toMatch(/58\.37|26\.72/);
 });
 
-test('browsing by links and Back, and reading the same pages offline after a restart', async ({ page, shop, context }) => {
+test('browsing by links and Back, and reading the same pages offline after a restart', async ({
+  page,
+  shop,
+  context,
+}) => {
   const { offers, news } = await shop.guest.call(getHome, { query: {} });
   const book = offers[0]!.books[0]!;
   await page.goto('/');
@@ -85,7 +96,10 @@ test('browsing by links and Back, and reading the same pages offline after a res
   expect(link).toBe(`${shop.url}/books/${book.id}`);
 
   await page.getByRole('tab', { name: 'Discover' }).click();
-  await page.getByRole('link', { name: /\d+ books/ }).first().click();
+  await page
+    .getByRole('link', { name: /\d+ books/ })
+    .first()
+    .click();
   await expect(page).toHaveURL(/\/lists\//);
   await expect(bookLinks(page).first()).toBeVisible();
   await expectAccessible(page);

@@ -36,6 +36,7 @@ export function aBookDetails(changes: Partial<BookDetails> = {}): BookDetails {
     ratingCount: 0,
     starCounts: [0, 0, 0, 0, 0],
     offer: null,
+    ebook: null,
     editions: [],
     shelves: [],
     articles: [],

@@ -12,11 +12,18 @@ function flatten(tree: object, prefix = ''): [string, string][] {
 }
 
 test('every translation uses the same blanks as its English', () => {
-  const blanks = (text = '') => [...text.matchAll(/\{\{(\w+)/g)].map(([, name]) => name).filter((name) => name !== 'count').sort();
+  const blanks = (text = '') =>
+    [...text.matchAll(/\{\{(\w+)/g)]
+      .map(([, name]) => name)
+      .filter((name) => name !== 'count')
+      .sort();
   const english = new Map(flatten(stringsIn('en')));
   const mismatched = locales.flatMap((locale) =>
     flatten(stringsIn(locale))
-      .filter(([key, text]) => String(blanks(text)) !== String(blanks(english.get(key.replace(/_(few|many)$/, '_other')))))
+      .filter(
+        ([key, text]) =>
+          String(blanks(text)) !== String(blanks(english.get(key.replace(/_(few|many)$/, '_other')))),
+      )
       .map(([key]) => `${locale}: ${key}`),
   );
   expect(mismatched).toEqual([]);
@@ -27,7 +34,12 @@ test('Russian plurals are right on an engine with no plural rules, as Hermes is'
   Reflect.deleteProperty(Intl, 'PluralRules');
   jest.isolateModules(() => {
     const t = require('./i18n').i18n.getFixedT('ru');
-    expect([1, 3, 5, 21].map((count) => t('common.books', { count }))).toEqual(['1 книга', '3 книги', '5 книг', '21 книга']);
+    expect([1, 3, 5, 21].map((count) => t('common.books', { count }))).toEqual([
+      '1 книга',
+      '3 книги',
+      '5 книг',
+      '21 книга',
+    ]);
   });
   Object.assign(Intl, { PluralRules });
 });

@@ -16,15 +16,13 @@ export const SESSION_KEY = 'bookstore.session';
 const fetchForAuth: typeof fetch = async (url, init) => {
   const isRefresh = typeof url === 'string' && url.includes('grant_type=refresh_token');
   if (isRefresh) await whenOnline();
-  try {
-    const response = await withDeadline((signal) => fetch(url, { ...init, signal }));
-    const isVerdict = response.status !== 429 && response.headers.get('content-type')?.includes('json');
-    if (isRefresh && !isVerdict) throw new Error(`Auth is unavailable (${response.status})`);
-    return response;
-  } catch (error) {
-    await checkConnection();
-    throw error;
-  }
+  const response = await withDeadline((signal) => fetch(url, { ...init, signal })).catch(() => null);
+  const isVerdict = response?.status !== 429 && response?.headers.get('content-type')?.includes('json');
+  if (response && (isVerdict || !isRefresh)) return response;
+
+  await checkConnection();
+  // The SDK takes this status as "try again".
+  return new Response(null, { status: 503 });
 };
 
 function remember({ user }: Session): void {

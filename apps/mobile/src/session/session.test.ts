@@ -18,7 +18,13 @@ import { currentAccount } from './account';
 import { getAuth, SESSION_KEY } from './auth';
 import { hasUnsyncedWork, signOut, useSignOutHook } from './sign-out';
 
-const getMine = endpoint({ method: 'GET', path: '/mine', summary: '', access: 'customer', reply: z.string() });
+const getMine = endpoint({
+  method: 'GET',
+  path: '/mine',
+  summary: '',
+  access: 'customer',
+  reply: z.string(),
+});
 const note = stored({ scope: 'account', key: 'note', schema: z.string(), initial: '' });
 const aBookRequest = { params: { id: anId(1) } };
 
@@ -118,7 +124,9 @@ test('signing out needs no network, and leaves nothing of the account', async ()
   note.set('private');
   queryClient.setQueryData(apiQuery(getMine, {}).queryKey, 'private');
   const wipe = jest.fn();
-  renderHook(() => useSignOutHook({ hasUnsynced: () => true, before: () => Promise.reject(new Error('no')), wipe }));
+  renderHook(() =>
+    useSignOutHook({ hasUnsynced: () => true, before: () => Promise.reject(new Error('no')), wipe }),
+  );
   expect(hasUnsyncedWork()).toBe(true);
   setOffline();
   await checkConnection();

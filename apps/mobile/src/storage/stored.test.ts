@@ -27,13 +27,16 @@ test('an earlier version neither reads nor destroys a newer value', () => {
   expect(second().get()).toEqual({ points: 18 });
 });
 
-test.each(['{"version":1,"val', '{"version":1,"value":"big"}', 'null'])('the damaged value %s is reported', (text) => {
-  const warn = jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
-  diskOf(null).set('size', text);
-  expect(first().get()).toBe(0);
-  expect(warn).toHaveBeenCalled();
-  warn.mockRestore();
-});
+test.each(['{"version":1,"val', '{"version":1,"value":"big"}', 'null'])(
+  'the damaged value %s is reported',
+  (text) => {
+    const warn = jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+    diskOf(null).set('size', text);
+    expect(first().get()).toBe(0);
+    expect(warn).toHaveBeenCalled();
+    warn.mockRestore();
+  },
+);
 
 test('saved replies stay within their limit, and the oldest goes first', () => {
   const large = 'x'.repeat(SAVED_REPLIES_LIMIT * 0.3);

@@ -32,11 +32,14 @@ function DrawnCover({ book, width }: Props): ReactNode {
           strokeWidth={motif.strokeWidth}
         />
       </Svg>
-      <View style={[styles.words, { gap: width * 0.035 }]}>
+      <View style={[styles.words, { gap: width * 0.02 }]}>
         <Text
           allowFontScaling={false}
           numberOfLines={4}
-          style={[fonts.serifBold, { color: palette.ink, fontSize, lineHeight: fontSize * 1.16 }]}
+          style={[
+            fonts.serifBold,
+            { color: palette.ink, fontSize, lineHeight: fontSize * 1.18, paddingBottom: fontSize * 0.12 },
+          ]}
         >
           {book.title}
         </Text>

@@ -87,6 +87,6 @@ const useStyles = makeStyles(({ colors }) => ({
   },
   selected: { borderColor: colors.text, backgroundColor: colors.text },
   wrapped: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
-  scroller: { flexGrow: 0, flexShrink: 0 },
+  scroller: { flexGrow: 0, flexShrink: 0, marginBottom: space.xs },
   scrolled: { alignItems: 'center', gap: space.sm, paddingHorizontal: GUTTER },
 }));

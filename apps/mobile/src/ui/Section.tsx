@@ -30,7 +30,8 @@ export function Section({ title, overline, onPress, action, children }: Props): 
           {title}
         </Text>
       </Column>
-      {onPress ? <Icon icon={ChevronRight} color="muted" /> : action}
+      {action}
+      {onPress && <Icon icon={ChevronRight} color="muted" />}
     </Row>
   );
 

@@ -13,9 +13,9 @@ interface Props extends ViewProps {
   grow?: boolean;
 }
 
-export function Column({ gap = 'none', align, justify, wrap, grow, style, ...props }: Props): ReactNode {
+export function Column({ gap, align, justify, wrap, grow, style, ...props }: Props): ReactNode {
   const layout: ViewStyle = {
-    gap: space[gap],
+    ...(gap && { gap: space[gap] }),
     alignItems: align,
     justifyContent: justify,
     ...(wrap && { flexWrap: 'wrap' }),

@@ -1,6 +1,6 @@
 import type { Book } from '@bookstore/domain/api/catalogue';
 import { memo, type ReactNode } from 'react';
-import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
+import { FlatList, Platform, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { GUTTER, space } from '@/theme/tokens';
 import { BookCover, COVER_RATIO } from '@/ui/BookCover';
@@ -13,7 +13,16 @@ import { Touchable } from '@/ui/Touchable';
 import { BookPrice } from './BookPrice';
 import { openBook } from './open-book';
 
-const TILE_WIDTH = 112;
+const TILE_WIDTHS = [124, 114, 134] as const;
+
+/** The width at which the last cover is cut by the screen's edge, which shows that the row goes on. */
+function useTileWidth(): number {
+  const room = useColumn().width + GUTTER;
+  const scale = Math.min(1.4, Math.max(1, useWindowDimensions().fontScale));
+  const isCut = (width: number): boolean =>
+    Math.abs((room % (width * scale + space.md)) / (width * scale) - 0.5) < 0.35;
+  return Math.round((TILE_WIDTHS.find(isCut) ?? TILE_WIDTHS[0]) * scale);
+}
 
 const BookTile = memo(function BookTile({ book, width }: { book: Book; width: number }): ReactNode {
   return (
@@ -34,7 +43,7 @@ const BookTile = memo(function BookTile({ book, width }: { book: Book; width: nu
 
 /** A row of covers that scrolls sideways, out through its parent's margins to the screen's edges. */
 export function BookShelf({ books }: { books: readonly Book[] }): ReactNode {
-  const width = Math.round(TILE_WIDTH * Math.min(1.4, Math.max(1, useWindowDimensions().fontScale)));
+  const width = useTileWidth();
   return (
     <FlatList
       horizontal
@@ -42,7 +51,8 @@ export function BookShelf({ books }: { books: readonly Book[] }): ReactNode {
       renderItem={({ item }) => <BookTile book={item} width={width} />}
       initialNumToRender={Math.ceil(useColumn().width / width)}
       windowSize={3}
-      showsHorizontalScrollIndicator={false}
+      // A mouse needs the bar to scroll sideways.
+      showsHorizontalScrollIndicator={Platform.OS === 'web'}
       style={styles.shelf}
       contentContainerStyle={styles.tiles}
     />
@@ -50,12 +60,13 @@ export function BookShelf({ books }: { books: readonly Book[] }): ReactNode {
 }
 
 export function BookShelfSkeleton(): ReactNode {
+  const width = useTileWidth();
   return (
     <Loading>
       <Skeleton width="55%" height={24} />
       <Row gap="md" style={styles.clipped}>
         {Array.from({ length: 9 }, (_, index) => (
-          <Skeleton key={index} width={TILE_WIDTH} height={TILE_WIDTH * COVER_RATIO} />
+          <Skeleton key={index} width={width} height={width * COVER_RATIO} />
         ))}
       </Row>
       <Skeleton width="80%" />

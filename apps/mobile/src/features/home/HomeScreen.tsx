@@ -1,3 +1,4 @@
+import type { Book } from '@bookstore/domain/api/catalogue';
 import type { Home } from '@bookstore/domain/api/home';
 import { brand } from '@bookstore/domain/brand';
 import { inLocale } from '@bookstore/domain/locales';
@@ -18,6 +19,7 @@ import { ShakeButton } from '@/features/shake/ShakeButton';
 import { useI18n } from '@/i18n/use-i18n';
 import { open } from '@/navigation/navigate';
 import { space } from '@/theme/tokens';
+import { Badge } from '@/ui/Badge';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
 import { NextPage } from '@/ui/EndlessList';
@@ -34,6 +36,13 @@ import { useHome, useNewsFeed } from './queries';
 
 const NEWS_MIN_WIDTH = 300;
 
+/** From the books' own percentages: the offer's may be more than the 30-day rule lets the shop claim. */
+function BestDiscount({ books }: { books: Book[] }): ReactNode {
+  const { t } = useI18n();
+  const percent = Math.max(...books.map(({ discountPercent }) => discountPercent ?? 0));
+  return percent > 0 && <Badge tone="warning" label={t('offers.upTo', { percent })} />;
+}
+
 function Shelves({ home }: { home: Home }): ReactNode {
   const i18n = useI18n();
   const { t, locale } = i18n;
@@ -48,6 +57,7 @@ function Shelves({ home }: { home: Home }): ReactNode {
           key={id}
           overline={`${t('offers.appOnly')} · ${endingText(endsAt, now, i18n)}`}
           title={inLocale(title, locale)}
+          action={<BestDiscount books={books} />}
           onPress={() => open('Offer', { id })}
         >
           <BookShelf books={books} />

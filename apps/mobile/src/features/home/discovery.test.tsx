@@ -20,7 +20,8 @@ import { open } from '@/navigation/navigate';
 
 const { motionListeners } = require('expo-sensors');
 
-const press = async (role: string, name: string | RegExp) => fireEvent.press(await screen.findByRole(role, { name }));
+const press = async (role: string, name: string | RegExp) =>
+  fireEvent.press(await screen.findByRole(role, { name }));
 const headings = () => screen.getAllByRole('heading').map(({ props }) => props.children);
 
 describe('Home', () => {
@@ -43,7 +44,14 @@ describe('Home', () => {
   });
 
   test('leaves out an offer that has ended, and continues the news from its cursor', async () => {
-    const offer = (n: number, endsAt: string) => ({ id: anId(n), title: { en: `Offer ${n}` }, percentOff: 30, appOnly: true, endsAt, books: [aDeal(n)] });
+    const offer = (n: number, endsAt: string) => ({
+      id: anId(n),
+      title: { en: `Offer ${n}` },
+      percentOff: 30,
+      appOnly: true,
+      endsAt,
+      books: [aDeal(n)],
+    });
     const offers = [offer(1, '2020-01-01T00:00:00Z'), offer(2, '2099-02-28T22:00:00Z')];
     serve(getHome, () => aHome({ offers, news: { items: [aNewsCard(1)], nextCursor: 'after-1' } }));
     const older = serve(listNews, () => ({ items: [aNewsCard(2)], nextCursor: null }));
@@ -79,14 +87,20 @@ describe('Book detail', () => {
 
   test('switches format, and shares a link to the edition shown', async () => {
     const ebook = aBook({ id: anId(2), format: 'ebook', stockQty: null, priceCents: 599 });
-    serve(getBook, ({ params }) => (params.id === ebook.id ? aBookDetails({ ...ebook, editions: [aBook()] }) : aBookDetails({ editions: [ebook] })));
+    serve(getBook, ({ params }) =>
+      params.id === ebook.id
+        ? aBookDetails({ ...ebook, editions: [aBook()] })
+        : aBookDetails({ editions: [ebook] }),
+    );
     const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
     await renderApp({ path: `/books/${anId(1)}` });
     await press('radio', /E-book/);
     await press('button', 'Share');
 
     const url = `http://127.0.0.1:9/books/${ebook.id}`;
-    expect(share.mock.lastCall?.[0]).toMatchObject(Platform.OS === 'ios' ? { url } : { message: `Kevade – Oskar Luts\n${url}` });
+    expect(share.mock.lastCall?.[0]).toMatchObject(
+      Platform.OS === 'ios' ? { url } : { message: `Kevade – Oskar Luts\n${url}` },
+    );
   });
 
   test('stops offering a saved book once the shop has hidden it', async () => {
@@ -114,7 +128,11 @@ test('an article’s raw HTML and unsafe links stay text', async () => {
 });
 
 test('Sale pages by cursor, and keeps to the format and languages chosen', async () => {
-  const calls = serve(listSale, ({ query }) => (query.cursor ? { items: [aDeal(2), aDeal(3)], nextCursor: null } : { items: [aDeal(1), aDeal(2)], nextCursor: 'next' }));
+  const calls = serve(listSale, ({ query }) =>
+    query.cursor
+      ? { items: [aDeal(2), aDeal(3)], nextCursor: null }
+      : { items: [aDeal(1), aDeal(2)], nextCursor: 'next' },
+  );
   await (await renderApp({ path: '/sale' })).findByText('Deal 3');
   expect(screen.getAllByText('Deal 2')).toHaveLength(1);
 
@@ -123,18 +141,24 @@ test('Sale pages by cursor, and keeps to the format and languages chosen', async
   await press('button', 'All languages');
   await press('checkbox', 'Russian');
   await press('checkbox', 'Estonian');
-  await waitFor(() => expect(calls.at(-1)?.query).toMatchObject({ sort: 'price', format: 'ebook', languages: ['et', 'ru'] }));
+  await waitFor(() =>
+    expect(calls.at(-1)?.query).toMatchObject({ sort: 'price', format: 'ebook', languages: ['et', 'ru'] }),
+  );
 });
 
 test('each recommendation gives its reason, and a friend’s takes genres and an age', async () => {
-  const calls = serve(recommend, () => ({ items: [{ book: aDeal(1), reason: { kind: 'bought' as const, title: 'Suvi' } }] }));
+  const calls = serve(recommend, () => ({
+    items: [{ book: aDeal(1), reason: { kind: 'bought' as const, title: 'Suvi' } }],
+  }));
   await (await renderApp({ path: '/recommend' })).findByText('Because you bought “Suvi”');
   await press('radio', 'For a friend');
   await press('button', 'Age');
   await press('radio', 'Ages 6–9');
   await press('button', 'Genres');
   await press('checkbox', 'Fantasy');
-  await waitFor(() => expect(calls.at(-1)?.query).toMatchObject({ for: 'friend', genres: ['fantasy'], ageBand: '6-9' }));
+  await waitFor(() =>
+    expect(calls.at(-1)?.query).toMatchObject({ for: 'friend', genres: ['fantasy'], ageBand: '6-9' }),
+  );
 });
 
 describe('shaking', () => {
@@ -143,7 +167,8 @@ describe('shaking', () => {
     act(() => {
       seconds += 10;
       for (let step = 0; step < 20; step++) {
-        for (const listener of motionListeners) listener({ x: 3, y: 0, z: 1, timestamp: seconds + step * 0.02 });
+        for (const listener of motionListeners)
+          listener({ x: 3, y: 0, z: 1, timestamp: seconds + step * 0.02 });
       }
     });
 
@@ -175,7 +200,11 @@ describe('shaking', () => {
 });
 
 describe('Stores', () => {
-  const stores = [aStore(1, 'Võru', 57.85, 27), aStore(2, 'Ülemiste', 59.42, 24.8), aStore(3, 'Tartu', 58.381, 26.721)];
+  const stores = [
+    aStore(1, 'Võru', 57.85, 27),
+    aStore(2, 'Ülemiste', 59.42, 24.8),
+    aStore(3, 'Tartu', 58.381, 26.721),
+  ];
   const openStores = async (locale?: 'et') => {
     const calls = serve(listStores, () => ({ items: stores }));
     await renderApp({ path: '/stores', locale });
@@ -201,7 +230,9 @@ describe('Stores', () => {
     await press('button', 'Call');
     expect(openUrl).toHaveBeenLastCalledWith('tel:+3726000001');
     await press('button', 'Route');
-    expect(openUrl.mock.lastCall?.[0]).toMatch(Platform.OS === 'ios' ? /apple.*=58.381,26.721$/ : /google.*=58.381,26.721$/);
+    expect(openUrl.mock.lastCall?.[0]).toMatch(
+      Platform.OS === 'ios' ? /apple.*=58.381,26.721$/ : /google.*=58.381,26.721$/,
+    );
   });
 
   test('keep their list when the map fails, and their map when only a tile does', async () => {

@@ -1,7 +1,7 @@
 import { defineStrings } from '@/i18n/define-strings';
 
 export const homeStrings = defineStrings({
-  en: { scan: 'Scan', demo: 'A demo shop: prices, news and reviews are invented.' },
+  en: { scan: 'Scan', demo: 'Demo shop: prices and stories are invented.' },
   et: { scan: 'Skanni', demo: 'Näidispood: hinnad ja lood on välja mõeldud.' },
-  ru: { scan: 'Сканер', demo: 'Демо-магазин: цены, новости и отзывы выдуманы.' },
+  ru: { scan: 'Сканер', demo: 'Демо-магазин: цены и истории выдуманы.' },
 });

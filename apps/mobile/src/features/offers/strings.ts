@@ -3,6 +3,7 @@ import { defineStrings } from '@/i18n/define-strings';
 export const offersStrings = defineStrings({
   en: {
     appOnly: 'Only in the app',
+    upTo: 'up to −{{percent}}%',
     endsToday: 'Ends today at {{time}}',
     endsTomorrow: 'Ends tomorrow',
     endsOn: 'Ends {{date}}',
@@ -13,6 +14,7 @@ export const offersStrings = defineStrings({
   },
   et: {
     appOnly: 'Ainult äpis',
+    upTo: 'kuni −{{percent}}%',
     endsToday: 'Lõpeb täna kell {{time}}',
     endsTomorrow: 'Lõpeb homme',
     endsOn: 'Viimane päev {{date}}',
@@ -23,6 +25,7 @@ export const offersStrings = defineStrings({
   },
   ru: {
     appOnly: 'Только в приложении',
+    upTo: 'до −{{percent}}%',
     endsToday: 'Сегодня до {{time}}',
     endsTomorrow: 'Завтра последний день',
     endsOn: 'По {{date}}',

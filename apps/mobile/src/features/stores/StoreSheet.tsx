@@ -40,7 +40,7 @@ export function StoreSheet({
   return (
     <Sheet open title={store.name} onClose={onClose} footer={actions}>
       <Column gap="xs">
-        <Text selectable>{`${store.addressLine}, ${store.town}`}</Text>
+        <Text selectable>{store.addressLine}</Text>
         {!!phone && (
           <Text selectable color="muted">
             {phone}

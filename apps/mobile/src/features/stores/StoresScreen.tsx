@@ -47,7 +47,9 @@ function StoreRow({
           </Text>
         )}
       </Row>
-      <Text preset="caption" color="muted">{`${store.addressLine}, ${store.town}`}</Text>
+      <Text preset="caption" color="muted">
+        {store.addressLine}
+      </Text>
       <Text preset="caption" color={opening.state === 'open' ? 'success' : 'muted'}>
         {openingText(opening, i18n)}
       </Text>
@@ -81,6 +83,8 @@ function Stores({ all, only, note }: { all: Store[]; only?: string[]; note?: str
     <>
       <StoresMap stores={stores} onPress={setOpenId} />
       <List
+        // Recycled rows keep their old order for a screen reader, so a new order gets a new list.
+        key={position ? 'by distance' : 'by name'}
         items={nearestFirst(stores, position, locale)}
         keyOf={({ id }) => id}
         header={header}

@@ -6,7 +6,7 @@ export const storesStrings = defineStrings({
     map: 'Map of the stores',
     byDistance: 'Nearest first. Your location stays on this device.',
     byName: 'Sorted by name',
-    locationOff: 'Sorted by name. Allow location to see the nearest first.',
+    locationOff: 'Sorted by name. Allow location to see the nearest.',
     none: 'No stores yet',
     onNoShelf: 'No store has this book on the shelf',
     withBook: '“{{title}}” is on the shelf here',

@@ -87,6 +87,6 @@ function widthOf(word: string): number {
 /** The font size, as a share of the line's width, at which no word breaks and a long title still fits. */
 export function titleScale(title: string): number {
   const longestWord = Math.max(...title.split(/\s+/).map(widthOf));
-  const forFourLines = 3 / widthOf(title);
+  const forFourLines = 2.7 / widthOf(title);
   return Math.max(0.06, Math.min(0.19, 1 / longestWord, Math.max(0.115, forFourLines)));
 }
