@@ -8,18 +8,19 @@ import Phone from 'lucide-react-native/icons/phone';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Store from 'lucide-react-native/icons/store';
 import type { ReactNode } from 'react';
-import { Linking } from 'react-native';
 
 import { getConfig } from '@/api/config';
 import { AlertToggles } from '@/features/alerts/AlertToggles';
 import { InboxButton } from '@/features/alerts/InboxButton';
+import { LanguagesRow } from '@/features/discover/LanguagesChoice';
+import { ShakeToggle } from '@/features/shake/ShakeToggle';
 import { useI18n } from '@/i18n/use-i18n';
 import { open } from '@/navigation/navigate';
+import { call, openExternally } from '@/platform/external-link';
 import { useAccount } from '@/session/account';
 import { Banner } from '@/ui/Banner';
 import { ListRow } from '@/ui/ListRow';
 import { Screen } from '@/ui/Screen';
-import { toast } from '@/ui/toast';
 
 import { AccountCard } from './AccountCard';
 import { LanguageRow } from './LanguageRow';
@@ -30,8 +31,6 @@ const { contact } = brand;
 
 function HelpRows(): ReactNode {
   const { t } = useI18n();
-  const visit = (url: string) => (): void =>
-    void Linking.openURL(url).catch(() => toast(t('account.home.cannotOpen')));
 
   return (
     <RowGroup title={t('account.home.help')}>
@@ -40,16 +39,24 @@ function HelpRows(): ReactNode {
         icon={Mail}
         title={t('account.home.write')}
         detail={contact.email}
-        onPress={visit(`mailto:${contact.email}`)}
+        onPress={() => openExternally(`mailto:${contact.email}`)}
       />
       <ListRow
         icon={Phone}
         title={t('account.home.call')}
         detail={contact.phone}
-        onPress={visit(`tel:${contact.phone.replaceAll(' ', '')}`)}
+        onPress={() => call(contact.phone)}
       />
-      <ListRow icon={FileText} title={t('account.home.terms')} onPress={visit(contact.termsUrl)} />
-      <ListRow icon={ShieldCheck} title={t('account.home.privacy')} onPress={visit(contact.privacyUrl)} />
+      <ListRow
+        icon={FileText}
+        title={t('account.home.terms')}
+        onPress={() => openExternally(contact.termsUrl)}
+      />
+      <ListRow
+        icon={ShieldCheck}
+        title={t('account.home.privacy')}
+        onPress={() => openExternally(contact.privacyUrl)}
+      />
     </RowGroup>
   );
 }
@@ -69,6 +76,8 @@ export function AccountScreen(): ReactNode {
       {account && <AlertToggles />}
       <RowGroup title={t('account.home.settings')}>
         <LanguageRow />
+        <LanguagesRow />
+        <ShakeToggle />
       </RowGroup>
       <HelpRows />
       {account && <SignOutButton />}

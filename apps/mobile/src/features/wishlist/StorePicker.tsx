@@ -1,8 +1,7 @@
-import { distanceKm } from '@bookstore/domain/geo';
-import { intlTags } from '@bookstore/domain/locales';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { type ReactNode, useEffect, useState } from 'react';
 
+import { nearestFirst } from '@/features/stores/queries';
 import { useI18n } from '@/i18n/use-i18n';
 import { usePosition } from '@/platform/location';
 import { Banner } from '@/ui/Banner';
@@ -10,10 +9,10 @@ import { Button } from '@/ui/Button';
 import { Column } from '@/ui/layout';
 import { OptionCard } from '@/ui/OptionCard';
 
-import type { Shelf } from './shelves';
+import type { Shelves } from './shelves';
 
 interface Props {
-  shelves: Shelf[];
+  shelves: Shelves;
   chosenId: string | null;
   onChoose: (storeId: string) => void;
 }
@@ -23,10 +22,8 @@ export function StorePicker({ shelves, chosenId, onChoose }: Props): ReactNode {
   const { position, status, request } = usePosition();
   const [wantsNearest, setWantsNearest] = useState(false);
 
-  const rows = shelves
-    .map((shelf) => ({ ...shelf, km: position ? distanceKm(position, shelf.store) : 0 }))
-    .sort((a, b) => a.km - b.km || a.store.name.localeCompare(b.store.name, intlTags[locale]));
-  const nearestId = position && rows[0]?.store.id;
+  const stores = nearestFirst(shelves.stores, position, locale);
+  const nearestId = position && stores[0]?.id;
 
   useEffect(() => {
     if (wantsNearest && nearestId) onChoose(nearestId);
@@ -46,12 +43,12 @@ export function StorePicker({ shelves, chosenId, onChoose }: Props): ReactNode {
       />
       {wantsNearest && status === 'denied' && <Banner text={t('wishlist.store.noLocation')} />}
       <Column role="radiogroup" aria-label={t('wishlist.store.title')} gap="sm">
-        {rows.map(({ store, bookIds, km }) => (
+        {stores.map((store) => (
           <OptionCard
             key={store.id}
             title={store.name}
-            detail={t('wishlist.store.onShelf', { count: bookIds.length })}
-            trailing={position ? distance(km) : undefined}
+            detail={t('wishlist.store.onShelf', { count: shelves.booksIn(store.id).length })}
+            trailing={store.km === null ? undefined : distance(store.km)}
             selected={store.id === chosenId}
             onPress={() => onChoose(store.id)}
           />

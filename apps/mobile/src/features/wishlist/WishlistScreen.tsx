@@ -47,7 +47,8 @@ function Wishes({ wishes }: { wishes: Wish[] }): ReactNode {
   const [isPickingStore, setPickingStore] = useState(false);
   const [alertFor, setAlertFor] = useState<Wish | null>(null);
   const shelves = useShelves(isPickingStore || storeId !== null);
-  const shelf = shelves.data?.find(({ store }) => store.id === storeId);
+  const store = shelves.data?.stores.find(({ id }) => id === storeId);
+  const onShelf = store && shelves.data?.booksIn(store.id);
   const pickStore = (): void => setPickingStore(true);
 
   function chooseStore(id: string): void {
@@ -58,17 +59,17 @@ function Wishes({ wishes }: { wishes: Wish[] }): ReactNode {
   return (
     <>
       <ChipRow>
-        <Chip role="button" label={t('common.all')} selected={!shelf} onPress={() => setStoreId(null)} />
+        <Chip role="button" label={t('common.all')} selected={!store} onPress={() => setStoreId(null)} />
         <Chip
           role="button"
           icon={Store}
-          label={shelf?.store.name ?? t('wishlist.store.chip')}
-          selected={!!shelf}
+          label={store?.name ?? t('wishlist.store.chip')}
+          selected={!!store}
           onPress={pickStore}
         />
       </ChipRow>
       <List
-        items={shelf ? wishes.filter(({ book }) => shelf.bookIds.includes(book.id)) : wishes}
+        items={onShelf ? wishes.filter(({ book }) => onShelf.includes(book.id)) : wishes}
         keyOf={({ book }) => book.id}
         renderItem={(wish) => <WishRow wish={wish} onSetAlert={setAlertFor} />}
         empty={

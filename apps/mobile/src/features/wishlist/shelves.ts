@@ -1,27 +1,29 @@
-import { listStores, type Store } from '@bookstore/domain/api/stores';
 import { listWishesOnShelves } from '@bookstore/domain/api/wishlist';
+import type { Store } from '@bookstore/domain/api/stores';
 
 import { useApiQuery } from '@/api/queries';
+import { useStores } from '@/features/stores/queries';
 
-export interface Shelf {
-  store: Store;
-  /** The customer's wished books that the store has. */
-  bookIds: string[];
+export interface Shelves {
+  stores: Store[];
+  /** The customer's wished books that a store has. */
+  booksIn: (storeId: string) => string[];
 }
 
 interface ShelvesQuery {
-  data: Shelf[] | undefined;
+  data: Shelves | undefined;
   error: unknown;
   refetch: () => Promise<unknown>;
 }
 
-/** Every store's shelf, so that choosing one, or the nearest, sends the shop nothing. */
+/** Every store's shelf, so that choosing one, or the nearest, tells the shop nothing. */
 export function useShelves(enabled: boolean): ShelvesQuery {
-  const stores = useApiQuery(listStores, {}, { persist: true, enabled });
+  const stores = useStores({ enabled });
   const shelves = useApiQuery(listWishesOnShelves, {}, { persist: true, enabled, staleTime: 0 });
-  const bookIds = shelves.data && new Map(shelves.data.items.map((shelf) => [shelf.storeId, shelf.bookIds]));
+  const booksIn = (id: string): string[] =>
+    shelves.data?.items.find(({ storeId }) => storeId === id)?.bookIds ?? [];
   return {
-    data: bookIds && stores.data?.items.map((store) => ({ store, bookIds: bookIds.get(store.id) ?? [] })),
+    data: stores.data && shelves.data && { stores: stores.data, booksIn },
     error: stores.error ?? shelves.error,
     refetch: () => Promise.all([stores.refetch(), shelves.refetch()]),
   };

@@ -1,5 +1,12 @@
-import { deleteAccount, exportMyData, getProfile, updateProfile } from '@bookstore/domain/api/account';
+import {
+  deleteAccount,
+  exportMyData,
+  getProfile,
+  type Profile,
+  updateProfile,
+} from '@bookstore/domain/api/account';
 
+import type { Database } from '../../database/database';
 import type { Feature } from '../../feature';
 import { route, routeInSteps } from '../../http/route';
 import { closeAccount } from './close-account';
@@ -15,11 +22,13 @@ const PROFILE = [
   'notifyAtNight',
 ] as const;
 
+function profileOf(db: Database, id: string): Promise<Profile> {
+  return db.selectFrom('customers').select(PROFILE).where('id', '=', id).executeTakeFirstOrThrow();
+}
+
 export const account: Feature = {
   routes: [
-    route(getProfile, ({ db, customerId }) =>
-      db.selectFrom('customers').select(PROFILE).where('id', '=', customerId).executeTakeFirstOrThrow(),
-    ),
+    route(getProfile, ({ db, customerId }) => profileOf(db, customerId)),
 
     route(updateProfile, ({ db, customerId, body }) =>
       db
@@ -30,20 +39,19 @@ export const account: Feature = {
         .executeTakeFirstOrThrow(),
     ),
 
-    route(exportMyData, async ({ db }) => ({ exportedAt: new Date(), data: await personalData(db) }), {
-      allowance: { most: 10, perSeconds: 3600 },
-    }),
+    routeInSteps(
+      exportMyData,
+      async ({ shop, transact, customerId }) => {
+        const profile = await transact((db) => profileOf(db, customerId));
+        return { exportedAt: new Date(), data: await personalData(shop.db, profile.id) };
+      },
+      { allowance: { most: 10, perSeconds: 3600 } },
+    ),
 
     routeInSteps(
       deleteAccount,
       async ({ shop, transact, customerId, body }) => {
-        const customer = await transact((db) =>
-          db
-            .selectFrom('customers')
-            .select(['id', 'email'])
-            .where('id', '=', customerId)
-            .executeTakeFirstOrThrow(),
-        );
+        const customer = await transact((db) => profileOf(db, customerId));
         await closeAccount(shop, customer, body.password);
       },
       // Whoever holds an unlocked phone must not be able to guess the password here.

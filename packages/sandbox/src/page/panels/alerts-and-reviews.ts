@@ -1,3 +1,8 @@
 import type { Panel } from '../panel';
+import { alertsPanel } from './alerts';
+import { reviewsPanel } from './reviews';
 
-export const alertsAndReviewsPanel: Panel = { cards: [] };
+export const alertsAndReviewsPanel: Panel = {
+  cards: [...alertsPanel.cards, ...reviewsPanel.cards],
+  actions: { ...alertsPanel.actions, ...reviewsPanel.actions },
+};
