@@ -30,6 +30,8 @@ comment on column shop.alerts.price_cents is 'The price that a discount alert an
 comment on column shop.alerts.stock_qty is 'The copies that a stock alert announced.';
 
 create unique index alerts_once_an_offer on shop.alerts (offer_id, customer_id) where offer_id is not null;
+create index alerts_by_book on shop.alerts (book_id) where book_id is not null;
+create index alerts_by_order on shop.alerts (order_id) where order_id is not null;
 create index alerts_by_age on shop.alerts using brin (created_at);
 create index alerts_awaiting_push on shop.alerts (id) where awaits_push;
 

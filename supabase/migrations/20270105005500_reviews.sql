@@ -37,6 +37,7 @@ comment on column shop.reviews.customer_id is 'Null, like the author''s key and 
 comment on column shop.reviews.created_at is 'When its present text was written.';
 
 create index reviews_published on shop.reviews (work_id, created_at desc, id desc) where status = 'published';
+create index reviews_by_book on shop.reviews (book_id);
 create index reviews_pending on shop.reviews (number) where status = 'pending';
 
 alter table shop.reviews enable row level security;

@@ -1,6 +1,7 @@
 import type { Alert, PushData } from './api/alerts';
 import { inLocale, type Locale, type Localised } from './locales';
 import { formatMoney } from './money';
+import { orderHeadline } from './order-news';
 
 export type AlertFacts = Omit<Alert, 'id' | 'book' | 'createdAt' | 'isRead'>;
 
@@ -64,7 +65,7 @@ function clip(text: string): string {
 
 export function alertNews(alert: AlertFacts, locale: Locale): News {
   const words = wordings[locale];
-  const { kind, orderNumber } = alert;
+  const { kind, orderEvent, orderNumber } = alert;
   const aboutBook = (title: string): News => ({
     title,
     body: clip(alert.bookTitle ?? ''),
@@ -86,7 +87,7 @@ export function alertNews(alert: AlertFacts, locale: Locale): News {
       };
     case 'order':
       return {
-        title: words.order,
+        title: orderHeadline(orderEvent ?? 'paid', locale),
         body: `${words.order} ${orderNumber}`,
         data: { kind, orderId: alert.orderId ?? undefined },
       };

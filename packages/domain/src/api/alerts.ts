@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { orderNewsKinds } from '../order-news';
 import { bookSchema } from './catalogue';
 import { endpoint } from './endpoint';
 import { cents, id, instant, pageOf, pageQuery, staffText } from './fields';
@@ -25,7 +26,7 @@ const alertSchema = z
     percentOff: z.int().nullable(),
     orderId: id.nullable(),
     orderNumber: z.int().nullable(),
-    orderEvent: z.string().nullable(),
+    orderEvent: z.enum(orderNewsKinds).nullable(),
     createdAt: instant,
     isRead: z.boolean(),
   })

@@ -12,7 +12,7 @@ const PERSONAL_TABLES = [
   'review_reports',
   'author_blocks',
   'feedback',
-  'mails',
+  'mail_outbox',
   'entitlements',
   'purchase_intents',
   'store_purchases',
