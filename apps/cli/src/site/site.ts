@@ -3,10 +3,9 @@ import { join } from 'node:path';
 
 import { settingsSchema } from '@bookstore/api/settings';
 
+import { brand } from '@bookstore/domain/brand';
 import { API_PATH } from '@bookstore/domain/hosting';
 import { z } from 'zod';
-
-import brand from '../../../../packages/domain/src/brand.json' with { type: 'json' };
 
 /** The web build lists here the hashes of its inline scripts: a `srcdoc` frame inherits the app's policy. */
 export const INLINE_SCRIPTS_FILE = 'inline-scripts.json';

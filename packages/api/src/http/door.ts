@@ -23,12 +23,18 @@ const REPLY_HEADERS = Object.entries({
   'x-content-type-options': 'nosniff',
 });
 
-const limitBody = bodyLimit({
-  maxSize: MAX_BODY_BYTES,
-  onError() {
-    throw new Refusal('too_large', { detail: `A body may have up to ${MAX_BODY_BYTES} bytes.` });
-  },
-});
+function refuseAsTooLarge(): never {
+  throw new Refusal('too_large', { detail: `A body may have up to ${MAX_BODY_BYTES} bytes.` });
+}
+
+const countStream = bodyLimit({ maxSize: MAX_BODY_BYTES, onError: refuseAsTooLarge });
+
+/** A declared length is judged without opening the body, which is quicker and leaves the connection usable. */
+async function limitBody(context: Context): Promise<void> {
+  const length = context.req.header('content-length');
+  if (length === undefined) await countStream(context, () => Promise.resolve());
+  else if (Number(length) > MAX_BODY_BYTES) refuseAsTooLarge();
+}
 
 function refuseOldApp(version: string | undefined, minimum: string | undefined): void {
   if (version && minimum && validate(version) && compare(version, minimum, '<')) {
@@ -57,7 +63,7 @@ export function door(
     try {
       if (shouldShed(importance, shop.queues)) return BUSY.toResponse();
       refuseOldApp(context.req.header('x-app-version'), settings.MIN_APP_VERSION);
-      if (context.req.method !== 'GET') await limitBody(context, () => Promise.resolve());
+      if (context.req.method !== 'GET') await limitBody(context);
       return await respond(context, shop);
     } catch (cause) {
       if (!(cause instanceof Refusal)) log.error('request_failed', cause, { requestId, route });
