@@ -29,7 +29,7 @@ export interface RawInput {
   body?: unknown;
 }
 
-function pathOf(endpoint: Endpoint, { params = {}, query = {} }: RawInput): string {
+export function pathOf(endpoint: Endpoint, { params = {}, query = {} }: RawInput): string {
   const path = endpoint.path.replace(/\{(\w+)\}/g, (_, name) => encodeURIComponent(String(params[name])));
   const given = Object.entries(query).filter(([, value]) => value !== undefined);
   return given.length
