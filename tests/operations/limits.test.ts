@@ -22,7 +22,11 @@ test.each([
 
 test('a body of undeclared length is cut off at the limit', async () => {
   const body = new Blob([' '.repeat(MAX_BODY_BYTES + 1)]).stream();
-  const response = await shop.guest.fetch('/feedback', { method: 'POST', body, duplex: 'half' } as RequestInit);
+  const response = await shop.guest.fetch('/feedback', {
+    method: 'POST',
+    body,
+    duplex: 'half',
+  } as RequestInit);
   expect(response.status).toBe(413);
 });
 
@@ -30,8 +34,15 @@ test('a forged forwarding header lifts no limit, and customers at that address a
   const replies: Response[] = [];
   for (let attempt = 1; attempt <= 11; attempt++) {
     const forged = `198.51.100.${attempt}`;
-    const headers = { 'x-forwarded-for': forged, 'x-real-ip': forged, 'cf-connecting-ip': forged, forwarded: `for=${forged}` };
-    replies.push(await shop.guest.fetch('/feedback', { method: 'POST', headers, body: JSON.stringify(feedback) }));
+    const headers = {
+      'x-forwarded-for': forged,
+      'x-real-ip': forged,
+      'cf-connecting-ip': forged,
+      forwarded: `for=${forged}`,
+    };
+    replies.push(
+      await shop.guest.fetch('/feedback', { method: 'POST', headers, body: JSON.stringify(feedback) }),
+    );
   }
   expect(replies.map(({ ok }) => ok)).toEqual([...Array(10).fill(true), false]);
   expect(replies.at(-1)!.status).toBe(429);
@@ -43,14 +54,21 @@ test('a forged forwarding header lifts no limit, and customers at that address a
 });
 
 test('a web app on another origin may call the API and read its refusals', async () => {
-  const asking = { origin: 'https://books.example', 'access-control-request-method': 'PUT', 'access-control-request-headers': 'authorization,apikey' };
+  const asking = {
+    origin: 'https://books.example',
+    'access-control-request-method': 'PUT',
+    'access-control-request-headers': 'authorization,apikey',
+  };
   const preflight = await shop.guest.fetch('/devices', { method: 'OPTIONS', headers: asking });
   expect(preflight.headers.get('access-control-allow-headers')).toBe('authorization,apikey');
   expect(preflight.headers.get('access-control-allow-methods')).toContain('PUT');
 
   const refusal = await shop.guest.fetch('/no-such-route');
   expect(await refusal.json()).toMatchObject({ code: 'not_found' });
-  expect(Object.fromEntries(refusal.headers)).toMatchObject({ 'access-control-allow-origin': '*', 'x-content-type-options': 'nosniff' });
+  expect(Object.fromEntries(refusal.headers)).toMatchObject({
+    'access-control-allow-origin': '*',
+    'x-content-type-options': 'nosniff',
+  });
 });
 
 test("a proxy's request id is kept, and anything else is replaced", async () => {
@@ -62,11 +80,15 @@ test("a proxy's request id is kept, and anything else is replaced", async () => 
 
 test('metrics need the token, and show latency, refusals and waiting work', async () => {
   expect((await shop.guest.fetch('/metrics')).status).toBe(401);
-  expect((await shop.guest.fetch('/metrics', { headers: { authorization: 'Bearer guess' } })).status).toBe(401);
+  expect((await shop.guest.fetch('/metrics', { headers: { authorization: 'Bearer guess' } })).status).toBe(
+    401,
+  );
 
   await shop.guest.refusal(getBook, { params: { id: crypto.randomUUID() } });
   await shop.db.deleteFrom('mailOutbox').execute();
-  await shop.sql(`insert into shop.mail_outbox (recipient, subject, body, due_at) values ('a@example.com', 's', 'b', now() - interval '1 hour')`);
+  await shop.sql(
+    `insert into shop.mail_outbox (recipient, subject, body, due_at) values ('a@example.com', 's', 'b', now() - interval '1 hour')`,
+  );
 
   const metrics = await scrape(shop.url, shop.settings.METRICS_TOKEN);
   expect(metrics).toMatchObject({

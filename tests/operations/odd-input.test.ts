@@ -15,14 +15,20 @@ const shop = await startTestShop();
 afterAll(shop.close);
 
 const customer = await shop.signUp();
-const books = [await shop.addBook(), await shop.addBook({ format: 'ebook' }), await shop.addBook({ stockQty: 0 })];
+const books = [
+  await shop.addBook(),
+  await shop.addBook({ format: 'ebook' }),
+  await shop.addBook({ stockQty: 0 }),
+];
 const store = await shop.db.selectFrom('stores').select('id').executeTakeFirstOrThrow();
 const ids = { bookId: books.map(({ id }) => id), storeId: [store.id] };
 
 const endpoints = features.flatMap(({ routes }) => routes.map(({ endpoint }) => endpoint));
 
 function addressOf({ path }: Endpoint, params: unknown, query: unknown): string {
-  const search = Object.entries(query ?? {}).slice(0, 20).map(([name, value]) => `${urlPart(name)}=${urlPart(value)}`);
+  const search = Object.entries(query ?? {})
+    .slice(0, 20)
+    .map(([name, value]) => `${urlPart(name)}=${urlPart(value)}`);
   return `${path.replace(/\{(\w+)\}/g, (_, name) => urlPart(Object(params)[name]))}?${search.join('&')}`;
 }
 

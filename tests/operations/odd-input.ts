@@ -6,21 +6,43 @@ type JsonSchema = z.core.JSONSchema.JSONSchema;
 const encoded = (value: unknown): string => Buffer.from(JSON.stringify(value)).toString('base64url');
 
 const ODD_TEXT = [
-  ...['', ' ', '\0', 'a\0b', '\ud800', 'a\udfffb', '\u202e\u0301', '😀'.repeat(40), '\r\nX-Injected: 1', 'ﷺ'.repeat(90)],
+  ...[
+    '',
+    ' ',
+    '\0',
+    'a\0b',
+    '\ud800',
+    'a\udfffb',
+    '\u202e\u0301',
+    '😀'.repeat(40),
+    '\r\nX-Injected: 1',
+    'ﷺ'.repeat(90),
+  ],
   ...["'; select 1; --", '%_\\', '{"a"', '<b>', '__proto__', 'constructor', '*:& |!(', 'x'.repeat(3000)],
-  ...['0000-01-01T00:00:00Z', '9999-12-31T23:59:59-23:59', '2026-02-30', '00000000-0000-0000-0000-000000000000'],
+  ...[
+    '0000-01-01T00:00:00Z',
+    '9999-12-31T23:59:59-23:59',
+    '2026-02-30',
+    '00000000-0000-0000-0000-000000000000',
+  ],
 ];
 const ODD_NUMBERS = [0, -1, 0.5, 5e-324, 2 ** 15, 2 ** 31, -(2 ** 31) - 1, 2 ** 53 - 1, 2 ** 63, 1e308];
 const ODD_SHAPES = [null, true, [], {}, [[]], [null], { length: 1e9 }, JSON.parse('{"__proto__":{"x":1}}')];
 
 const oddValue = fc.constantFrom<unknown>(...ODD_TEXT, ...ODD_NUMBERS, ...ODD_SHAPES, undefined);
-const oddCursor = fc.oneof(oddValue, fc.array(oddValue, { minLength: 1, maxLength: 3 })).map((value) => encoded(value ?? null));
+const oddCursor = fc
+  .oneof(oddValue, fc.array(oddValue, { minLength: 1, maxLength: 3 }))
+  .map((value) => encoded(value ?? null));
 
 function text(schema: JsonSchema, ids: string[]): fc.Arbitrary<unknown> {
   if (schema.format === 'uuid') return fc.constantFrom(...ids);
-  if (schema.format === 'date-time') return fc.date({ noInvalidDate: true, min: new Date(0), max: new Date(4e12) }).map((date) => date.toISOString());
+  if (schema.format === 'date-time')
+    return fc
+      .date({ noInvalidDate: true, min: new Date(0), max: new Date(4e12) })
+      .map((date) => date.toISOString());
   if (schema.format === 'email') return fc.constant('mari@example.com');
-  if (schema.pattern && !/\(\?[=!<]/.test(schema.pattern)) return fc.stringMatching(new RegExp(schema.pattern));
+  if (schema.pattern && !/\(\?[=!<]/.test(schema.pattern))
+    return fc.stringMatching(new RegExp(schema.pattern));
   const { minLength = 1, maxLength = 40 } = schema;
   return fc.oneof(fc.string({ minLength, maxLength }), fc.string({ unit: 'binary', minLength, maxLength }));
 }
@@ -40,7 +62,16 @@ function fitting(schema: JsonSchema, name: string, ids: Record<string, string[]>
     case 'array': {
       const item = inner(schema.items ?? {});
       const tooMany = item.map((value) => Array(Math.min((schema.maxItems ?? 500) + 1, 501)).fill(value));
-      return fc.oneof({ arbitrary: fc.array(item, { minLength: schema.minItems ?? 0, maxLength: (schema.minItems ?? 0) + 2 }), weight: 9 }, tooMany);
+      return fc.oneof(
+        {
+          arbitrary: fc.array(item, {
+            minLength: schema.minItems ?? 0,
+            maxLength: (schema.minItems ?? 0) + 2,
+          }),
+          weight: 9,
+        },
+        tooMany,
+      );
     }
     case 'integer':
     case 'number': {
@@ -61,7 +92,10 @@ function nearlyValid(schema: JsonSchema, name: string, ids: Record<string, strin
 }
 
 /** Input for one part of a request. `ids` gives rows that exist, by the name of the field that takes them. */
-export function inputFor(schema: z.ZodType | undefined, ids: Record<string, string[]>): fc.Arbitrary<unknown> {
+export function inputFor(
+  schema: z.ZodType | undefined,
+  ids: Record<string, string[]>,
+): fc.Arbitrary<unknown> {
   if (!schema) return fc.constant(undefined);
   return nearlyValid(z.toJSONSchema(schema, { io: 'input', unrepresentable: 'any' }), '', ids);
 }
@@ -69,7 +103,16 @@ export function inputFor(schema: z.ZodType | undefined, ids: Record<string, stri
 /** Percent-encodes as a careless client would: half a surrogate pair becomes bytes that are not UTF-8. */
 export function urlPart(value: unknown): string {
   const written = typeof value === 'string' ? value : String(JSON.stringify(value));
-  return [...written.slice(0, 3000)].map((character) => (/\p{Surrogate}/u.test(character) ? '%ED%A0%80' : encodeURIComponent(character))).join('');
+  return [...written.slice(0, 3000)]
+    .map((character) => (/\p{Surrogate}/u.test(character) ? '%ED%A0%80' : encodeURIComponent(character)))
+    .join('');
 }
 
-export const MALFORMED_BODIES = ['', '{', '\ufeff{}', '{"a":1e999}', '['.repeat(50_000) + ']'.repeat(50_000), new Uint8Array([0xff, 0xfe, 0])];
+export const MALFORMED_BODIES = [
+  '',
+  '{',
+  '\ufeff{}',
+  '{"a":1e999}',
+  '['.repeat(50_000) + ']'.repeat(50_000),
+  new Uint8Array([0xff, 0xfe, 0]),
+];

@@ -26,7 +26,11 @@ async function serve(env?: Record<string, string>) {
 }
 
 test('serve lists everything that is wrong with its settings at once', async () => {
-  const env = { DATABASE_URL: 'mysql://db', SUPABASE_PUBLISHABLE_KEY: 'sb_secret_hunter2', MAPBOX_TOKEN: 'sk.hunter2' };
+  const env = {
+    DATABASE_URL: 'mysql://db',
+    SUPABASE_PUBLISHABLE_KEY: 'sb_secret_hunter2',
+    MAPBOX_TOKEN: 'sk.hunter2',
+  };
   const { code, stderr } = await runBookstore(SERVE, { env });
   expect(code).toBe(1);
   for (const name of [...Object.keys(env), 'PUBLIC_URL', 'ADYEN_API_KEY', 'STORAGE_PRIVATE_BUCKET']) {
@@ -45,14 +49,20 @@ test("serve refuses a sandbox's secrets", async () => {
 
 test('serve logs JSON with nothing personal, and finishes its requests before it stops', async () => {
   const server = await serve({ PUBLIC_URL: 'https://books.example' });
-  expect(await (await fetch(`${server.url}/config.json`)).json()).toMatchObject({ supabaseUrl: shop.url, apiUrl: `https://books.example${API_PATH}` });
+  expect(await (await fetch(`${server.url}/config.json`)).json()).toMatchObject({
+    supabaseUrl: shop.url,
+    apiUrl: `https://books.example${API_PATH}`,
+  });
 
   const { token, email } = await shop.signUp();
   await server.guest.fetch(`/search?q=${email}`, { headers: { authorization: `Bearer ${token}` } });
 
   const [reply, exitCode] = await withClient(shop.databaseUrl, async (client) => {
     await client.query('begin; lock shop.feedback');
-    const inFlight = server.guest.fetch('/feedback', { method: 'POST', body: '{"topic":"app","text":"Private words"}' });
+    const inFlight = server.guest.fetch('/feedback', {
+      method: 'POST',
+      body: '{"topic":"app","text":"Private words"}',
+    });
     await expect.poll(() => shop.sql(`select from pg_locks where not granted`)).toHaveLength(1);
     const stopping = server.stop();
     await expect.poll(() => isListening(Number(new URL(server.url).port))).toBe(false);
@@ -61,10 +71,17 @@ test('serve logs JSON with nothing personal, and finishes its requests before it
   });
   expect([reply.ok, exitCode]).toEqual([true, 0]);
 
-  const lines = server.output().trim().split('\n').map((line) => JSON.parse(line));
-  expect(lines).toContainEqual(expect.objectContaining({ route: 'POST /feedback', requestId: reply.headers.get('x-request-id') }));
+  const lines = server
+    .output()
+    .trim()
+    .split('\n')
+    .map((line) => JSON.parse(line));
+  expect(lines).toContainEqual(
+    expect.objectContaining({ route: 'POST /feedback', requestId: reply.headers.get('x-request-id') }),
+  );
   expect(lines).toContainEqual(expect.objectContaining({ route: 'GET /search', status: 200 }));
-  for (const secret of [email, token, 'Private words', 'sandbox_']) expect(server.output()).not.toContain(secret);
+  for (const secret of [email, token, 'Private words', 'sandbox_'])
+    expect(server.output()).not.toContain(secret);
 });
 
 test('the catalogue can be read from a streaming replica', async () => {
@@ -75,7 +92,9 @@ test('the catalogue can be read from a streaming replica', async () => {
   const replica = await startPostgres(cluster, { disposable: true });
   onTestFinished(replica.stop);
 
-  const CATALOGUE_DATABASE_URL = Object.assign(new URL(shop.settings.CATALOGUE_DATABASE_URL!), { port: replica.port }).href;
+  const CATALOGUE_DATABASE_URL = Object.assign(new URL(shop.settings.CATALOGUE_DATABASE_URL!), {
+    port: replica.port,
+  }).href;
   const { guest } = await serve({ CATALOGUE_DATABASE_URL });
   const { id } = await shop.addBook({ title: 'Kevade' });
   await expect.poll(() => guest.call(getBook, { params: { id } })).toMatchObject({ title: 'Kevade' });
@@ -88,7 +107,10 @@ test('the catalogue can be read from a streaming replica', async () => {
 });
 
 test('doctor passes a sound shop, and names what is broken', async () => {
-  expect(await shop.bookstore('doctor')).toMatchObject({ code: 0, stdout: expect.stringContaining('ok      Adyen') });
+  expect(await shop.bookstore('doctor')).toMatchObject({
+    code: 0,
+    stdout: expect.stringContaining('ok      Adyen'),
+  });
 
   Object.assign(shop.faults, { adyen: { kind: 'down' }, storage: { kind: 'nonsense' } });
   onTestFinished(() => void Object.assign(shop.faults, { adyen: null, storage: null }));
@@ -100,7 +122,12 @@ test('doctor passes a sound shop, and names what is broken', async () => {
 test('an older program refuses a newer database', async () => {
   await shop.sql(`insert into supabase_migrations.schema_migrations (version) values ('29990101000000')`);
   const env = { DATABASE_URL: shop.databaseUrl };
-  const outcomes = await Promise.all([shop.bookstore(...SERVE), runBookstore(['migrate'], { env }), runBookstore(['export'], { env })]);
-  const stderr = 'The database is newer than this program (it has migration 29990101000000); upgrade bookstore.\n';
+  const outcomes = await Promise.all([
+    shop.bookstore(...SERVE),
+    runBookstore(['migrate'], { env }),
+    runBookstore(['export'], { env }),
+  ]);
+  const stderr =
+    'The database is newer than this program (it has migration 29990101000000); upgrade bookstore.\n';
   expect(outcomes).toEqual(Array(3).fill({ code: 1, stdout: '', stderr }));
 });

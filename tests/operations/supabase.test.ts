@@ -20,7 +20,10 @@ const query = (url: string, text: string) =>
 async function newProject(name: string, setUp = ''): Promise<string> {
   const named = (url: string): string => Object.assign(new URL(url), { pathname: name }).href;
   await query(shop.superuserUrl, `create database ${name} owner postgres`);
-  const authFunctions = await query(shop.superuserUrl, `select pg_get_functiondef(oid) from pg_proc where pronamespace = 'auth'::regnamespace`);
+  const authFunctions = await query(
+    shop.superuserUrl,
+    `select pg_get_functiondef(oid) from pg_proc where pronamespace = 'auth'::regnamespace`,
+  );
   await query(
     named(shop.superuserUrl),
     `create schema auth;
@@ -44,20 +47,26 @@ const PRIVILEGES = `
 
 test('the migrations give the same privileges under the old default grants as under the new', async () => {
   const grantEverything = ['tables', 'functions', 'sequences'].map(
-    (kind) => `alter default privileges for role postgres in schema public grant all on ${kind} to anon, authenticated, service_role;`,
+    (kind) =>
+      `alter default privileges for role postgres in schema public grant all on ${kind} to anon, authenticated, service_role;`,
   );
   const older = await newProject('older', grantEverything.join(''));
 
   // Two servers that are deployed together both run it.
   const outcomes = await Promise.all([migrate(older), migrate(older)]);
   expect(outcomes.map(({ stderr }) => stderr)).toEqual(['', '']);
-  expect(outcomes.flatMap(({ stdout }) => stdout.match(/^Applied/gm) ?? [])).toHaveLength(migrationVersions().length);
+  expect(outcomes.flatMap(({ stdout }) => stdout.match(/^Applied/gm) ?? [])).toHaveLength(
+    migrationVersions().length,
+  );
   expect(await query(older, PRIVILEGES)).toEqual(await query(shop.databaseUrl, PRIVILEGES));
 });
 
 test('migrate says so when Auth has not made its tables', async () => {
   const outcome = await migrate(await newProject('bare', 'drop table auth.users'));
-  expect(outcome).toMatchObject({ code: 1, stderr: 'The database has no auth.users: start Supabase Auth on it first.\n' });
+  expect(outcome).toMatchObject({
+    code: 1,
+    stderr: 'The database has no auth.users: start Supabase Auth on it first.\n',
+  });
 });
 
 test.each(Object.entries(linterRules))('the schema keeps linter rule %s', async (_rule, findings) => {
@@ -86,6 +95,9 @@ test("the schedule calls the function's jobs with the secret from Vault", async 
     ${schedule.replace(/^create extension .*$/gm, '')}`);
 
   expect(await shop.sql('select * from net.calls')).toEqual([
-    { url: `${shop.apiUrl}/jobs/run`, headers: expect.objectContaining({ Authorization: 'Bearer opensesame' }) },
+    {
+      url: `${shop.apiUrl}/jobs/run`,
+      headers: expect.objectContaining({ Authorization: 'Bearer opensesame' }),
+    },
   ]);
 });

@@ -16,10 +16,13 @@ const scratch = mkdtempSync(join(tmpdir(), 'bookstore-package-'));
 afterAll(() => rmSync(scratch, { recursive: true, force: true }));
 
 /** A user's shell, which the test run's own npm and Vitest have left no marks on. */
-const env = Object.fromEntries(Object.entries(process.env).filter(([name]) => !/^(npm_|VITEST|NODE_ENV$|INIT_CWD$)/.test(name)));
+const env = Object.fromEntries(
+  Object.entries(process.env).filter(([name]) => !/^(npm_|VITEST|NODE_ENV$|INIT_CWD$)/.test(name)),
+);
 
 const run = async (cwd: string, program: string, args: string[], settings = {}) =>
-  (await promisify(execFile)(program, args, { cwd, env: { ...env, ...settings }, maxBuffer: 2 ** 26 })).stdout;
+  (await promisify(execFile)(program, args, { cwd, env: { ...env, ...settings }, maxBuffer: 2 ** 26 }))
+    .stdout;
 
 async function install(name: string, source: string): Promise<[folder: string, command: string]> {
   const folder = join(scratch, name);
@@ -30,7 +33,9 @@ async function install(name: string, source: string): Promise<[folder: string, c
 }
 
 async function expectToRunTheShop(folder: string, command: string): Promise<void> {
-  const shop = await untilReady(spawn(command, ['start', '--empty', '--data', 'shop', '--port', '0'], { cwd: folder, env }));
+  const shop = await untilReady(
+    spawn(command, ['start', '--empty', '--data', 'shop', '--port', '0'], { cwd: folder, env }),
+  );
   onTestFinished(async () => void (await shop.stop()));
 
   const page = await (await fetch(`${shop.url}/books/any`)).text();
@@ -38,7 +43,10 @@ async function expectToRunTheShop(folder: string, command: string): Promise<void
   expect(script.headers.get('content-type')).toContain('javascript');
   expect((await fetch(`${shop.url}/sandbox`)).status).toBe(200);
 
-  writeFileSync(join(folder, 'books.csv'), 'isbn,title,authors,price,stock\n9780000000002,Kevade,Oskar Luts,12.95,3\n');
+  writeFileSync(
+    join(folder, 'books.csv'),
+    'isbn,title,authors,price,stock\n9780000000002,Kevade,Oskar Luts,12.95,3\n',
+  );
   await run(folder, command, ['import', 'books.csv', '--data', 'shop']);
   const found = await (await fetch(`${shop.url}${API_PATH}/search?q=kevade`)).json();
   expect(found.items).toMatchObject([{ title: 'Kevade', priceCents: 1295 }]);
@@ -46,7 +54,9 @@ async function expectToRunTheShop(folder: string, command: string): Promise<void
 }
 
 test('the packed file installs elsewhere, runs the shop and bundles it for Supabase', async () => {
-  const [{ filename }] = JSON.parse(await run(packageRoot, 'npm', ['pack', '--json', '--pack-destination', scratch]));
+  const [{ filename }] = JSON.parse(
+    await run(packageRoot, 'npm', ['pack', '--json', '--pack-destination', scratch]),
+  );
   const [folder, command] = await install('from-file', join(scratch, filename));
   await expectToRunTheShop(folder, command);
 
@@ -59,12 +69,18 @@ test('the packed file installs elsewhere, runs the shop and bundles it for Supab
     ANDROID_CERT_SHA256: fingerprint,
   });
   const read = (path: string): string => readFileSync(join(folder, 'out', path), 'utf8');
-  expect(JSON.parse(read('site/config.json'))).toEqual({ supabaseUrl: 'https://project.supabase.example', publishableKey: 'sb_publishable_example', sandbox: false });
+  expect(JSON.parse(read('site/config.json'))).toEqual({
+    supabaseUrl: 'https://project.supabase.example',
+    publishableKey: 'sb_publishable_example',
+    sandbox: false,
+  });
   expect(read('site/.well-known/apple-app-site-association')).toContain(`ABCDE12345.${brand.appId}`);
   expect(read('site/.well-known/assetlinks.json')).toContain(fingerprint);
   expect(read('site/_headers')).toMatch(/connect-src 'self' https:\/\/project\.supabase\.example /);
   expect(read('site/_redirects')).toContain('/index.html 200');
-  expect(readdirSync(join(folder, 'out/supabase/migrations'))).toEqual(readdirSync(join(packageRoot, 'supabase/migrations')));
+  expect(readdirSync(join(folder, 'out/supabase/migrations'))).toEqual(
+    readdirSync(join(packageRoot, 'supabase/migrations')),
+  );
 
   const code = read('supabase/functions/api/index.js');
   expect(code.length).toBeLessThan(20e6);

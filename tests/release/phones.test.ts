@@ -23,11 +23,13 @@ const STORE_BUILD = {
 
 async function expo(args: string[], settings: Record<string, string>): Promise<string> {
   const [node, command, { cwd, env }] = expoCommand(...args);
-  return (await promisify(execFile)(node, command, { cwd, env: { ...env, ...settings }, maxBuffer: 2 ** 26 })).stdout;
+  return (await promisify(execFile)(node, command, { cwd, env: { ...env, ...settings }, maxBuffer: 2 ** 26 }))
+    .stdout;
 }
 
 /** The configuration after every plugin has had its say. */
-const resolve = async (settings: Record<string, string>) => JSON.parse(await expo(['config', '--type', 'introspect', '--json'], settings));
+const resolve = async (settings: Record<string, string>) =>
+  JSON.parse(await expo(['config', '--type', 'introspect', '--json'], settings));
 
 const store = await resolve(STORE_BUILD);
 const { ios, android } = store._internal.modResults;
@@ -38,19 +40,33 @@ test('Android asks only for what the app uses, counting what its libraries add',
   const ofLibraries = Object.keys(dependencies)
     .map((name) => join('node_modules', name, 'android/src/main/AndroidManifest.xml'))
     .filter(existsSync)
-    .flatMap((manifest) => [...readFileSync(manifest, 'utf8').matchAll(/<uses-permission[^>]*android:name="([^"]+)"/g)])
+    .flatMap((manifest) => [
+      ...readFileSync(manifest, 'utf8').matchAll(/<uses-permission[^>]*android:name="([^"]+)"/g),
+    ])
     .map(([, name]) => name);
 
-  const asked = [...declared.map(({ $ }) => $['android:name']), ...ofLibraries].filter((name) => !removed.includes(name));
+  const asked = [...declared.map(({ $ }) => $['android:name']), ...ofLibraries].filter(
+    (name) => !removed.includes(name),
+  );
   expect([...new Set(asked.map((name) => name!.split('.').at(-1)))].sort()).toEqual([
-    'ACCESS_COARSE_LOCATION', 'ACCESS_FINE_LOCATION', 'ACCESS_NETWORK_STATE', 'ACCESS_WIFI_STATE', 'BILLING', 'CAMERA',
-    'HIGH_SAMPLING_RATE_SENSORS', 'INTERNET', 'POST_NOTIFICATIONS', 'VIBRATE',
+    'ACCESS_COARSE_LOCATION',
+    'ACCESS_FINE_LOCATION',
+    'ACCESS_NETWORK_STATE',
+    'ACCESS_WIFI_STATE',
+    'BILLING',
+    'CAMERA',
+    'HIGH_SAMPLING_RATE_SENSORS',
+    'INTERNET',
+    'POST_NOTIFICATIONS',
+    'VIBRATE',
   ]);
 });
 
 test('iOS asks only for the camera and the location, in three languages', () => {
   // The development client takes its own local-network text out again when Xcode builds a release.
-  const asked = Object.keys(ios.infoPlist).filter((key) => key.endsWith('UsageDescription') && !key.includes('LocalNetwork'));
+  const asked = Object.keys(ios.infoPlist).filter(
+    (key) => key.endsWith('UsageDescription') && !key.includes('LocalNetwork'),
+  );
   expect(asked.sort()).toEqual(['NSCameraUsageDescription', 'NSLocationWhenInUseUsageDescription']);
   for (const key of asked) {
     expect(new Set(locales.map((locale) => store.locales[locale].ios[key].trim())).size).toBe(locales.length);
@@ -90,6 +106,10 @@ test('both platforms compile to Hermes bytecode, with their settings and none of
 
     const { sources } = JSON.parse(readFileSync(`${path}.map`, 'utf8')) as { sources: string[] };
     expect(sources.some((source) => source.endsWith('src/App.tsx'))).toBe(true);
-    expect(sources.filter((source) => /apps\/mobile.*\.web\.|maplibre-gl|react-native-web\/|packages\/(api|sandbox|vendors)\//.test(source))).toEqual([]);
+    expect(
+      sources.filter((source) =>
+        /apps\/mobile.*\.web\.|maplibre-gl|react-native-web\/|packages\/(api|sandbox|vendors)\//.test(source),
+      ),
+    ).toEqual([]);
   }
 });

@@ -11,7 +11,8 @@ const [lost, restored] = [await startTestShop({ size: 'small' }), await startTes
 afterAll(lost.close);
 afterAll(restored.close);
 
-const tool = (name: string, ...args: string[]) => execFileSync(join(process.env.POSTGRES_TOOLS ?? '', name), args);
+const tool = (name: string, ...args: string[]) =>
+  execFileSync(join(process.env.POSTGRES_TOOLS ?? '', name), args);
 
 /** A digest of every row of every table, and who may use the table. */
 async function contents(shop: TestShop): Promise<Record<string, unknown>> {
@@ -21,7 +22,12 @@ async function contents(shop: TestShop): Promise<Record<string, unknown>> {
   );
   const digests: Record<string, unknown> = {};
   for (const { name, rights } of tables) {
-    digests[name] = [rights, await shop.sql(`select count(*), md5(string_agg(each_row::text, '' order by each_row::text)) from ${name} each_row`)];
+    digests[name] = [
+      rights,
+      await shop.sql(
+        `select count(*), md5(string_agg(each_row::text, '' order by each_row::text)) from ${name} each_row`,
+      ),
+    ];
   }
   return digests;
 }
@@ -32,7 +38,9 @@ test('a dump restores on another server, as the manual says, into a shop that wo
 
   // The new server has the roles, and an empty database.
   await withClient(restored.superuserUrl, (client) =>
-    client.query('set client_min_messages = error; drop schema shop, auth, extensions, supabase_migrations cascade'),
+    client.query(
+      'set client_min_messages = error; drop schema shop, auth, extensions, supabase_migrations cascade',
+    ),
   );
   tool('pg_restore', '--exit-on-error', '--dbname', restored.superuserUrl, dump);
 
@@ -49,5 +57,7 @@ test('a dump restores on another server, as the manual says, into a shop that wo
 
   // Triggers came back too: a new book is priced and found.
   await restored.addBook({ title: 'Taastatud varukoopia' });
-  expect((await (await restored.guest.fetch('/search?q=varukoopia')).json()).items).toMatchObject([{ priceCents: 1000 }]);
+  expect((await (await restored.guest.fetch('/search?q=varukoopia')).json()).items).toMatchObject([
+    { priceCents: 1000 },
+  ]);
 });

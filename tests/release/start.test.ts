@@ -24,11 +24,17 @@ async function ready(starting: Promise<Running>): Promise<Running> {
 }
 
 const start = (folder = data) => ready(startBookstore([...START, '--data', folder]));
-const postgresPort = () => Number(readFileSync(join(data, 'postgres', 'postmaster.pid'), 'utf8').split('\n')[3]);
-const titles = async ({ url }: Running) => (await (await fetch(`${url}${API_PATH}/search?q=kevade`)).json()).items;
+const postgresPort = () =>
+  Number(readFileSync(join(data, 'postgres', 'postmaster.pid'), 'utf8').split('\n')[3]);
+const titles = async ({ url }: Running) =>
+  (await (await fetch(`${url}${API_PATH}/search?q=kevade`)).json()).items;
 
 test('npm start takes paths from where the user stands, and leaves nothing running when npm is ended', async () => {
-  const shop = await ready(untilReady(spawn('npm', ['--prefix', packageRoot, 'start', '--', ...START, '--data', 'my shop'], { cwd: scratch })));
+  const shop = await ready(
+    untilReady(
+      spawn('npm', ['--prefix', packageRoot, 'start', '--', ...START, '--data', 'my shop'], { cwd: scratch }),
+    ),
+  );
   const ports = [Number(new URL(shop.url).port), postgresPort()];
   await shop.stop('SIGTERM');
   await expect.poll(() => Promise.all(ports.map(isListening))).toEqual([false, false]);
@@ -36,7 +42,9 @@ test('npm start takes paths from where the user stands, and leaves nothing runni
 
 test('a staff command works on a stopped shop, and its data is there at the next start', async () => {
   writeFileSync(join(scratch, 'books.csv'), 'isbn,title,price,stock\n9780000000002,Kevade,12.95,3\n');
-  expect(await runBookstore(['import', 'books.csv', '--data', data], { cwd: scratch })).toMatchObject({ code: 0 });
+  expect(await runBookstore(['import', 'books.csv', '--data', data], { cwd: scratch })).toMatchObject({
+    code: 0,
+  });
 
   const shop = await start();
   expect(await titles(shop)).toMatchObject([{ title: 'Kevade' }]);
