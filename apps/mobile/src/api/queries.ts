@@ -1,7 +1,7 @@
 import type { Endpoint, ReplyOf, RequestOf } from '@bookstore/domain/api/endpoint';
 import type { Page } from '@bookstore/domain/api/fields';
-import {
-  hashKey,
+import { NavigationContext } from '@react-navigation/native';
+import { hashKey,
   useInfiniteQuery,
   useQuery,
   type DataTag,
@@ -12,6 +12,7 @@ import {
   type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { use, useEffect } from 'react';
 import { z } from 'zod';
 
 import { currentAccount, useAccount } from '@/session/account';
@@ -65,6 +66,21 @@ function useMayAsk(endpoint: Endpoint): boolean {
   return useAccount() !== null || endpoint.access !== 'customer';
 }
 
+/** A screen stays mounted under the ones opened from it, so coming back to it has to renew what has gone stale. */
+function useRefetchOnReturn(queryKey: QueryKey, isWanted: boolean): void {
+  const navigation = use(NavigationContext);
+  const hash = hashKey(queryKey);
+  useEffect(() => {
+    if (!isWanted) return;
+    return navigation?.addListener('focus', () => {
+      const query = queryClient.getQueryCache().get(hash);
+      if (query?.isActive() && query.isStale()) {
+        void queryClient.refetchQueries({ predicate: (other) => other === query }, { cancelRefetch: false });
+      }
+    });
+  }, [navigation, hash, isWanted]);
+}
+
 /** An endpoint's query, for `queryClient`. A personal one is keyed by the account that is signed in now. */
 export function apiQuery<E extends Readable>(
   endpoint: E,
@@ -89,7 +105,8 @@ export function useApiQuery<E extends Readable, Data = ReplyOf<E>>(
 ): UseQueryResult<Data> {
   const mayAsk = useMayAsk(endpoint);
   const queryKey = keyOf(endpoint, input);
-  return useQuery<ReplyOf<E>, Error, Data>({
+  useRefetchOnReturn(queryKey, options.refetchOnWindowFocus !== false);
+return useQuery<ReplyOf<E>, Error, Data>({
     ...options,
     ...(persist && persistence<ReplyOf<E>>(endpoint, queryKey, () => endpoint.reply)),
     queryKey,

@@ -53,7 +53,7 @@ function createI18n(locale: Locale): I18n {
     return dateFormat(form).format(new Date(instant));
   };
   const time: I18n['time'] = (instant) =>
-    date(instant, { hour: '2-digit', minute: '2-digit', hour12: false });
+    date(instant, { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' });
 
   return {
     t,

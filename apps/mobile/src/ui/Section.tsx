@@ -19,20 +19,17 @@ interface Props {
 
 export function Section({ title, overline, onPress, action, children }: Props): ReactNode {
   const head = (
-    <Row gap="sm" align={overline ? 'flex-end' : 'center'}>
-      <Column gap="xs" grow>
+    <Column gap="xs">
         {!!overline && (
           <Text preset="overline" color="accent">
             {overline}
           </Text>
         )}
-        <Text preset="heading" heading={2}>
-          {title}
-        </Text>
-      </Column>
+        <Row gap="sm">
+<Text preset="heading" heading={2} style={{ flex: 1 }}>{title}</Text>
       {action}
       {onPress && <Icon icon={ChevronRight} color="muted" />}
-    </Row>
+    </Row></Column>
   );
 
   return (

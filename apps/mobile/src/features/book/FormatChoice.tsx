@@ -38,14 +38,14 @@ export function FormatChoice({ book, details, isLoading }: Props): ReactNode {
         {formats.map((format) => {
           const isChosen = format === book.format;
           const edition = isChosen ? book : other;
-          if (!edition) return isLoading && <View key={format} style={[styles.card, styles.pending]} />;
+          if (!edition) return isLoading && <View key={format} style={[styles.card, styles[format], styles.pending]} />;
           return (
             <Touchable
               key={format}
               role="radio"
               aria-checked={isChosen}
               onPress={() => switchEdition(edition)}
-              style={[styles.card, isChosen && styles.chosen]}
+              style={[styles.card, styles[format], isChosen && styles.chosen]}
             >
               <Text preset="caption" color="muted">
                 {t(`formats.${format}`)}
@@ -77,8 +77,7 @@ export function FormatChoice({ book, details, isLoading }: Props): ReactNode {
 
 const useStyles = makeStyles(({ colors }) => ({
   card: {
-    flexGrow: 1,
-    flexBasis: 128,
+    minWidth: 128, flexBasis: 0,
     gap: space.xxs,
     padding: space.md,
     borderRadius: radius.md,
@@ -86,6 +85,6 @@ const useStyles = makeStyles(({ colors }) => ({
     borderColor: colors.line,
     backgroundColor: colors.surface,
   },
-  chosen: { flexBasis: 140, flexGrow: 3, borderColor: colors.accent },
+  print: { flexGrow: 3 }, ebook: { flexGrow: 2 }, chosen: { borderColor: colors.accent },
   pending: { borderColor: colors.sunken, backgroundColor: colors.sunken },
 }));

@@ -2,6 +2,6 @@ import { defineStrings } from '@/i18n/define-strings';
 
 export const homeStrings = defineStrings({
   en: { scan: 'Scan', demo: 'Demo shop: prices and stories are invented.' },
-  et: { scan: 'Skanni', demo: 'Näidispood: hinnad ja lood on välja mõeldud.' },
+  et: { scan: 'Skanni', demo: 'Näidispood: hinnad ja lood pole päris.' },
   ru: { scan: 'Сканер', demo: 'Демо-магазин: цены и истории выдуманы.' },
 });

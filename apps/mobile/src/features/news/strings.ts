@@ -9,7 +9,7 @@ export const newsStrings = defineStrings({
     emptyMessage: 'Our editors are still reading.',
   },
   et: {
-    title: 'Raamatuuudised',
+    title: 'Raamatu-uudised',
     kinds: { news: 'Uudis', review: 'Arvustus' },
     books: 'Raamatud selles loos',
     empty: 'Uudiseid veel pole',

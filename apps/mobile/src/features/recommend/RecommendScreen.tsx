@@ -55,7 +55,8 @@ export function RecommendScreen(): ReactNode {
     genres: [...genres].sort().join(',') || undefined,
     ageBand,
   };
-  const query = useApiQuery(recommend, { query: wishes });
+  // A heart given from this list must not reshuffle it under the reader.
+const query = useApiQuery(recommend, { query: wishes }, { refetchOnWindowFocus: false });
   const items = query.data?.items ?? [];
 
   const close = (): void => setSheet(undefined);

@@ -18,7 +18,7 @@ import { shakeEnabled, showNewDeals, useShakeSeed } from './shake';
 export function ShakeScreen(): ReactNode {
   const { t } = useI18n();
   const seed = useShakeSeed();
-  const query = useApiQuery(shakeDeals, { query: { ...useLanguagesQuery(), seed } });
+  const query = useApiQuery(shakeDeals, { query: { ...useLanguagesQuery(), seed } }, { refetchOnWindowFocus: false });
   const hint = useStored(shakeEnabled) && (
     <Text preset="caption" color="muted">
       {t('shake.hint')}

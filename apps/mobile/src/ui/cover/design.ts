@@ -11,7 +11,7 @@ const FOREST = { ground: '#2F4A3C', ink: '#F4EBD7', motif: '#A9BF98', backdrop: 
 export const palettes: Palette[] = [
   FOREST,
   { ground: '#DBA440', ink: '#241C12', motif: '#F6E7C1', backdrop: '#F1E4C6' },
-  { ground: '#25201E', ink: '#F4EBD7', motif: '#C8553D', backdrop: '#E4DCD2' },
+  { ground: '#302A27', ink: '#F4EBD7', motif: '#C8553D', backdrop: '#E4DCD2' },
   { ground: '#8E2A35', ink: '#F9EDE2', motif: '#E9B3A0', backdrop: '#F0DAD3' },
   { ground: '#1F3A4D', ink: '#F4EBD7', motif: '#DBA440', backdrop: '#D5DFE4' },
   { ground: '#C8D6DD', ink: '#1C2B35', motif: '#4F7286', backdrop: '#E9E4D8' },
