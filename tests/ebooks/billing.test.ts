@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { intendPurchase, sendReceipt } from '@bookstore/domain/api/billing';
 import { downloadBook } from '@bookstore/domain/api/library';
 import { type AppStore, appStores } from '@bookstore/domain/ebooks';
-import { createAuthority, signAs } from '@bookstore/sandbox/stand-ins/app-store/authority';
+import { createAuthority, createRoot, signAs } from '@bookstore/sandbox/stand-ins/app-store/authority';
 import { grantBook, revokeGift, setTester, unmatchedPurchases } from '@bookstore/staff/ebooks/customers';
 import { replaceTiers } from '@bookstore/staff/ebooks/tiers';
 import { decodeJwt } from 'jose';
@@ -187,7 +187,7 @@ describe('the App Store', () => {
   test('a receipt or notification under another root is refused', async () => {
     const mari = await aBuyer();
     const { body } = await pay('app_store', mari.intentId);
-    const forger = await createAuthority();
+    const forger = await createAuthority(await createRoot());
     const { bundleId, environment } = decodeJwt(body.receipt);
     const receipt = await signAs(forger, decodeJwt(body.receipt));
 

@@ -7,12 +7,14 @@ import { queryClient } from '@/api/query-client';
 import { usePurchases } from '@/features/billing/buy';
 import { useTransfers } from '@/features/library/downloads';
 
+import type * as FileSystem from './__mocks__/expo-file-system';
+import type * as Iap from './__mocks__/expo-iap';
 import { anId } from './books';
 import { refuse, serve } from './fake-api';
 import { renderApp } from './render-app';
 
-export const { disk } = jest.requireMock<typeof import('./__mocks__/expo-file-system')>('expo-file-system');
-export const { store } = jest.requireMock<typeof import('./__mocks__/expo-iap')>('expo-iap');
+export const { disk } = require('expo-file-system') as typeof FileSystem;
+export const { store } = require('expo-iap') as typeof Iap;
 
 export const never = () => new Promise<never>(() => undefined);
 

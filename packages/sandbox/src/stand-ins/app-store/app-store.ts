@@ -3,7 +3,7 @@ import { exportPKCS8, exportSPKI, generateKeyPair, importSPKI, jwtVerify } from 
 import { z } from 'zod';
 
 import type { StandIn, StandInContext } from '../stand-in';
-import { createAuthority } from './authority';
+import { createAuthority, createRoot } from './authority';
 import { BUNDLE_ID, type Ledger, openLedger } from './ledger';
 import { sheetRoutes } from './sheet';
 
@@ -19,7 +19,7 @@ async function createApiKey(): Promise<{ privateKey: string; publicKey: string }
 }
 
 export async function startAppStore(context: StandInContext): Promise<StandIn & Ledger> {
-  const { value: authority } = await context.saved('authority', createAuthority);
+  const { value: authority } = await context.saved('authority', async () => createAuthority(await createRoot()));
   const { value: apiKey } = await context.saved('api-key', createApiKey);
   const ledger = await openLedger(context, authority);
   const publicKey = await importSPKI(apiKey.publicKey, 'ES256');

@@ -10,46 +10,60 @@ export interface Authority {
   leafKey: string;
 }
 
-/** Each option spoils the chain in one way, for testing a verifier. */
-interface Flaws {
-  expired?: 'leaf' | 'intermediate' | 'root';
-  unmarked?: 'leaf' | 'intermediate';
-  intermediateIsNoAuthority?: boolean;
+interface Holder {
+  name: string;
+  keys: CryptoKeyPair;
+  certificate: string;
 }
 
-export async function createAuthority(flaws: Flaws = {}): Promise<Authority> {
+interface Terms {
+  issuer?: Holder;
+  isAuthority?: boolean;
+  /** The id of Apple's extension for this kind of certificate. */
+  mark?: string;
+  notAfter?: Date;
+}
+
+async function issue(role: string, { issuer, isAuthority = false, mark, notAfter }: Terms): Promise<Holder> {
   // The polyfill must run first, and a bundler may reorder static imports.
   await import('reflect-metadata');
   const { BasicConstraintsExtension, Extension, X509CertificateGenerator } = await import('@peculiar/x509');
 
-  async function issue(
-    role: 'leaf' | 'intermediate' | 'root',
-    mark: string | null,
-    issuer?: { name: string; keys: CryptoKeyPair },
-  ): Promise<{ name: string; keys: CryptoKeyPair; certificate: string }> {
-    const name = `CN=Stand-in App Store ${role}`;
-    const curve = { name: 'ECDSA', namedCurve: role === 'leaf' ? 'P-256' : 'P-384' };
-    const keys = await crypto.subtle.generateKey(curve, true, ['sign', 'verify']);
-    const isAuthority = role === 'root' || (role === 'intermediate' && !flaws.intermediateIsNoAuthority);
-    const certificate = await X509CertificateGenerator.create({
-      subject: name,
-      issuer: issuer?.name ?? name,
-      publicKey: keys.publicKey,
-      signingKey: (issuer?.keys ?? keys).privateKey,
-      signingAlgorithm: { name: 'ECDSA', hash: 'SHA-384' },
-      notBefore: new Date(Date.now() - 2 * YEAR_MS),
-      notAfter: new Date(Date.now() + (flaws.expired === role ? -1 : 20) * YEAR_MS),
-      extensions: [
-        new BasicConstraintsExtension(isAuthority, undefined, true),
-        ...(mark && flaws.unmarked !== role ? [new Extension(mark, false, ASN1_NULL)] : []),
-      ],
-    });
-    return { name, keys, certificate: certificate.toString('base64') };
-  }
+  const name = `CN=Stand-in App Store ${role}`;
+  const curve = { name: 'ECDSA', namedCurve: role === 'leaf' ? 'P-256' : 'P-384' };
+  const keys = await crypto.subtle.generateKey(curve, true, ['sign', 'verify']);
+  const certificate = await X509CertificateGenerator.create({
+    subject: name,
+    issuer: issuer?.name ?? name,
+    publicKey: keys.publicKey,
+    signingKey: (issuer?.keys ?? keys).privateKey,
+    signingAlgorithm: { name: 'ECDSA', hash: 'SHA-384' },
+    notBefore: new Date(Date.now() - YEAR_MS),
+    notAfter: notAfter ?? new Date(Date.now() + 20 * YEAR_MS),
+    extensions: [
+      new BasicConstraintsExtension(isAuthority, undefined, true),
+      ...(mark ? [new Extension(mark, false, ASN1_NULL)] : []),
+    ],
+  });
+  return { name, keys, certificate: certificate.toString('base64') };
+}
 
-  const root = await issue('root', null);
-  const intermediate = await issue('intermediate', '1.2.840.113635.100.6.2.1', root);
-  const leaf = await issue('leaf', '1.2.840.113635.100.6.11.1', intermediate);
+export function createRoot(): Promise<Holder> {
+  return issue('root', { isAuthority: true });
+}
+
+/** `changes` spoil the chain, for testing a verifier. */
+export async function createAuthority(
+  root: Holder,
+  changes: { intermediate?: Terms; leaf?: Terms } = {},
+): Promise<Authority> {
+  const intermediate = await issue('intermediate', {
+    issuer: root,
+    isAuthority: true,
+    mark: '1.2.840.113635.100.6.2.1',
+    ...changes.intermediate,
+  });
+  const leaf = await issue('leaf', { issuer: intermediate, mark: '1.2.840.113635.100.6.11.1', ...changes.leaf });
   return {
     chain: [leaf.certificate, intermediate.certificate, root.certificate],
     leafKey: await exportPKCS8(leaf.keys.privateKey),
