@@ -20,7 +20,7 @@ import { Touchable } from '@/ui/Touchable';
 import { useNow } from '@/ui/use-now';
 
 import { openingText } from './opening-text';
-import { nearestFirst, useStores, type NearbyStore } from './queries';
+import { nearestFirst, useStores, type Nearby } from './queries';
 import { StoreSheet } from './StoreSheet';
 import { StoresMap } from './StoresMap';
 
@@ -29,7 +29,7 @@ function StoreRow({
   now,
   onPress,
 }: {
-  store: NearbyStore;
+  store: Nearby<Store>;
   now: Date;
   onPress: () => void;
 }): ReactNode {

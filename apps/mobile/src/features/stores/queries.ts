@@ -12,16 +12,16 @@ export function useStores({ enabled = true } = {}): UseQueryResult<Store[]> {
   return useApiQuery(listStores, {}, { persist: true, staleTime: HOUR_MS, select: itemsOf, enabled });
 }
 
-export type NearbyStore = Store & { km: number | null };
+export type Nearby<Place> = Place & { km: number | null };
 
 /** Nearest first, or by name when the position is not known. */
-export function nearestFirst(
-  stores: readonly Store[],
+export function nearestFirst<Place extends Position & { name: string }>(
+  places: readonly Place[],
   position: Position | null,
   locale: Locale,
-): NearbyStore[] {
+): Nearby<Place>[] {
   const names = new Intl.Collator(intlTags[locale]);
-  return stores
-    .map((store) => ({ ...store, km: position && distanceKm(position, store) }))
+  return places
+    .map((place) => ({ ...place, km: position && distanceKm(position, place) }))
     .sort((a, b) => (a.km ?? 0) - (b.km ?? 0) || names.compare(a.name, b.name));
 }
