@@ -32,6 +32,7 @@ test('a reader searches, narrows, follows an author and a series, and finds the 
   await page.getByRole('button', { name: 'Clear the search' }).click();
   await page.getByRole('button', { name: 'dostojevsky' }).click();
   await expect(box).toHaveValue('dostojevsky');
+  await expect(page).toHaveURL('/search?q=dostojevsky');
   await page.reload();
   await expect(box).toHaveValue('dostojevsky');
 });

@@ -7,7 +7,6 @@ import sharp from 'sharp';
 
 import { launchOptions } from './browser';
 
-const [WIDTH, HEIGHT] = [640, 480];
 const NO_COLOUR = 128;
 
 export interface FakeCamera {
@@ -26,17 +25,18 @@ export function fakeCamera(): FakeCamera {
       `--use-file-for-fake-video-capture=${file}`,
     ),
     async show(picture) {
+      // At its own size, since resampling blurs narrow bars. The format needs even sides.
+      const source = await sharp(picture).metadata();
+      const [width, height] = [source.width - (source.width % 2), source.height - (source.height % 2)];
       const brightness = await sharp(picture)
+        .extract({ left: 0, top: 0, width, height })
         .flatten({ background: 'white' })
-        .resize(WIDTH, HEIGHT, { fit: 'contain', background: 'white' })
         .greyscale()
         .raw()
         .toBuffer();
-      const header = Buffer.from(`YUV4MPEG2 W${WIDTH} H${HEIGHT} F5:1 Ip A1:1 C420jpeg\nFRAME\n`);
-      writeFileSync(
-        `${file}.new`,
-        Buffer.concat([header, brightness, Buffer.alloc((WIDTH * HEIGHT) / 2, NO_COLOUR)]),
-      );
+      const header = Buffer.from(`YUV4MPEG2 W${width} H${height} F5:1 Ip A1:1 C420jpeg\nFRAME\n`);
+      const colour = Buffer.alloc((width * height) / 2, NO_COLOUR);
+      writeFileSync(`${file}.new`, Buffer.concat([header, brightness, colour]));
       renameSync(`${file}.new`, file);
     },
   };

@@ -38,8 +38,8 @@ export interface Term {
 }
 
 export const COMPLETION_COST = 0.15;
-const OTHER_ALPHABET_COST = 0.2;
-const OTHER_SPELLING_COST = 0.6;
+const SAME_SOUND_COST = 0.2;
+const SHORT_SAME_SOUND_COST = 0.6;
 const MOST_VARIANTS = 16;
 /** Completions past the counted ones are guessed at. */
 const UNCOUNTED_FACTOR = 8;
@@ -57,7 +57,7 @@ function soundCost(entry: WordEntry, [word, , sound]: KnownWord, isLast: boolean
   // Russian has one spelling, so мой is never мои; and short Latin words sound alike by chance.
   if (!isOtherAlphabet && (isCyrillic(word) || entry.word.length < 5)) return Infinity;
 
-  const cost = isOtherAlphabet ? OTHER_ALPHABET_COST : OTHER_SPELLING_COST;
+  const cost = isOtherAlphabet || entry.word.length >= 8 ? SAME_SOUND_COST : SHORT_SAME_SOUND_COST;
   if (entry.sounds.includes(sound)) return cost;
   if (!isOtherAlphabet) return Infinity;
   if (isLast && entry.sounds.some((heard) => sound.startsWith(heard))) return cost + 2 * COMPLETION_COST;
