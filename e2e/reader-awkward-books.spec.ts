@@ -42,7 +42,7 @@ test('a book’s scripts never run and it reaches no server', async ({ page }) =
   expect(await reader.events('link')).toEqual([{ type: 'link', url }]);
   // The policy holds by itself, should anything get past the copying.
   await reader.text.evaluate(
-    ([code, src]) =>
+    (_, [code, src]) =>
       new Promise((onerror) => {
         document.body.append(Object.assign(document.createElement('script'), { text: code }));
         document.body.append(Object.assign(new Image(), { src, onerror }));

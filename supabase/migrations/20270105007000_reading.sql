@@ -34,6 +34,8 @@ create table shop.reading_marks (
 comment on table shop.reading_marks is 'Highlights, and bookmarks, which have no end.';
 comment on column shop.reading_marks.removed is 'The row stays, to tell devices that were offline.';
 
+create index reading_positions_by_book on shop.reading_positions (book_id);
+create index reading_marks_by_book on shop.reading_marks (book_id);
 create index reading_marks_by_revision on shop.reading_marks (customer_id, revision);
 
 alter table shop.reading_positions enable row level security;

@@ -1,7 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import { fileURLToPath } from 'node:url';
 
-import type { Frame, Page } from '@playwright/test';
+import type { Frame, Locator, Page } from '@playwright/test';
 import { buildSync } from 'esbuild';
 
 import type { Command, ContentsEntry, Location, Opening, ReaderEvent, Target } from '../src/messages';
@@ -25,7 +25,7 @@ async function build(): Promise<{ html: string; hostScript: string }> {
 }
 
 /** The words whose boxes are on the screen, found without the reader's own measuring. */
-export function wordsOnScreen(): string {
+function wordsOnScreen(): string {
   const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
   const range = document.createRange();
   const inView = (box: DOMRect): boolean => {
@@ -49,6 +49,11 @@ export function wordsOnScreen(): string {
   }
   return text.replaceAll('\u00AD', '').replace(/\s+/g, ' ').trim();
 }
+
+export const bookText = (page: Page): Locator =>
+  page.frameLocator('iframe[name=reader]').frameLocator('body > iframe:visible').locator(':root');
+
+export const wordsShown = (page: Page): Promise<string> => bookText(page).evaluate(wordsOnScreen);
 
 /** Drives the reader page in a browser, through the same connection that the app uses. */
 export class PageDriver {
@@ -144,13 +149,13 @@ export class PageDriver {
     return this.page.frame('reader')!;
   }
 
-  /** The frame that holds flowing text. Fixed pages come after it. */
-  get text(): Frame {
-    return this.reader.childFrames()[0]!;
+  /** The root of the flowing text that is shown. */
+  get text(): Locator {
+    return bookText(this.page);
   }
 
   words(): Promise<string> {
-    return this.text.evaluate(wordsOnScreen);
+    return wordsShown(this.page);
   }
 
   private move(command: Command): Promise<Location> {

@@ -42,6 +42,8 @@ export function BookFrame({ ref, title, onMessage, onKey }: BookFrameProps): Rea
       <iframe
         ref={frame}
         name="reader"
+        // Without one, a closing sheet that hands the focus back sets it to -1.
+        tabIndex={0}
         title={title}
         srcDoc={html}
         sandbox="allow-scripts allow-same-origin"

@@ -2,7 +2,6 @@ import { Archive } from '../book/archive';
 import { Book } from '../book/book';
 import { Contents } from '../book/contents';
 import { footnoteText } from '../book/footnotes';
-import { plain } from '../book/markup';
 import { formatLink, isExternal, resolveLink } from '../book/paths';
 import { search } from '../book/search';
 import { failureOf } from '../failure';
@@ -10,17 +9,19 @@ import type { Command, Opening } from '../messages';
 import { pageColours, type Settings } from '../settings';
 import { FixedView } from '../view/fixed-view';
 import { Frame } from '../view/frame';
-import { SOFT_HYPHEN } from '../view/hyphenation';
 import { post, readPiece } from './bridge';
 import { debounce } from './debounce';
 import { type Gestures, type Side, watchGestures } from './gestures';
 import { Reading } from './reading';
+import { watchSelection } from './selection';
 import { Zoom } from './zoom';
 
 const MAX_HITS = 300;
 const SETTLE_MILLISECONDS = 120;
 const SMALLEST_ZOOMED_PICTURE = 48;
 const OPENABLE_LINK = /^(?:https?|mailto):/i;
+
+type Work = (reading: Reading) => Promise<void>;
 
 /** Turns the app's commands and the reader's gestures into work on the open book, one piece at a time. */
 export class Controller implements Gestures {
@@ -30,16 +31,13 @@ export class Controller implements Gestures {
   private queue = Promise.resolve();
   private title = '';
   private searches = 0;
+  private readonly restSoon = debounce(() => this.run((reading) => reading.rest()), SETTLE_MILLISECONDS);
 
   constructor() {
-    this.textFrame = this.createFrame(document.body);
-    this.textFrame.addLiterata();
-    const rest = debounce(() => this.enqueue((reading) => reading.rest()), SETTLE_MILLISECONDS);
-    this.textFrame.document.addEventListener('scroll', rest);
+    this.textFrame = this.createTextFrame();
     window.addEventListener('resize', () => {
       this.zoom.close();
-      // A screen that is covered by another one has no size.
-      if (window.innerWidth > 0 && window.innerHeight > 0) this.enqueue((reading) => reading.reflow());
+      this.enqueue((reading) => reading.reflow());
     });
     watchGestures(document, this);
   }
@@ -50,11 +48,16 @@ export class Controller implements Gestures {
     paint(opening.settings);
     this.queue = Book.open(new Archive(sizes, readPiece))
       .then(async (book) => {
-        const reading = new Reading(book, opening, this.textFrame, (parent) => this.createFrame(parent));
+        const reading = new Reading(book, opening, this.textFrame, {
+          text: () => this.createTextFrame(),
+          fixed: (parent) => this.createFrame(parent),
+        });
+        await whenSized();
         await reading.open(opening.cfi);
         this.reading = reading;
         // After the first page, which does not need them.
         reading.setContents(await Contents.read(book));
+        this.restSoon();
       })
       .catch(fail);
   }
@@ -95,7 +98,7 @@ export class Controller implements Gestures {
 
   tapMiddle(target: Element): void {
     const url = target.matches('img, image') && (target.getAttribute('src') ?? target.getAttribute('href'));
-    const isText = target.ownerDocument === this.textFrame.document;
+    const isText = !(this.reading?.stage.view instanceof FixedView);
     if (url && isText && target.getBoundingClientRect().height >= SMALLEST_ZOOMED_PICTURE) {
       this.zoom.showPicture(url, target.getAttribute('alt') ?? '');
     } else {
@@ -122,11 +125,18 @@ export class Controller implements Gestures {
     });
   }
 
-  private enqueue(work: (reading: Reading) => Promise<void>): void {
-    this.queue = this.queue.then(() => (this.reading ? work(this.reading) : undefined)).catch(fail);
+  private run(work: Work): void {
+    this.queue = this.queue
+      .then(whenSized)
+      .then(() => (this.reading ? work(this.reading) : undefined))
+      .catch(fail);
   }
 
-  private move(work: (reading: Reading) => Promise<void>): void {
+  private enqueue(work: Work): void {
+    this.run((reading) => work(reading).then(this.restSoon));
+  }
+
+  private move(work: Work): void {
     this.zoom.close();
     this.deselect();
     this.enqueue(work);
@@ -151,31 +161,27 @@ export class Controller implements Gestures {
       post({ type: 'hits', query, hits: [], state: found < MAX_HITS ? 'complete' : 'capped' });
   }
 
+  private createTextFrame(): Frame {
+    const frame = this.createFrame(document.body);
+    frame.addLiterata();
+    frame.document.addEventListener('scroll', this.restSoon);
+    return frame;
+  }
+
   private createFrame(parent: Element): Frame {
     const frame = new Frame(parent);
     frame.element.title = this.title;
     watchGestures(frame.document, this);
-    frame.document.addEventListener(
-      'selectionchange',
-      debounce(() => reportSelection(frame), SETTLE_MILLISECONDS),
-    );
-    frame.document.addEventListener('copy', (event) => {
-      const text = frame.document.getSelection()?.toString() ?? '';
-      event.clipboardData?.setData('text/plain', text.replaceAll(SOFT_HYPHEN, ''));
-      event.preventDefault();
-    });
+    watchSelection(frame);
     return frame;
   }
 }
 
-function reportSelection(frame: Frame): void {
-  const [span, section] = [frame.selectedSpan(), frame.section];
-  if (!span || !section) return post({ type: 'selection', selection: null });
-  const text = plain(section.text.slice(span.start, span.end)).trim();
-  post({
-    type: 'selection',
-    selection: { cfi: section.cfiAt(span.start), endCfi: section.cfiAt(span.end), text },
-  });
+/** A screen that is covered by another one has no size, and nothing can be laid out in it. */
+async function whenSized(): Promise<void> {
+  while (window.innerWidth === 0 || window.innerHeight === 0) {
+    await new Promise((resolve) => window.addEventListener('resize', resolve, { once: true }));
+  }
 }
 
 function paint({ theme }: Settings): void {

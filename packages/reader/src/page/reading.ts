@@ -12,7 +12,7 @@ import { PagedView } from '../view/paged-view';
 import { ScrolledView } from '../view/scrolled-view';
 import type { Scene, Step } from '../view/view';
 import { post } from './bridge';
-import { Stage } from './stage';
+import { type FrameMaker, Stage } from './stage';
 
 const EXCERPT_LENGTH = 140;
 
@@ -32,12 +32,12 @@ export class Reading implements Scene {
     readonly book: Book,
     opening: Opening,
     textFrame: Frame,
-    createFrame: (parent: Element) => Frame,
+    maker: FrameMaker,
   ) {
     this.settings = opening.settings;
     this.highlights = opening.highlights;
     this.contents = new Contents(book);
-    this.stage = new Stage(this, textFrame, createFrame);
+    this.stage = new Stage(this, textFrame, maker);
   }
 
   marksIn(section: Section): Mark[] {
@@ -105,10 +105,10 @@ export class Reading implements Scene {
     this.moved('jump', place.offset);
   }
 
-  /** Called when the text frame has stopped scrolling. */
+  /** Called when nothing has happened for a moment. */
   async rest(): Promise<void> {
     const { view } = this.stage;
-    if (view instanceof PagedView) view.realign();
+    if (view instanceof PagedView) await view.rest();
     else if (view instanceof ScrolledView && (await view.rest())) this.moved('turn', 0);
   }
 

@@ -9,6 +9,11 @@ import type { Side } from './gestures';
 
 const SLIDE = { distance: 28, duration: 160 };
 
+export interface FrameMaker {
+  text: () => Frame;
+  fixed: (parent: Element) => Frame;
+}
+
 /** Holds the view that suits the section and the settings. */
 export class Stage {
   view: PagedView | ScrolledView | FixedView;
@@ -17,14 +22,15 @@ export class Stage {
   constructor(
     private readonly scene: Scene,
     private readonly textFrame: Frame,
-    private readonly createFrame: (parent: Element) => Frame,
+    private readonly maker: FrameMaker,
   ) {
     this.typesetter = new Typesetter(textFrame, scene);
     this.view = new ScrolledView(this.typesetter);
   }
 
   get frames(): Frame[] {
-    return this.view instanceof FixedView ? this.view.frames : [this.textFrame];
+    if (this.view instanceof FixedView) return this.view.frames;
+    return [this.view instanceof PagedView ? this.view.frame : this.textFrame];
   }
 
   viewFor({ item }: Section): View {
@@ -32,9 +38,13 @@ export class Stage {
     if (this.view instanceof kind) return this.view;
 
     if (!(this.view instanceof ScrolledView)) this.view.dispose();
-    this.textFrame.element.style.visibility = item.fixed ? 'hidden' : '';
-    if (item.fixed) this.view = new FixedView(this.scene, this.createFrame);
-    else this.view = kind === PagedView ? new PagedView(this.typesetter) : new ScrolledView(this.typesetter);
+    this.textFrame.setHidden(item.fixed);
+    if (item.fixed) this.view = new FixedView(this.scene, this.maker.fixed);
+    else
+      this.view =
+        kind === PagedView
+          ? new PagedView(this.typesetter, this.maker.text)
+          : new ScrolledView(this.typesetter);
     return this.view;
   }
 
@@ -42,7 +52,7 @@ export class Stage {
   slideIn(from: Side): void {
     if (this.view instanceof ScrolledView || matchMedia('(prefers-reduced-motion: reduce)').matches) return;
     const translate = `${from === 'left' ? -SLIDE.distance : SLIDE.distance}px`;
-    const element = this.view instanceof FixedView ? this.view.element : this.textFrame.element;
+    const element = this.view instanceof FixedView ? this.view.element : this.frames[0]?.element;
     element?.animate([{ translate, opacity: 0.4, offset: 0 }], {
       duration: SLIDE.duration,
       easing: 'ease-out',

@@ -47,6 +47,10 @@ export class Frame {
     void this.document.fonts.load('1em Literata');
   }
 
+  setHidden(isHidden: boolean): void {
+    this.element.style.visibility = isHidden ? 'hidden' : '';
+  }
+
   setStyle(css: string): void {
     if (this.ownStyle.textContent !== css) this.ownStyle.textContent = css;
   }

@@ -1,184 +1,97 @@
-import type { Section, Span } from '../book/section';
-import { Ruler } from './ruler';
-import type { Typesetter } from './typesetter';
+import type { Section } from '../book/section';
+import type { Frame } from './frame';
+import { Pager, type SeenBatches } from './pager';
+import { Typesetter } from './typesetter';
 import type { Step, View, Visible } from './view';
 
-const PAGES_A_BATCH = 4;
-const LEAD_TRIES = 4;
-
 /**
- * A few pages laid out together. A page that the batch's cut leaves incomplete is never shown:
- * the neighbouring batch starts or ends exactly there, so the reader meets no seam.
+ * Pages, from two frames that take turns. While the reader reads one batch, the hidden frame lays
+ * out the next, so a page turn only scrolls or swaps.
  */
-interface Batch extends Span {
-  section: Section;
-  /** Blank room before the text, which makes the last page come out full. */
-  lead: number;
-  firstPage: number;
-  lastPage: number;
-}
-
 export class PagedView implements View {
-  private batch!: Batch;
-  private ruler!: Ruler;
-  private page = 0;
-  /** Batches by where their last page ends, so that turning back gives the pages that were just read. */
-  private readonly seen = new Map<string, Omit<Batch, 'section'>>();
-  private readonly lead: HTMLElement;
-  private readonly extent: HTMLElement;
+  private readonly seen: SeenBatches = new Map();
+  private shown: Pager;
+  private spare: Pager | null = null;
+  /** The side of the shown batch that the spare one continues. */
+  private spareSide: Step | null = null;
 
-  constructor(private readonly typesetter: Typesetter) {
-    const { document } = typesetter.frame;
-    this.lead = document.createElement('reader-lead');
-    this.extent = document.createElement('reader-extent');
-    document.body.before(this.lead, this.extent);
+  constructor(
+    private readonly typesetter: Typesetter,
+    private readonly createFrame: () => Frame,
+  ) {
+    this.shown = new Pager(typesetter, this.seen);
   }
 
-  /** Leaves the frame as it was found. */
+  get frame(): Frame {
+    return this.shown.typesetter.frame;
+  }
+
+  /** Leaves only the frame that it was given. */
   dispose(): void {
-    this.lead.remove();
-    this.extent.remove();
+    for (const pager of [this.shown, this.spare]) {
+      if (pager?.typesetter === this.typesetter) pager.dispose();
+      else pager?.typesetter.frame.element.remove();
+    }
   }
 
-  async show(section: Section, offset: number, from: number): Promise<void> {
+  show(section: Section, offset: number, from: number): Promise<void> {
     if (offset > 0 && !/\S/.test(section.text.slice(offset))) return this.showEnd(section);
-    const size = this.batchSize;
-    await this.layOutFrom(section, offset < size ? 0 : offset - from < size ? from : offset, offset);
+    this.spareSide = null;
+    return this.shown.show(section, offset, from);
   }
 
   showEnd(section: Section): Promise<void> {
-    return this.layOutUpTo(section, section.length);
+    this.spareSide = null;
+    return this.shown.layOutUpTo(section, section.length);
   }
 
   async turn(step: Step): Promise<boolean> {
-    const { section, firstPage, lastPage } = this.batch;
-    const page = this.page + step;
-    if (page >= firstPage && page <= lastPage) {
-      this.goTo(page);
+    if (this.shown.canTurn(step)) {
+      this.shown.turn(step);
       return true;
     }
-    const { start, end } = this.visible();
-    if (step === 1 ? end >= section.length : start <= 0) return false;
-    await (step === 1 ? this.layOutFrom(section, end, end) : this.layOutUpTo(section, start));
+    const next = await this.neighbour(step);
+    if (!next) return false;
+
+    const hadFocus = this.frame.document.hasFocus();
+    this.frame.setHidden(true);
+    [this.shown, this.spare, this.spareSide] = [next, this.shown, step === 1 ? -1 : 1];
+    this.frame.setHidden(false);
+    if (hadFocus) this.frame.window.focus();
+    next.enter(step);
     return true;
   }
 
-  async redraw(): Promise<void> {
-    await this.layOut(this.batch.section, this.batch, this.batch.lead);
-    this.goTo(this.page);
+  redraw(): Promise<void> {
+    this.spareSide = null;
+    return this.shown.redraw();
   }
 
   visible(): Visible {
-    const { section } = this.batch;
-    return {
-      section,
-      lastSection: section,
-      start: this.startOf(this.page),
-      end: this.startOf(this.page + 1),
-    };
+    return this.shown.visible();
   }
 
-  /** Undoes the scrolling that dragging a selection or moving the focus can cause. */
-  realign(): void {
-    this.goTo(this.page);
+  /** Called while the reader reads. */
+  async rest(): Promise<void> {
+    this.shown.realign();
+    if (!this.shown.canTurn(1) && (await this.neighbour(1))) return;
+    if (!this.shown.canTurn(-1)) await this.neighbour(-1);
   }
 
-  private get batchSize(): number {
-    return this.typesetter.capacity * PAGES_A_BATCH;
-  }
+  /** The spare frame, holding the batch on that side; null at the section's edge. */
+  private async neighbour(side: Step): Promise<Pager | null> {
+    const { section } = this.shown.visible();
+    const { start, end } = this.shown.covered;
+    if (side === 1 ? end >= section.length : start <= 0) return null;
 
-  private async layOutFrom(section: Section, start: number, offset: number): Promise<void> {
-    for (let size = this.batchSize; ; size *= 2) {
-      const end = Math.min(section.length, offset + size);
-      const pages = await this.layOut(section, { start, end }, 0);
-      const isLast = end === section.length;
-      const lastPage = pages - (isLast ? 1 : 2);
-      const page = offset === start ? 0 : this.pageAt(this.ruler.distanceAt(offset) ?? Infinity);
-      const advances = page <= lastPage && (this.ruler.offsetAt(this.ruler.screen) ?? start) > start;
-      if (isLast || advances) {
-        return this.adopt({ section, start, end, lead: 0, firstPage: 0, lastPage }, Math.min(page, lastPage));
-      }
+    if (!this.spare) {
+      this.spare = new Pager(new Typesetter(this.createFrame(), this.typesetter.scene), this.seen);
+      this.spare.typesetter.frame.setHidden(true);
     }
-  }
-
-  private async layOutUpTo(section: Section, end: number): Promise<void> {
-    const seen = this.seen.get(this.keyOf(section, end));
-    if (seen) {
-      await this.layOut(section, seen, seen.lead);
-      return this.adopt({ ...seen, section }, seen.lastPage);
+    if (this.spareSide !== side) {
+      await (side === 1 ? this.spare.layOutFrom(section, end, end) : this.spare.layOutUpTo(section, start));
+      this.spareSide = side;
     }
-    for (let size = this.batchSize; ; size *= 2) {
-      const start = end < size * 1.5 ? 0 : section.wordStart(end - size);
-      const pages = await this.layOut(section, { start, end }, 0);
-      if (start > 0 && pages < 3) continue;
-      const lead = start > 0 && end < section.length ? this.fillLastPage(pages) : 0;
-      const lastPage = this.countPages() - 1;
-      return this.adopt({ section, start, end, lead, firstPage: start > 0 ? 1 : 0, lastPage }, lastPage);
-    }
-  }
-
-  /** Pushes the text on by the room left on its last page, less whatever widows and margins then spill. */
-  private fillLastPage(pages: number): number {
-    const { box, scene, writing } = this.typesetter;
-    const last = this.ruler.lastBox();
-    if (!last) return 0;
-    const column = Math.floor((this.ruler.distanceOf(last) / this.ruler.screen) * box.columns);
-    const across = writing.mode === 'vertical-rl' ? last.left - box.side : box.side + box.block - last.right;
-    const room = box.vertical ? across : box.edge + box.block - last.bottom;
-    const line = scene.settings.fontSize * scene.settings.lineHeight;
-    const lines = Math.floor(room / line);
-    const emptyColumns = pages * box.columns - 1 - column;
-
-    for (let spare = 0; spare < LEAD_TRIES; spare++) {
-      const lead = Math.max(0, emptyColumns * box.block + (lines - spare) * line);
-      this.setLead(lead);
-      if (this.countPages() === pages) return lead;
-    }
-    this.setLead(0);
-    return 0;
-  }
-
-  private async layOut(section: Section, span: Span, lead: number): Promise<number> {
-    await this.typesetter.set(section, span);
-    this.setLead(lead);
-    return this.countPages();
-  }
-
-  private keyOf(section: Section, end: number): string {
-    return JSON.stringify([section.index, end, innerWidth, innerHeight, this.typesetter.scene.settings]);
-  }
-
-  private setLead(length: number): void {
-    const { frame, box, writing } = this.typesetter;
-    this.lead.style.cssText = length > 0 ? `display: block; block-size: ${length}px` : 'display: none';
-    this.ruler = new Ruler(frame, box.vertical ? 'down' : writing.direction === 'rtl' ? 'left' : 'right');
-  }
-
-  private countPages(): number {
-    const last = this.ruler.lastBox();
-    return last ? this.pageAt(this.ruler.distanceOf(last)) + 1 : 1;
-  }
-
-  private adopt(batch: Batch, page: number): void {
-    this.batch = batch;
-    // Columns overflow without their trailing padding, so the last page could not otherwise scroll into place.
-    const length = (batch.lastPage + 1) * this.ruler.screen;
-    this.extent.style.cssText = `position: absolute; inset-block-start: 0; inset-inline-start: ${length}px; padding: 1px`;
-    const { section, ...cut } = batch;
-    this.seen.set(this.keyOf(section, this.startOf(batch.lastPage + 1)), cut);
-    this.goTo(page);
-  }
-
-  private goTo(page: number): void {
-    this.page = page;
-    this.ruler.scrollTo(page * this.ruler.screen);
-  }
-
-  private pageAt(distance: number): number {
-    return Math.max(0, Math.floor(distance / this.ruler.screen));
-  }
-
-  private startOf(page: number): number {
-    return page === 0 ? this.batch.start : (this.ruler.offsetAt(page * this.ruler.screen) ?? this.batch.end);
+    return this.spare;
   }
 }
