@@ -67,23 +67,24 @@ export const listLockers = endpoint({
   reply: z.object({ items: z.array(lockerSchema) }),
 });
 
+/** A delivery as a form holds it: flat, and with any part missing. */
+export const savedDeliverySchema = z.object({
+  method: z.enum(deliveryMethods),
+  storeId: id.nullable(),
+  lockerId: z.string().nullable(),
+  name: z.string().nullable(),
+  phone: z.string().nullable(),
+  street: z.string().nullable(),
+  postcode: z.string().nullable(),
+  town: z.string().nullable(),
+});
+
+export type SavedDelivery = z.infer<typeof savedDeliverySchema>;
+
 export const getLastDelivery = endpoint({
   method: 'GET',
   path: '/delivery/last',
   summary: 'How the customer last had books sent to themselves',
   access: 'customer',
-  reply: z.object({
-    delivery: z
-      .object({
-        method: z.enum(deliveryMethods),
-        storeId: id.nullable(),
-        lockerId: z.string().nullable(),
-        name: z.string().nullable(),
-        phone: z.string().nullable(),
-        street: z.string().nullable(),
-        postcode: z.string().nullable(),
-        town: z.string().nullable(),
-      })
-      .nullable(),
-  }),
+  reply: z.object({ delivery: savedDeliverySchema.nullable() }),
 });

@@ -83,6 +83,8 @@ const orderSchema = z
 
 export type Order = z.infer<typeof orderSchema>;
 
+export const vatOf = (order: Order): number => order.vat.reduce((sum, rate) => sum + rate.cents, 0);
+
 /** Where the payment page sends the customer afterwards, in the phone app and on the web alike. */
 export const paymentReturnPath = (orderId: string): string => `checkout/${orderId}`;
 

@@ -1,6 +1,7 @@
-import { placeholder } from '@/navigation/placeholder';
 import { route } from '@/navigation/route';
 
+import { CartScreen } from './CartScreen';
+
 export const cartRoutes = {
-  Cart: route(placeholder('Cart'), { path: 'cart' }),
+  Cart: route(CartScreen, { path: 'cart', fullScreen: true, noShake: true }),
 };

@@ -1,7 +1,9 @@
-import { placeholder } from '@/navigation/placeholder';
 import { route } from '@/navigation/route';
 
+import { OrderScreen } from './OrderScreen';
+import { OrdersScreen } from './OrdersScreen';
+
 export const ordersRoutes = {
-  Orders: route(placeholder('Orders'), { path: 'orders', signIn: true }),
-  Order: route(placeholder<{ id: string }>('Order'), { path: 'orders/:id', signIn: true }),
+  Orders: route(OrdersScreen, { path: 'orders', signIn: true }),
+  Order: route(OrderScreen, { path: 'orders/:id', signIn: true }),
 };

@@ -1,4 +1,4 @@
-import type { Order } from '@bookstore/domain/api/orders';
+import { type Order, vatOf } from '@bookstore/domain/api/orders';
 import { brand } from '@bookstore/domain/brand';
 import { describeDestination } from '@bookstore/domain/destination';
 import { intlTags, type Locale, SHOP_TIME_ZONE } from '@bookstore/domain/locales';
@@ -33,7 +33,6 @@ function lineRows({ lines }: Order, locale: Locale): Row[] {
 function receipt(order: Order, at: string, locale: Locale): Content['table'] {
   const words = wordings[locale];
   const row = (label: string, cents: number): Row => ({ label, value: formatMoney(cents, locale) });
-  const vatCents = order.vat.reduce((sum, rate) => sum + rate.cents, 0);
   return {
     caption: words.receipt(order.receiptNumber ?? 0, dates(locale).format(new Date(at))),
     rows: [
@@ -41,7 +40,7 @@ function receipt(order: Order, at: string, locale: Locale): Content['table'] {
       row(words.delivery, order.deliveryCents),
       { ...row(words.total, order.totalCents), isStrong: true },
       ...order.vat.map((rate) => row(words.vat(rate.percent), rate.cents)),
-      row(words.net, order.totalCents - vatCents),
+      row(words.net, order.totalCents - vatOf(order)),
     ],
   };
 }
