@@ -2,7 +2,13 @@ import { randomUUID } from 'node:crypto';
 
 import { quoteCart } from '@bookstore/domain/api/cart';
 import { getLastDelivery, listLockers } from '@bookstore/domain/api/delivery';
-import { cancelOrder, getOrder, listOrders, placeOrder, withdrawFromOrder } from '@bookstore/domain/api/orders';
+import {
+  cancelOrder,
+  getOrder,
+  listOrders,
+  placeOrder,
+  withdrawFromOrder,
+} from '@bookstore/domain/api/orders';
 import { afterAll, describe, expect, test } from 'vitest';
 
 import { startTestShop } from '../support/test-shop';
@@ -26,17 +32,31 @@ describe('a quote', () => {
       shop.guest.call(quoteCart, { body: { lines: [copies(book, qty)], delivery: { method: 'locker' } } });
 
     // 9% of the books is 144.495, and 24% of the fee is 57.87.
-    expect(await quote(1)).toMatchObject({ booksCents: 1750, deliveryCents: 299, totalCents: 2049, vatCents: 202 });
+    expect(await quote(1)).toMatchObject({
+      booksCents: 1750,
+      deliveryCents: 299,
+      totalCents: 2049,
+      vatCents: 202,
+    });
     expect((await quote(1)).options.map((option) => option.toFreeCents)).toEqual([null, 1750, 4250]);
     expect(await quote(2)).toMatchObject({ deliveryCents: 0, totalCents: 3500 });
   });
 
   test('cuts each line down to what can be bought', async () => {
     const scarce = await shop.addBook({ stockQty: 1 });
-    const others = [await shop.addBook({ format: 'ebook' }), await shop.addBook({ hidden: true }), { id: randomUUID() }];
-    const quote = await shop.guest.call(quoteCart, { body: { lines: [scarce, ...others].map((book) => copies(book, 2)) } });
+    const others = [
+      await shop.addBook({ format: 'ebook' }),
+      await shop.addBook({ hidden: true }),
+      { id: randomUUID() },
+    ];
+    const quote = await shop.guest.call(quoteCart, {
+      body: { lines: [scarce, ...others].map((book) => copies(book, 2)) },
+    });
 
-    expect(quote.lines.map(({ book, qty }) => [book?.id, qty])).toEqual([[scarce.id, 1], ...others.map(() => [undefined, 0])]);
+    expect(quote.lines.map(({ book, qty }) => [book?.id, qty])).toEqual([
+      [scarce.id, 1],
+      ...others.map(() => [undefined, 0]),
+    ]);
     expect(quote.totalCents).toBe(1000);
   });
 
@@ -87,14 +107,19 @@ describe('placing an order', () => {
     const request = await till.request(jaan, [copies(book, 2)]);
     await setBook(book, change);
 
-    expect(await jaan.refusal(placeOrder, request)).toMatchObject({ status: 409, code, quote: { totalCents } });
+    expect(await jaan.refusal(placeOrder, request)).toMatchObject({
+      status: 409,
+      code,
+      quote: { totalCents },
+    });
     expect([(await till.stock(held))?.held, (await till.stock(book))?.held]).toEqual([1, 0]);
   });
 
   test('refuses bad lines and deliveries', async () => {
     const book = await shop.addBook({ stockQty: 50 });
     const { body } = await till.request(mari, [copies(book)]);
-    const codeFor = async (change: object) => (await (await mari.send(placeOrder, { body: { ...body, ...change } })).json()).code;
+    const codeFor = async (change: object) =>
+      (await (await mari.send(placeOrder, { body: { ...body, ...change } })).json()).code;
 
     for (const change of [
       { lines: [] },
@@ -107,8 +132,12 @@ describe('placing an order', () => {
     ]) {
       expect(await codeFor(change), JSON.stringify(change)).toBe('invalid_request');
     }
-    expect(await codeFor({ delivery: { method: 'pickup', storeId: randomUUID() } })).toBe('delivery_unavailable');
-    expect(await codeFor({ delivery: { method: 'locker', lockerId: '1', recipient } })).toBe('delivery_unavailable');
+    expect(await codeFor({ delivery: { method: 'pickup', storeId: randomUUID() } })).toBe(
+      'delivery_unavailable',
+    );
+    expect(await codeFor({ delivery: { method: 'locker', lockerId: '1', recipient } })).toBe(
+      'delivery_unavailable',
+    );
   });
 
   test('a new checkout and an abandoned one both free their copies', async () => {
@@ -125,17 +154,23 @@ describe('placing an order', () => {
   test('one customer cannot keep a book off the shelf by renewing unpaid orders', async () => {
     const [last, plentiful] = [await shop.addBook({ stockQty: 1 }), await shop.addBook({ stockQty: 100 })];
     let order = await till.place(mari, [copies(last), copies(plentiful)]);
-    for (let renewal = 0; renewal < 4; renewal++) order = await till.place(mari, [copies(last), copies(plentiful)]);
+    for (let renewal = 0; renewal < 4; renewal++)
+      order = await till.place(mari, [copies(last), copies(plentiful)]);
     await till.expire(order);
 
-    expect(await mari.refusal(placeOrder, await till.request(mari, [copies(last)]))).toMatchObject({ code: 'too_many_holds' });
+    expect(await mari.refusal(placeOrder, await till.request(mari, [copies(last)]))).toMatchObject({
+      code: 'too_many_holds',
+    });
     expect((await till.place(mari, [copies(plentiful)])).status).toBe('created');
     expect((await till.place(jaan, [copies(last)])).status).toBe('created');
   });
 
   test('sends a phone back to the app, and a browser to the site', async () => {
     const book = await shop.addBook();
-    for (const [returnTo, origin] of [['app', 'bookstore:/'], ['web', shop.url]] as const) {
+    for (const [returnTo, origin] of [
+      ['app', 'bookstore:/'],
+      ['web', shop.url],
+    ] as const) {
       const { body } = await till.request(jaan, [copies(book)]);
       const { id, paymentUrl } = await jaan.call(placeOrder, { body: { ...body, returnTo } });
       const card = new URLSearchParams({ number: '4111111111111111' });
@@ -151,7 +186,9 @@ describe('a customer’s orders', () => {
     for (const endpoint of [getOrder, cancelOrder, withdrawFromOrder]) {
       expect(await jaan.refusal(endpoint, { params: order })).toMatchObject({ code: 'not_found' });
     }
-    await expect(mari.sql(`update shop.orders set status = 'delivered'`)).rejects.toThrow('permission denied');
+    await expect(mari.sql(`update shop.orders set status = 'delivered'`)).rejects.toThrow(
+      'permission denied',
+    );
   });
 
   test('are listed newest first, without abandoned ones, and keep what was agreed', async () => {
@@ -170,9 +207,17 @@ describe('a customer’s orders', () => {
     const [liis, book] = [await shop.signUp(), await shop.addBook()];
     await till.buy(liis, [copies(book)], { method: 'locker', lockerId: '96000', recipient });
     await till.buy(liis, [copies(book)], { ...courier, isGift: true });
-    await till.buy(liis, [{ ...copies(book), giftToken: randomUUID() }], { method: 'locker', lockerId: '96001', recipient });
+    await till.buy(liis, [{ ...copies(book), giftToken: randomUUID() }], {
+      method: 'locker',
+      lockerId: '96001',
+      recipient,
+    });
 
-    expect((await liis.call(getLastDelivery)).delivery).toMatchObject({ lockerId: '96001', street: null, ...recipient });
+    expect((await liis.call(getLastDelivery)).delivery).toMatchObject({
+      lockerId: '96001',
+      street: null,
+      ...recipient,
+    });
     const purchases = await liis.sql('select is_gift from shop.purchases order by paid_at');
     expect(purchases.map((row) => row.is_gift)).toEqual([false, true, true]);
   });
@@ -181,14 +226,19 @@ describe('a customer’s orders', () => {
     const [liis, book] = [await shop.signUp(), await shop.addBook()];
     const open = await till.buy(liis, [copies(book)], courier);
     const unpaid = await till.place(liis, [copies(book)], courier);
-    const row = async ({ id }: { id: string }) => (await shop.sql('select * from shop.orders where id = $1', [id]))[0];
+    const row = async ({ id }: { id: string }) =>
+      (await shop.sql('select * from shop.orders where id = $1', [id]))[0];
     await shop.sql('delete from auth.users where id = $1', [liis.id]);
 
     expect(await row(open)).toMatchObject({ customer_id: null, address_line: 'Pikk 12-4' });
     expect(await till.stock(book)).toMatchObject({ held: 0, sold: 1 });
-    await shop.sql(`update shop.orders set status = 'shipped', tracking_code = 'CC1EE' where id = $1`, [open.id]);
+    await shop.sql(`update shop.orders set status = 'shipped', tracking_code = 'CC1EE' where id = $1`, [
+      open.id,
+    ]);
     await shop.sql(`update shop.orders set status = 'delivered' where id = $1`, [open.id]);
-    expect(JSON.stringify([await row(open), await row(unpaid)])).not.toMatch(/Pikk|Mari|5551234|Tallinn|CC1EE|http/);
+    expect(JSON.stringify([await row(open), await row(unpaid)])).not.toMatch(
+      /Pikk|Mari|5551234|Tallinn|CC1EE|http/,
+    );
 
     adyen.pay(unpaid.paymentUrl);
     await till.settle();

@@ -58,7 +58,11 @@ export async function tillOf(shop: TestShop) {
     },
     /** Lets the order's 30 minutes pass. */
     async expire({ id }: { id: string }) {
-      await shop.db.updateTable('orders').set({ expiresAt: new Date(0) }).where('id', '=', id).execute();
+      await shop.db
+        .updateTable('orders')
+        .set({ expiresAt: new Date(0) })
+        .where('id', '=', id)
+        .execute();
       await shop.runJobs();
     },
     async stock({ id }: { id: string }) {

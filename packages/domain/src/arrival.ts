@@ -1,7 +1,7 @@
-import { SHOP_TIME_ZONE } from './locales';
+import { shopClock } from './opening-hours';
 
-/** Orders paid before this hour of a working day leave the warehouse that day. */
-const CUT_OFF_HOUR = 14;
+/** Orders paid before this time on a working day leave the warehouse that day. */
+const CUT_OFF = '14:00';
 const DAY_MS = 86_400_000;
 const FIXED_HOLIDAYS = ['01-01', '02-24', '05-01', '06-23', '06-24', '08-20', '12-24', '12-25', '12-26'];
 
@@ -36,22 +36,13 @@ function addWorkingDays(day: number, count: number): number {
   return count === 0 ? day : addWorkingDays(day + DAY_MS, count - 1);
 }
 
-let shopClock: Intl.DateTimeFormat | undefined;
-
 /** The first and the last date on which a parcel that is ready to go at `start` should arrive. */
 export function arrivalWindow(
   start: Date,
   { minDays, maxDays }: Transit,
 ): { earliest: string; latest: string } {
-  // Swedish writes "2027-01-05 14:30".
-  shopClock ??= new Intl.DateTimeFormat('sv', {
-    timeZone: SHOP_TIME_ZONE,
-    dateStyle: 'short',
-    timeStyle: 'short',
-  });
-  const local = shopClock.format(start);
-  const isTooLate = Number(local.slice(11, 13)) >= CUT_OFF_HOUR;
-  const dispatch = Date.parse(local.slice(0, 10)) + (isTooLate ? DAY_MS : 0);
+  const { date, time } = shopClock(start);
+  const dispatch = Date.parse(date) + (time < CUT_OFF ? 0 : DAY_MS);
   return {
     earliest: dateOf(addWorkingDays(dispatch, minDays)),
     latest: dateOf(addWorkingDays(dispatch, maxDays)),

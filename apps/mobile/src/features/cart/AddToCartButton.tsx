@@ -34,6 +34,10 @@ export function AddToCartButton({ book, giftToken, compact }: Props): ReactNode 
   return item && (!giftToken || item.giftToken === giftToken) ? (
     <Button {...look} icon={Check} label={t('cart.goToCart')} onPress={() => open('Cart')} />
   ) : (
-    <Button {...look} label={compact ? t('cart.add') : `${t('cart.add')} · ${money(book.priceCents)}`} onPress={add} />
+    <Button
+      {...look}
+      label={compact ? t('cart.add') : `${t('cart.add')} · ${money(book.priceCents)}`}
+      onPress={add}
+    />
   );
 }

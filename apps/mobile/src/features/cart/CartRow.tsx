@@ -39,11 +39,21 @@ export function CartRow({ line: { item, book, qty, mostQty } }: { line: Reviewed
         <Row gap="md">
           <Row gap="md" wrap grow>
             {qty > 0 && (
-              <Stepper label={book.title} value={qty} max={mostQty} onChange={(value) => setQuantity(book, value)} />
+              <Stepper
+                label={book.title}
+                value={qty}
+                max={mostQty}
+                onChange={(value) => setQuantity(book, value)}
+              />
             )}
             {mostQty <= LOW_STOCK_QTY && <StockLabel book={book} />}
           </Row>
-          <IconButton icon={Trash} color="muted" label={t('cart.remove', { title: book.title })} onPress={remove} />
+          <IconButton
+            icon={Trash}
+            color="muted"
+            label={t('cart.remove', { title: book.title })}
+            onPress={remove}
+          />
         </Row>
       </Column>
     </Row>

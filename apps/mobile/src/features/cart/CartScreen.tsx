@@ -51,7 +51,10 @@ function FilledCart({ items }: { items: CartItem[] }): ReactNode {
     <Screen title={t('cart.title')} footer={payButton} onRefresh={query.refetch}>
       <UnfinishedPayment />
       {pause && (
-        <Banner tone="warning" text={pause.notice ? inLocale(pause.notice, locale) : t('errors.checkout_paused')} />
+        <Banner
+          tone="warning"
+          text={pause.notice ? inLocale(pause.notice, locale) : t('errors.checkout_paused')}
+        />
       )}
       {quote && <ChangesBanner lines={lines} totalCents={quote.totalCents} />}
       {lines.map((line) => (

@@ -7,7 +7,13 @@ import { cart } from './cart';
 import { accepted, type Change, type ReviewedLine } from './review';
 
 /** Says what has changed since the books were put in the cart. */
-export function ChangesBanner({ lines, totalCents }: { lines: ReviewedLine[]; totalCents: number }): ReactNode {
+export function ChangesBanner({
+  lines,
+  totalCents,
+}: {
+  lines: ReviewedLine[];
+  totalCents: number;
+}): ReactNode {
   const { t, money } = useI18n();
 
   function describe(title: string, change: Change): string {
@@ -22,7 +28,9 @@ export function ChangesBanner({ lines, totalCents }: { lines: ReviewedLine[]; to
     }
   }
 
-  const sentences = lines.flatMap(({ book, changes }) => changes.map((change) => describe(book.title, change)));
+  const sentences = lines.flatMap(({ book, changes }) =>
+    changes.map((change) => describe(book.title, change)),
+  );
   return (
     sentences.length > 0 && (
       <Banner

@@ -20,7 +20,8 @@ export interface ReviewedLine {
 
 export function reviewLine(item: CartItem, quote: Quote | undefined): ReviewedLine {
   const quoted = quote?.lines.find((line) => line.bookId === item.book.id);
-  if (!quoted) return { item, book: item.book, qty: item.qty, mostQty: mostCopies(item.book.stockQty), changes: [] };
+  if (!quoted)
+    return { item, book: item.book, qty: item.qty, mostQty: mostCopies(item.book.stockQty), changes: [] };
 
   const book = { ...(quoted.book ?? item.book), stockQty: quoted.availableQty };
   const qty = Math.min(item.qty, quoted.availableQty);

@@ -26,7 +26,11 @@ function PaymentWatcher({ id, isFromLastLaunch }: { id: string; isFromLastLaunch
     if (order.paidAt && !isOn('Payment', 'Confirmation', 'Order')) {
       const action = { label: t('checkout.viewOrder'), onPress: () => open('Order', { id: order.id }) };
       toast(t('checkout.paidMeanwhile', { number: order.number }), { action });
-    } else if (order.paymentUrl && shouldRemind.current && !isOn('Payment', 'Confirmation', 'Order', 'Cart')) {
+    } else if (
+      order.paymentUrl &&
+      shouldRemind.current &&
+      !isOn('Payment', 'Confirmation', 'Order', 'Cart')
+    ) {
       const action = { label: t('checkout.continue'), onPress: () => continuePayment(order) };
       toast(t('checkout.unfinished'), { action });
     }

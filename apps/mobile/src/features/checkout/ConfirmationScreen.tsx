@@ -36,7 +36,8 @@ const icons = {
 type Outcome = keyof typeof icons;
 
 function outcomeOf(order: Order, isConfirming: boolean, hasGivenUp: boolean): Outcome {
-  if (order.status === 'cancelled' || order.status === 'refunded') return order.refunds.length > 0 ? 'returned' : 'closed';
+  if (order.status === 'cancelled' || order.status === 'refunded')
+    return order.refunds.length > 0 ? 'returned' : 'closed';
   if (order.paidAt) return 'paid';
   if (isConfirming) return 'confirming';
   if (!order.paymentUrl) return 'closed';
@@ -78,7 +79,9 @@ function Actions({ order, outcome }: { order: Order; outcome: Outcome }): ReactN
   );
 }
 
-export function ConfirmationScreen({ params }: ScreenProps<{ id: string; sessionResult?: string }>): ReactNode {
+export function ConfirmationScreen({
+  params,
+}: ScreenProps<{ id: string; sessionResult?: string }>): ReactNode {
   const { t } = useI18n();
   const { query, hasGivenUp } = useWatchedOrder(params.id, POLL_EVERY_MS);
   const isConfirming = !useHasWaited(CONFIRMING_MS) && params.sessionResult !== undefined;

@@ -31,7 +31,9 @@ interface Props {
 /** Pickup costs nothing anyway, so with it the way to a free locker is shown. */
 function FreeDelivery({ options, choice }: Pick<Props, 'options' | 'choice'>): ReactNode {
   const { t, money } = useI18n();
-  const option = options.find(({ method }) => method === (choice.method === 'pickup' ? 'locker' : choice.method));
+  const option = options.find(
+    ({ method }) => method === (choice.method === 'pickup' ? 'locker' : choice.method),
+  );
   if (!option?.toFreeCents || !option.freeFromCents) return null;
   const method = option.method === 'courier' ? 'courier' : 'locker';
   const text = t(`checkout.toFree.${method}`, { amount: money(option.toFreeCents) });
@@ -108,7 +110,12 @@ export function DeliverySection({ options, choice, step, onStep }: Props): React
       </Card>
 
       {step === 'place' && method !== 'courier' && (
-        <PlaceSheet method={method} chosenId={choice[placeKey]} onChoose={choosePlace} onClose={() => onStep(null)} />
+        <PlaceSheet
+          method={method}
+          chosenId={choice[placeKey]}
+          onChoose={choosePlace}
+          onClose={() => onStep(null)}
+        />
       )}
       {step === 'recipient' && <RecipientSheet choice={choice} onClose={() => onStep(null)} />}
     </Section>

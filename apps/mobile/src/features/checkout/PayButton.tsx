@@ -39,7 +39,13 @@ export function PayButton({ lines, quote, isQuoteStale, choice, onStep }: Props)
 
   const delivery = toDelivery(choice);
   if (!isOnline || !quote || quote.pause || quote.deliveryCents === null || lines.length === 0) {
-    return <Button disabled label={t(isOnline ? 'checkout.payNothing' : 'errors.offline')} onPress={() => undefined} />;
+    return (
+      <Button
+        disabled
+        label={t(isOnline ? 'checkout.payNothing' : 'errors.offline')}
+        onPress={() => undefined}
+      />
+    );
   }
   if (typeof delivery === 'string') {
     const missing = delivery === 'place' || choice.method === 'courier' ? choice.method : 'recipient';
@@ -50,7 +56,9 @@ export function PayButton({ lines, quote, isQuoteStale, choice, onStep }: Props)
       icon={Lock}
       label={t('checkout.pay', { total: money(quote.totalCents) })}
       loading={payment.isPending || isQuoteStale}
-      onPress={() => withAccount(() => payment.mutate({ lines, delivery, expectedTotalCents: quote.totalCents }))}
+      onPress={() =>
+        withAccount(() => payment.mutate({ lines, delivery, expectedTotalCents: quote.totalCents }))
+      }
     />
   );
 }

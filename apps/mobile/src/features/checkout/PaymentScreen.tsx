@@ -38,7 +38,9 @@ export function PaymentScreen({ params: { id } }: ScreenProps<{ id: string }>): 
   return (
     <Screen title={t('checkout.page.title')} scroll={false}>
       <QueryView query={query} skeleton={skeleton}>
-        {({ paymentUrl }) => (paymentUrl ? <PaymentPage orderId={id} url={paymentUrl} onReturn={onReturn} /> : skeleton)}
+        {({ paymentUrl }) =>
+          paymentUrl ? <PaymentPage orderId={id} url={paymentUrl} onReturn={onReturn} /> : skeleton
+        }
       </QueryView>
     </Screen>
   );

@@ -82,7 +82,9 @@ export function PlaceSheet({ method, chosenId, onChoose, onClose }: Props): Reac
       </Inset>
       <ScrollView keyboardShouldPersistTaps="handled" style={{ flex: 1 }}>
         <Inset gap="lg" style={{ paddingVertical: space.sm }}>
-          <QueryView query={places}>{({ items }) => list(findPlaces(items, typed, position, locale))}</QueryView>
+          <QueryView query={places}>
+            {({ items }) => list(findPlaces(items, typed, position, locale))}
+          </QueryView>
         </Inset>
       </ScrollView>
     </Sheet>

@@ -32,11 +32,20 @@ const inputs: Record<Field, TextInputProps> = {
   town: { autoCapitalize: 'words', textContentType: 'addressCity' },
 };
 
-export function RecipientSheet({ choice, onClose }: { choice: DeliveryChoice; onClose: () => void }): ReactNode {
+export function RecipientSheet({
+  choice,
+  onClose,
+}: {
+  choice: DeliveryChoice;
+  onClose: () => void;
+}): ReactNode {
   const { t } = useI18n();
   const { method, isGift } = choice;
   const fields = Object.keys(schemas[method].shape) as Field[];
-  const form = useZodForm(schemas[method], Object.fromEntries(fields.map((field) => [field, choice[field] ?? ''])));
+  const form = useZodForm(
+    schemas[method],
+    Object.fromEntries(fields.map((field) => [field, choice[field] ?? ''])),
+  );
 
   /** Closing keeps even an unfinished form; Pay asks for the rest. */
   function keep(values: Fields): void {

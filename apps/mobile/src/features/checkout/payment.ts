@@ -42,7 +42,8 @@ export async function startPayment(purchase: Purchase): Promise<void> {
   attempt.set({ ...current, orderId: last?.orderId ?? null });
 
   const order = await api(placeOrder, { body: { ...purchase, key: current.key, returnTo: RETURN_TO } });
-  const hasLapsed = !order.paymentUrl && ['created', 'failed', 'cancelled', 'refunded'].includes(order.status);
+  const hasLapsed =
+    !order.paymentUrl && ['created', 'failed', 'cancelled', 'refunded'].includes(order.status);
   if (hasLapsed && isRepeat) {
     attempt.set(null);
     return startPayment(purchase);
@@ -69,7 +70,10 @@ export function finishAttempt(order: Order): void {
 }
 
 /** Asks after an unpaid order for ten minutes. Only our own order knows: the payment page's word is not proof. */
-export function useWatchedOrder(id: string, everyMs: number): { query: UseQueryResult<Order>; hasGivenUp: boolean } {
+export function useWatchedOrder(
+  id: string,
+  everyMs: number,
+): { query: UseQueryResult<Order>; hasGivenUp: boolean } {
   const hasGivenUp = useHasWaited(POLL_FOR_MS);
   const query = useApiQuery(
     getOrder,

@@ -32,7 +32,12 @@ const fold = (text: string): string =>
     .toLowerCase();
 
 /** The places that have every typed word: nearest first, or else with the typed town first and then by name. */
-export function findPlaces(places: Place[], typed: string, position: Position | null, locale: Locale): Place[] {
+export function findPlaces(
+  places: Place[],
+  typed: string,
+  position: Position | null,
+  locale: Locale,
+): Place[] {
   const words = fold(typed).split(/[\s,]+/);
   const collator = new Intl.Collator(intlTags[locale]);
   const rank = (place: Place): number =>

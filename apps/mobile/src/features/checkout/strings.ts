@@ -1,283 +1,283 @@
 import { defineStrings } from '@/i18n/define-strings';
 
 export const checkoutStrings = defineStrings({
-  "en": {
-    "pay": "Pay {{total}}",
-    "payNothing": "Pay",
-    "badTotal": "An order with this total can’t be paid in the app. Please contact the shop.",
-    "choose": {
-      "pickup": "Choose a store",
-      "locker": "Choose a parcel locker",
-      "courier": "Add the address",
-      "recipient": "Add the recipient"
+  en: {
+    pay: 'Pay {{total}}',
+    payNothing: 'Pay',
+    badTotal: 'An order with this total can’t be paid in the app. Please contact the shop.',
+    choose: {
+      pickup: 'Choose a store',
+      locker: 'Choose a parcel locker',
+      courier: 'Add the address',
+      recipient: 'Add the recipient',
     },
-    "where": {
-      "pickup": "Store",
-      "locker": "Locker"
+    where: {
+      pickup: 'Store',
+      locker: 'Locker',
     },
-    "notChosen": "Not chosen yet",
-    "notGiven": "Not given yet",
-    "toFree": {
-      "locker": "{{amount}} more, and delivery to a locker is free",
-      "courier": "{{amount}} more, and the courier is free"
+    notChosen: 'Not chosen yet',
+    notGiven: 'Not given yet',
+    toFree: {
+      locker: '{{amount}} more, and delivery to a locker is free',
+      courier: '{{amount}} more, and the courier is free',
     },
-    "gift": "This is a gift",
-    "giftDetail": "Goes to someone else, and stays out of your recommendations",
-    "places": {
-      "search": "Town, street or name",
-      "nearest": "Show the nearest first",
-      "noLocation": "Location is off, so the list is by name.",
-      "none": "Nothing matches. Try the name of a town.",
-      "more": "Search to see the others."
+    gift: 'This is a gift',
+    giftDetail: 'Goes to someone else, and stays out of your recommendations',
+    places: {
+      search: 'Town, street or name',
+      nearest: 'Show the nearest first',
+      noLocation: 'Location is off, so the list is by name.',
+      none: 'Nothing matches. Try the name of a town.',
+      more: 'Search to see the others.',
     },
-    "recipient": {
-      "title": "Recipient",
-      "giftTitle": "Who is the gift for?",
-      "doorCode": "The door code comes to this number."
+    recipient: {
+      title: 'Recipient',
+      giftTitle: 'Who is the gift for?',
+      doorCode: 'The door code comes to this number.',
     },
-    "fields": {
-      "name": "Full name",
-      "phone": "Phone",
-      "mobile": "Mobile number",
-      "street": "Street, house and flat",
-      "postcode": "Postcode",
-      "town": "Town or parish"
+    fields: {
+      name: 'Full name',
+      phone: 'Phone',
+      mobile: 'Mobile number',
+      street: 'Street, house and flat',
+      postcode: 'Postcode',
+      town: 'Town or parish',
     },
-    "invalid": {
-      "name": "Enter the recipient’s name.",
-      "phone": "Enter an Estonian number, such as 5555 1234.",
-      "mobile": "Enter an Estonian mobile number, such as 5555 1234.",
-      "street": "Enter the street and house, or the farm and village.",
-      "postcode": "A postcode has five digits, such as 10123.",
-      "town": "Enter the town or parish."
+    invalid: {
+      name: 'Enter the recipient’s name.',
+      phone: 'Enter an Estonian number, such as 5555 1234.',
+      mobile: 'Enter an Estonian mobile number, such as 5555 1234.',
+      street: 'Enter the street and house, or the farm and village.',
+      postcode: 'A postcode has five digits, such as 10123.',
+      town: 'Enter the town or parish.',
     },
-    "page": {
-      "title": "Payment",
-      "openInBrowser": "Open in browser",
-      "noApp": "That app isn’t on this phone. Try “Open in browser”."
+    page: {
+      title: 'Payment',
+      openInBrowser: 'Open in browser',
+      noApp: 'That app isn’t on this phone. Try “Open in browser”.',
     },
-    "unfinished": "You have an unfinished payment",
-    "heldUntil": "Books for {{total}} are held for you until {{time}}.",
-    "continue": "Continue payment",
-    "paidMeanwhile": "Order {{number}} is paid",
-    "viewOrder": "View order",
-    "keepBrowsing": "Keep browsing",
-    "backToCart": "Back to cart",
-    "outcomes": {
-      "paid": {
-        "title": "Thank you!",
-        "message": "Order {{number}} is paid. The receipt is on its way to your e-mail."
+    unfinished: 'You have an unfinished payment',
+    heldUntil: 'Books for {{total}} are held for you until {{time}}.',
+    continue: 'Continue payment',
+    paidMeanwhile: 'Order {{number}} is paid',
+    viewOrder: 'View order',
+    keepBrowsing: 'Keep browsing',
+    backToCart: 'Back to cart',
+    outcomes: {
+      paid: {
+        title: 'Thank you!',
+        message: 'Order {{number}} is paid. The receipt is on its way to your e-mail.',
       },
-      "confirming": {
-        "title": "Confirming your payment",
-        "message": "This takes a few seconds."
+      confirming: {
+        title: 'Confirming your payment',
+        message: 'This takes a few seconds.',
       },
-      "waiting": {
-        "title": "Waiting for your payment",
-        "message": "If you have paid, it will show here as soon as the bank confirms it."
+      waiting: {
+        title: 'Waiting for your payment',
+        message: 'If you have paid, it will show here as soon as the bank confirms it.',
       },
-      "silent": {
-        "title": "No word from the bank yet",
-        "message": "If you have paid, don’t pay again: we’ll e-mail you when the money arrives."
+      silent: {
+        title: 'No word from the bank yet',
+        message: 'If you have paid, don’t pay again: we’ll e-mail you when the money arrives.',
       },
-      "refused": {
-        "title": "The payment didn’t go through",
-        "message": "You haven’t been charged, and your cart is kept. Try again, or use another card."
+      refused: {
+        title: 'The payment didn’t go through',
+        message: 'You haven’t been charged, and your cart is kept. Try again, or use another card.',
       },
-      "closed": {
-        "title": "This payment has closed",
-        "message": "Order {{number}} wasn’t paid. Your cart is kept, so you can order again."
+      closed: {
+        title: 'This payment has closed',
+        message: 'Order {{number}} wasn’t paid. Your cart is kept, so you can order again.',
       },
-      "returned": {
-        "title": "This order is closed",
-        "message": "What you paid for order {{number}} goes back the way it came."
-      }
-    }
+      returned: {
+        title: 'This order is closed',
+        message: 'What you paid for order {{number}} goes back the way it came.',
+      },
+    },
   },
-  "et": {
-    "pay": "Maksa {{total}}",
-    "payNothing": "Maksa",
-    "badTotal": "Sellise summaga tellimust ei saa rakenduses maksta. Palun võta poega ühendust.",
-    "choose": {
-      "pickup": "Vali pood",
-      "locker": "Vali pakiautomaat",
-      "courier": "Lisa aadress",
-      "recipient": "Lisa saaja"
+  et: {
+    pay: 'Maksa {{total}}',
+    payNothing: 'Maksa',
+    badTotal: 'Sellise summaga tellimust ei saa rakenduses maksta. Palun võta poega ühendust.',
+    choose: {
+      pickup: 'Vali pood',
+      locker: 'Vali pakiautomaat',
+      courier: 'Lisa aadress',
+      recipient: 'Lisa saaja',
     },
-    "where": {
-      "pickup": "Pood",
-      "locker": "Automaat"
+    where: {
+      pickup: 'Pood',
+      locker: 'Automaat',
     },
-    "notChosen": "Pole veel valitud",
-    "notGiven": "Pole veel lisatud",
-    "toFree": {
-      "locker": "Veel {{amount}} ja tarne pakiautomaati on tasuta",
-      "courier": "Veel {{amount}} ja kuller on tasuta"
+    notChosen: 'Pole veel valitud',
+    notGiven: 'Pole veel lisatud',
+    toFree: {
+      locker: 'Veel {{amount}} ja tarne pakiautomaati on tasuta',
+      courier: 'Veel {{amount}} ja kuller on tasuta',
     },
-    "gift": "See on kingitus",
-    "giftDetail": "Läheb kellelegi teisele ega mõjuta sinu soovitusi",
-    "places": {
-      "search": "Linn, tänav või nimi",
-      "nearest": "Näita lähimaid eespool",
-      "noLocation": "Asukoht on välja lülitatud, seega on loend nime järgi.",
-      "none": "Midagi ei leitud. Proovi linna nime.",
-      "more": "Ülejäänute nägemiseks kasuta otsingut."
+    gift: 'See on kingitus',
+    giftDetail: 'Läheb kellelegi teisele ega mõjuta sinu soovitusi',
+    places: {
+      search: 'Linn, tänav või nimi',
+      nearest: 'Näita lähimaid eespool',
+      noLocation: 'Asukoht on välja lülitatud, seega on loend nime järgi.',
+      none: 'Midagi ei leitud. Proovi linna nime.',
+      more: 'Ülejäänute nägemiseks kasuta otsingut.',
     },
-    "recipient": {
-      "title": "Saaja",
-      "giftTitle": "Kellele kingitus läheb?",
-      "doorCode": "Uksekood saadetakse sellele numbrile."
+    recipient: {
+      title: 'Saaja',
+      giftTitle: 'Kellele kingitus läheb?',
+      doorCode: 'Uksekood saadetakse sellele numbrile.',
     },
-    "fields": {
-      "name": "Ees- ja perekonnanimi",
-      "phone": "Telefon",
-      "mobile": "Mobiilinumber",
-      "street": "Tänav, maja ja korter",
-      "postcode": "Sihtnumber",
-      "town": "Linn või vald"
+    fields: {
+      name: 'Ees- ja perekonnanimi',
+      phone: 'Telefon',
+      mobile: 'Mobiilinumber',
+      street: 'Tänav, maja ja korter',
+      postcode: 'Sihtnumber',
+      town: 'Linn või vald',
     },
-    "invalid": {
-      "name": "Sisesta saaja nimi.",
-      "phone": "Sisesta Eesti number, näiteks 5555 1234.",
-      "mobile": "Sisesta Eesti mobiilinumber, näiteks 5555 1234.",
-      "street": "Sisesta tänav ja maja või talu ja küla.",
-      "postcode": "Sihtnumbris on viis numbrit, näiteks 10123.",
-      "town": "Sisesta linn või vald."
+    invalid: {
+      name: 'Sisesta saaja nimi.',
+      phone: 'Sisesta Eesti number, näiteks 5555 1234.',
+      mobile: 'Sisesta Eesti mobiilinumber, näiteks 5555 1234.',
+      street: 'Sisesta tänav ja maja või talu ja küla.',
+      postcode: 'Sihtnumbris on viis numbrit, näiteks 10123.',
+      town: 'Sisesta linn või vald.',
     },
-    "page": {
-      "title": "Maksmine",
-      "openInBrowser": "Ava brauseris",
-      "noApp": "Seda rakendust pole telefonis. Proovi valikut „Ava brauseris“."
+    page: {
+      title: 'Maksmine',
+      openInBrowser: 'Ava brauseris',
+      noApp: 'Seda rakendust pole telefonis. Proovi valikut „Ava brauseris“.',
     },
-    "unfinished": "Sul on makse pooleli",
-    "heldUntil": "Hoiame raamatuid summas {{total}} sinu jaoks kella {{time}}-ni.",
-    "continue": "Jätka maksmist",
-    "paidMeanwhile": "Tellimus {{number}} on makstud",
-    "viewOrder": "Vaata tellimust",
-    "keepBrowsing": "Vaata edasi",
-    "backToCart": "Tagasi ostukorvi",
-    "outcomes": {
-      "paid": {
-        "title": "Aitäh!",
-        "message": "Tellimus {{number}} on makstud. Kviitung tuleb sinu e-postile."
+    unfinished: 'Sul on makse pooleli',
+    heldUntil: 'Hoiame raamatuid summas {{total}} sinu jaoks kella {{time}}-ni.',
+    continue: 'Jätka maksmist',
+    paidMeanwhile: 'Tellimus {{number}} on makstud',
+    viewOrder: 'Vaata tellimust',
+    keepBrowsing: 'Vaata edasi',
+    backToCart: 'Tagasi ostukorvi',
+    outcomes: {
+      paid: {
+        title: 'Aitäh!',
+        message: 'Tellimus {{number}} on makstud. Kviitung tuleb sinu e-postile.',
       },
-      "confirming": {
-        "title": "Kinnitame makset",
-        "message": "See võtab mõne sekundi."
+      confirming: {
+        title: 'Kinnitame makset',
+        message: 'See võtab mõne sekundi.',
       },
-      "waiting": {
-        "title": "Ootame sinu makset",
-        "message": "Kui oled maksnud, näed seda siin kohe, kui pank makse kinnitab."
+      waiting: {
+        title: 'Ootame sinu makset',
+        message: 'Kui oled maksnud, näed seda siin kohe, kui pank makse kinnitab.',
       },
-      "silent": {
-        "title": "Pank pole veel vastanud",
-        "message": "Kui oled maksnud, ära maksa uuesti: saadame e-kirja, kui raha on kohal."
+      silent: {
+        title: 'Pank pole veel vastanud',
+        message: 'Kui oled maksnud, ära maksa uuesti: saadame e-kirja, kui raha on kohal.',
       },
-      "refused": {
-        "title": "Makse ei õnnestunud",
-        "message": "Raha ei võetud ja ostukorv on alles. Proovi uuesti või kasuta teist kaarti."
+      refused: {
+        title: 'Makse ei õnnestunud',
+        message: 'Raha ei võetud ja ostukorv on alles. Proovi uuesti või kasuta teist kaarti.',
       },
-      "closed": {
-        "title": "See makse on suletud",
-        "message": "Tellimus {{number}} jäi maksmata. Ostukorv on alles ja saad uuesti tellida."
+      closed: {
+        title: 'See makse on suletud',
+        message: 'Tellimus {{number}} jäi maksmata. Ostukorv on alles ja saad uuesti tellida.',
       },
-      "returned": {
-        "title": "See tellimus on suletud",
-        "message": "Tagastame tellimuse {{number}} eest makstud raha samal viisil, nagu maksid."
-      }
-    }
+      returned: {
+        title: 'See tellimus on suletud',
+        message: 'Tagastame tellimuse {{number}} eest makstud raha samal viisil, nagu maksid.',
+      },
+    },
   },
-  "ru": {
-    "pay": "Оплатить {{total}}",
-    "payNothing": "Оплатить",
-    "badTotal": "Заказ на такую сумму нельзя оплатить в приложении. Свяжитесь с магазином.",
-    "choose": {
-      "pickup": "Выберите магазин",
-      "locker": "Выберите постамат",
-      "courier": "Укажите адрес",
-      "recipient": "Укажите получателя"
+  ru: {
+    pay: 'Оплатить {{total}}',
+    payNothing: 'Оплатить',
+    badTotal: 'Заказ на такую сумму нельзя оплатить в приложении. Свяжитесь с магазином.',
+    choose: {
+      pickup: 'Выберите магазин',
+      locker: 'Выберите постамат',
+      courier: 'Укажите адрес',
+      recipient: 'Укажите получателя',
     },
-    "where": {
-      "pickup": "Магазин",
-      "locker": "Постамат"
+    where: {
+      pickup: 'Магазин',
+      locker: 'Постамат',
     },
-    "notChosen": "Ещё не выбран",
-    "notGiven": "Ещё не указан",
-    "toFree": {
-      "locker": "Ещё {{amount}}, и доставка в постамат будет бесплатной",
-      "courier": "Ещё {{amount}}, и доставка курьером будет бесплатной"
+    notChosen: 'Ещё не выбран',
+    notGiven: 'Ещё не указан',
+    toFree: {
+      locker: 'Ещё {{amount}}, и доставка в постамат будет бесплатной',
+      courier: 'Ещё {{amount}}, и доставка курьером будет бесплатной',
     },
-    "gift": "Это подарок",
-    "giftDetail": "Отправится другому человеку и не повлияет на ваши рекомендации",
-    "places": {
-      "search": "Город, улица или название",
-      "nearest": "Сначала ближайшие",
-      "noLocation": "Геолокация выключена, список отсортирован по названию.",
-      "none": "Ничего не найдено. Попробуйте название города.",
-      "more": "Остальные можно найти через поиск."
+    gift: 'Это подарок',
+    giftDetail: 'Отправится другому человеку и не повлияет на ваши рекомендации',
+    places: {
+      search: 'Город, улица или название',
+      nearest: 'Сначала ближайшие',
+      noLocation: 'Геолокация выключена, список отсортирован по названию.',
+      none: 'Ничего не найдено. Попробуйте название города.',
+      more: 'Остальные можно найти через поиск.',
     },
-    "recipient": {
-      "title": "Получатель",
-      "giftTitle": "Кому подарок?",
-      "doorCode": "На этот номер придёт код дверцы."
+    recipient: {
+      title: 'Получатель',
+      giftTitle: 'Кому подарок?',
+      doorCode: 'На этот номер придёт код дверцы.',
     },
-    "fields": {
-      "name": "Имя и фамилия",
-      "phone": "Телефон",
-      "mobile": "Мобильный телефон",
-      "street": "Улица, дом и квартира",
-      "postcode": "Почтовый индекс",
-      "town": "Город или волость"
+    fields: {
+      name: 'Имя и фамилия',
+      phone: 'Телефон',
+      mobile: 'Мобильный телефон',
+      street: 'Улица, дом и квартира',
+      postcode: 'Почтовый индекс',
+      town: 'Город или волость',
     },
-    "invalid": {
-      "name": "Введите имя получателя.",
-      "phone": "Введите эстонский номер, например 5555 1234.",
-      "mobile": "Введите эстонский мобильный номер, например 5555 1234.",
-      "street": "Введите улицу и дом или хутор и деревню.",
-      "postcode": "В индексе пять цифр, например 10123.",
-      "town": "Введите город или волость."
+    invalid: {
+      name: 'Введите имя получателя.',
+      phone: 'Введите эстонский номер, например 5555 1234.',
+      mobile: 'Введите эстонский мобильный номер, например 5555 1234.',
+      street: 'Введите улицу и дом или хутор и деревню.',
+      postcode: 'В индексе пять цифр, например 10123.',
+      town: 'Введите город или волость.',
     },
-    "page": {
-      "title": "Оплата",
-      "openInBrowser": "Открыть в браузере",
-      "noApp": "Этого приложения нет на телефоне. Попробуйте «Открыть в браузере»."
+    page: {
+      title: 'Оплата',
+      openInBrowser: 'Открыть в браузере',
+      noApp: 'Этого приложения нет на телефоне. Попробуйте «Открыть в браузере».',
     },
-    "unfinished": "У вас есть незавершённая оплата",
-    "heldUntil": "Книги на {{total}} отложены для вас до {{time}}.",
-    "continue": "Продолжить оплату",
-    "paidMeanwhile": "Заказ {{number}} оплачен",
-    "viewOrder": "Открыть заказ",
-    "keepBrowsing": "Продолжить покупки",
-    "backToCart": "Вернуться в корзину",
-    "outcomes": {
-      "paid": {
-        "title": "Спасибо!",
-        "message": "Заказ {{number}} оплачен. Квитанция придёт на вашу почту."
+    unfinished: 'У вас есть незавершённая оплата',
+    heldUntil: 'Книги на {{total}} отложены для вас до {{time}}.',
+    continue: 'Продолжить оплату',
+    paidMeanwhile: 'Заказ {{number}} оплачен',
+    viewOrder: 'Открыть заказ',
+    keepBrowsing: 'Продолжить покупки',
+    backToCart: 'Вернуться в корзину',
+    outcomes: {
+      paid: {
+        title: 'Спасибо!',
+        message: 'Заказ {{number}} оплачен. Квитанция придёт на вашу почту.',
       },
-      "confirming": {
-        "title": "Подтверждаем оплату",
-        "message": "Это займёт несколько секунд."
+      confirming: {
+        title: 'Подтверждаем оплату',
+        message: 'Это займёт несколько секунд.',
       },
-      "waiting": {
-        "title": "Ждём оплату",
-        "message": "Если вы уже оплатили, это появится здесь, как только банк подтвердит платёж."
+      waiting: {
+        title: 'Ждём оплату',
+        message: 'Если вы уже оплатили, это появится здесь, как только банк подтвердит платёж.',
       },
-      "silent": {
-        "title": "Банк пока не ответил",
-        "message": "Если вы уже оплатили, не платите снова: мы напишем, когда деньги поступят."
+      silent: {
+        title: 'Банк пока не ответил',
+        message: 'Если вы уже оплатили, не платите снова: мы напишем, когда деньги поступят.',
       },
-      "refused": {
-        "title": "Оплата не прошла",
-        "message": "Деньги не списаны, корзина сохранена. Попробуйте ещё раз или возьмите другую карту."
+      refused: {
+        title: 'Оплата не прошла',
+        message: 'Деньги не списаны, корзина сохранена. Попробуйте ещё раз или возьмите другую карту.',
       },
-      "closed": {
-        "title": "Эта оплата закрыта",
-        "message": "Заказ {{number}} не оплачен. Корзина сохранена, можно оформить заказ снова."
+      closed: {
+        title: 'Эта оплата закрыта',
+        message: 'Заказ {{number}} не оплачен. Корзина сохранена, можно оформить заказ снова.',
       },
-      "returned": {
-        "title": "Этот заказ закрыт",
-        "message": "Деньги за заказ {{number}} вернутся тем же способом, каким вы платили."
-      }
-    }
-  }
+      returned: {
+        title: 'Этот заказ закрыт',
+        message: 'Деньги за заказ {{number}} вернутся тем же способом, каким вы платили.',
+      },
+    },
+  },
 });

@@ -1,4 +1,10 @@
-import { cancelOrder, getOrder, listOrders, withdrawFromOrder, type Order } from '@bookstore/domain/api/orders';
+import {
+  cancelOrder,
+  getOrder,
+  listOrders,
+  withdrawFromOrder,
+  type Order,
+} from '@bookstore/domain/api/orders';
 import { listPurchases } from '@bookstore/domain/api/wishlist';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
@@ -23,8 +29,12 @@ export function OrderActions({ order }: { order: Order }): ReactNode {
     onSettled: () => Promise.all([getOrder, listOrders, listPurchases].map(invalidate)),
   });
 
-  async function askFirst(endpoint: Step, question: { title: string; message: string; confirmLabel: string }): Promise<void> {
-    if (await confirm({ ...question, cancelLabel: t('orders.cancel.keep'), destructive: true })) step.mutate(endpoint);
+  async function askFirst(
+    endpoint: Step,
+    question: { title: string; message: string; confirmLabel: string },
+  ): Promise<void> {
+    if (await confirm({ ...question, cancelLabel: t('orders.cancel.keep'), destructive: true }))
+      step.mutate(endpoint);
   }
 
   if (order.canCancel) {
@@ -34,7 +44,9 @@ export function OrderActions({ order }: { order: Order }): ReactNode {
     );
     const question = {
       title: t('orders.cancel.title'),
-      message: order.paidAt ? t('orders.cancel.paid', { total: money(leftCents) }) : t('orders.cancel.unpaid'),
+      message: order.paidAt
+        ? t('orders.cancel.paid', { total: money(leftCents) })
+        : t('orders.cancel.unpaid'),
       confirmLabel: t('orders.cancel.action'),
     };
     return (

@@ -66,7 +66,9 @@ export function OrderScreen({ params: { id } }: ScreenProps<{ id: string }>): Re
   return (
     <Screen
       title={known ? t('orders.order', { number: known.number }) : t('orders.title')}
-      footer={known?.paymentUrl && <Button label={t('checkout.continue')} onPress={() => continuePayment(known)} />}
+      footer={
+        known?.paymentUrl && <Button label={t('checkout.continue')} onPress={() => continuePayment(known)} />
+      }
       onRefresh={query.refetch}
     >
       <QueryView query={query}>

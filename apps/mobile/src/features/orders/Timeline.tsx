@@ -36,7 +36,13 @@ export function Timeline({ order: { timeline, refunds } }: { order: Order }): Re
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  dot: { width: 12, height: 12, marginVertical: space.xs, borderRadius: radius.pill, backgroundColor: colors.outline },
+  dot: {
+    width: 12,
+    height: 12,
+    marginVertical: space.xs,
+    borderRadius: radius.pill,
+    backgroundColor: colors.outline,
+  },
   latest: { backgroundColor: colors.accent },
   thread: { flex: 1, width: 2, backgroundColor: colors.line },
   step: { paddingBottom: space.md },

@@ -34,7 +34,9 @@ export function Totals({ booksCents, deliveryCents, totalCents, vatCents }: Prop
   return (
     <Column gap="sm">
       <Sum label={t('orders.books')} value={money(booksCents)} />
-      {deliveryCents !== null && <Sum label={t('orders.delivery')} value={describeFee(i18n, deliveryCents)} />}
+      {deliveryCents !== null && (
+        <Sum label={t('orders.delivery')} value={describeFee(i18n, deliveryCents)} />
+      )}
       <Divider />
       <Column>
         <Sum label={t('orders.total')} value={money(totalCents)} preset="heading" />

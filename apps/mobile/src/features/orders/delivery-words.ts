@@ -6,11 +6,17 @@ import Truck from 'lucide-react-native/icons/truck';
 
 import type { I18n } from '@/i18n/use-i18n';
 
-export const methodIcons: Record<DeliveryMethod, LucideIcon> = { pickup: Store, locker: Package, courier: Truck };
+export const methodIcons: Record<DeliveryMethod, LucideIcon> = {
+  pickup: Store,
+  locker: Package,
+  courier: Truck,
+};
 
 export function describeArrival({ t, date }: I18n, { earliest, latest }: Arrival): string {
   const day = (value: string): string => date(value, { day: 'numeric', month: 'short' });
-  return t('orders.expected', { dates: earliest === latest ? day(latest) : `${day(earliest)} – ${day(latest)}` });
+  return t('orders.expected', {
+    dates: earliest === latest ? day(latest) : `${day(earliest)} – ${day(latest)}`,
+  });
 }
 
 export function describeFee({ t, money }: I18n, cents: number): string {
