@@ -19,7 +19,10 @@ async function payByCard(page: Page, number: string) {
   await button(page, /^Pay €/).click();
 }
 
-test('acceptance check 9: a guest finds a book, signs up, and pays for the one copy that is left', async ({ page, shop }) => {
+test('acceptance check 9: a guest finds a book, signs up, and pays for the one copy that is left', async ({
+  page,
+  shop,
+}) => {
   const book = await shop.addBook({ title: 'Viimane eksemplar', priceCents: 1295, stockQty: 2 });
   await page.goto('/search');
   await page.getByRole('searchbox').fill('viimane eksemplar');
@@ -39,7 +42,11 @@ test('acceptance check 9: a guest finds a book, signs up, and pays for the one c
   await page.getByRole('dialog').getByRole('radio').first().click();
   await button(page, 'Pay €12.95').click();
   await button(page, 'Create an account').click();
-  const form = { 'Display name': 'Mari', 'E-mail': `${book.id}@example.com`, Password: 'correct horse battery' };
+  const form = {
+    'Display name': 'Mari',
+    'E-mail': `${book.id}@example.com`,
+    Password: 'correct horse battery',
+  };
   for (const [name, text] of Object.entries(form)) await page.getByRole('textbox', { name }).fill(text);
   await button(page, 'Create account').click();
 
@@ -54,14 +61,21 @@ test('acceptance check 9: a guest finds a book, signs up, and pays for the one c
   await expect(page.getByRole('link', { name: /Viimane eksemplar.*Paid/ })).toBeVisible();
 });
 
-test('a refused card keeps the cart, another pays for a locker, and cancelling brings a refund', async ({ page, shop, customer }) => {
+test('a refused card keeps the cart, another pays for a locker, and cancelling brings a refund', async ({
+  page,
+  shop,
+  customer,
+}) => {
   const book = await shop.addBook({ priceCents: 2000 });
   await putInCart(page, book);
   await page.getByRole('radio', { name: /Omniva parcel locker/ }).click();
   await expect(page.getByText('€15.00 more, and delivery to a locker is free')).toBeVisible();
   await button(page, 'Choose a parcel locker').click();
   await fill(page, { 'Town, street or name': 'parnu aida' });
-  await page.getByRole('dialog').getByRole('radio', { name: /Pärnu, Aida/ }).click();
+  await page
+    .getByRole('dialog')
+    .getByRole('radio', { name: /Pärnu, Aida/ })
+    .click();
   await fill(page, { 'Full name': 'Mari Maasikas', 'Mobile number': '600 1234' });
   await button(page, 'Save').click();
   await expect(page.getByText(/Enter an Estonian mobile number/)).toBeVisible();
@@ -85,12 +99,22 @@ test('a refused card keeps the cart, another pays for a locker, and cancelling b
   expect(await customer.sql('select status from shop.orders')).toEqual([{ status: 'refunded' }]);
 });
 
-test('a courier order is paid though the page hangs, and can be withdrawn from after delivery', async ({ page, shop, customer }) => {
+test('a courier order is paid though the page hangs, and can be withdrawn from after delivery', async ({
+  page,
+  shop,
+  customer,
+}) => {
   const book = await shop.addBook({ priceCents: 2000 });
   await putInCart(page, book);
   await page.getByRole('radio', { name: /Courier/ }).click();
   await button(page, 'Add the address').click();
-  await fill(page, { 'Full name': 'Mari Maasikas', Phone: '600 1234', 'Street, house and flat': 'Pikk 12-4', Postcode: '10123', 'Town or parish': 'Tallinn' });
+  await fill(page, {
+    'Full name': 'Mari Maasikas',
+    Phone: '600 1234',
+    'Street, house and flat': 'Pikk 12-4',
+    Postcode: '10123',
+    'Town or parish': 'Tallinn',
+  });
   await button(page, 'Save').click();
   await button(page, 'Pay €24.99').click();
   await payByCard(page, '4000 0000 0000 3063');
@@ -102,7 +126,9 @@ test('a courier order is paid though the page hangs, and can be withdrawn from a
   await expect(page.getByText('Your cart is empty')).toBeVisible();
 
   const [{ id }] = (await customer.sql('select id from shop.orders')) as [{ id: string }];
-  await shop.sql(`update shop.orders set status = 'shipped', tracking_code = 'CE123456789EE' where id = $1`, [id]);
+  await shop.sql(`update shop.orders set status = 'shipped', tracking_code = 'CE123456789EE' where id = $1`, [
+    id,
+  ]);
   await shop.sql(`update shop.orders set status = 'delivered' where id = $1`, [id]);
   await button(page, 'View order').click();
   await expect(page.getByText('CE123456789EE')).toBeVisible();
@@ -110,6 +136,8 @@ test('a courier order is paid though the page hangs, and can be withdrawn from a
   await button(page, 'Confirm withdrawal').click();
   await expect(page.getByText(/bring the books to any of our stores/)).toBeVisible();
   await expect
-    .poll(() => shop.standIns.smtp.sent.filter((mail) => mail.to === customer.email).map((mail) => mail.subject))
+    .poll(() =>
+      shop.standIns.smtp.sent.filter((mail) => mail.to === customer.email).map((mail) => mail.subject),
+    )
     .toContainEqual(expect.stringContaining('We have received your withdrawal'));
 });

@@ -47,7 +47,13 @@ export function anOrder(changes: Partial<Order> = {}): Order {
 }
 
 export const aPaidOrder = (changes: Partial<Order> = {}) =>
-  anOrder({ status: 'paid', paidAt: new Date().toISOString(), receiptNumber: 1, paymentUrl: null, ...changes });
+  anOrder({
+    status: 'paid',
+    paidAt: new Date().toISOString(),
+    receiptNumber: 1,
+    paymentUrl: null,
+    ...changes,
+  });
 
 /** Quotes carts from a shelf, which a test may change as it goes. */
 export function serveQuotes(shelf: Book[], pause: { notice: { en: string } } | null = null) {
@@ -67,6 +73,14 @@ export function serveQuotes(shelf: Book[], pause: { notice: { en: string } } | n
       freeFromCents: null,
       toFreeCents: null,
     }));
-    return { lines, booksCents, deliveryCents, totalCents: booksCents + deliveryCents, vatCents: 0, options, pause };
+    return {
+      lines,
+      booksCents,
+      deliveryCents,
+      totalCents: booksCents + deliveryCents,
+      vatCents: 0,
+      options,
+      pause,
+    };
   });
 }

@@ -18,9 +18,19 @@ import { attempt } from './payment';
 const kevade = aBook();
 const suvi = aBook({ id: anId(2), title: 'Suvi', priceCents: 1000 });
 const returnUrl = `bookstore://checkout/${anOrder().id}`;
-const lastDelivery = { method: 'pickup', storeId: anId(7), lockerId: null, name: null, phone: null, street: null, postcode: null, town: null } as const;
+const lastDelivery = {
+  method: 'pickup',
+  storeId: anId(7),
+  lockerId: null,
+  name: null,
+  phone: null,
+  street: null,
+  postcode: null,
+  town: null,
+} as const;
 
-const press = async (name: string | RegExp) => fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
+const press = async (name: string | RegExp) =>
+  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
 const titlesInCart = () => cart.get().map(({ book, qty }) => `${qty} ${book.title}`);
 
 async function goToInPage(url: string) {
@@ -50,9 +60,18 @@ test('a returning customer reaches the payment page in three taps, and paying re
   await press('Go to cart');
   await press('Pay €12.95');
   expect(await screen.findByTestId('webview')).toHaveProp('source', { uri: shop.order.paymentUrl });
-  expect(shop.placed[0]?.body).toMatchObject({ returnTo: 'app', expectedTotalCents: 1295, delivery: { storeId: anId(7) } });
+  expect(shop.placed[0]?.body).toMatchObject({
+    returnTo: 'app',
+    expectedTotalCents: 1295,
+    delivery: { storeId: anId(7) },
+  });
 
-  act(() => cart.set([{ book: kevade, qty: 3 }, { book: suvi, qty: 1 }]));
+  act(() =>
+    cart.set([
+      { book: kevade, qty: 3 },
+      { book: suvi, qty: 1 },
+    ]),
+  );
   shop.order = aPaidOrder();
   expect(await goToInPage(`${returnUrl}?sessionId=CS1&sessionResult=X`)).toBe(false);
   expect(await screen.findByText('Thank you!')).toBeVisible();
@@ -86,11 +105,17 @@ test('a price that changes at the last moment is spelled out, and is paid only b
 
   shop.shelf.splice(0, 2, { ...kevade, priceCents: 1495 }, { ...suvi, stockQty: 0 });
   await press('Pay €22.95');
-  expect(await screen.findByText(/“Kevade” has gone up from €12.95 to €14.95\.\s“Suvi” has sold out.*\sThe new total is €14.95/)).toBeVisible();
+  expect(
+    await screen.findByText(
+      /“Kevade” has gone up from €12.95 to €14.95\.\s“Suvi” has sold out.*\sThe new total is €14.95/,
+    ),
+  ).toBeVisible();
   expect(placed).toHaveLength(1);
 
   await press('Pay €14.95');
-  await waitFor(() => expect(placed[1]?.body).toMatchObject({ lines: [{ bookId: kevade.id }], expectedTotalCents: 1495 }));
+  await waitFor(() =>
+    expect(placed[1]?.body).toMatchObject({ lines: [{ bookId: kevade.id }], expectedTotalCents: 1495 }),
+  );
 });
 
 test('a lost reply is retried with the same key, and a lapsed order with a new one', async () => {
@@ -136,7 +161,13 @@ test('a gift asks for its own recipient, checks the form, and leaves the custome
   fireEvent.press(screen.getByRole('radio', { name: /Courier/ }));
   await press('Add the address');
 
-  const typed = { 'Full name': 'Jaan Tamm', Phone: '5555 1234', 'Street, house and flat': 'Pikk 1', Postcode: '101', 'Town or parish': 'Tallinn' };
+  const typed = {
+    'Full name': 'Jaan Tamm',
+    Phone: '5555 1234',
+    'Street, house and flat': 'Pikk 1',
+    Postcode: '101',
+    'Town or parish': 'Tallinn',
+  };
   for (const [label, text] of Object.entries(typed)) fireEvent.changeText(screen.getByLabelText(label), text);
   await press('Save');
   expect(await screen.findByText(/A postcode has five digits/)).toBeVisible();
@@ -172,7 +203,12 @@ test('offline, the cart can be changed but not paid', async () => {
 
 test('withdrawing takes a confirmation', async () => {
   const shop = serveShop();
-  shop.order = aPaidOrder({ status: 'delivered', canCancel: false, canWithdraw: true, withdrawUntil: '2027-01-20' });
+  shop.order = aPaidOrder({
+    status: 'delivered',
+    canCancel: false,
+    canWithdraw: true,
+    withdrawUntil: '2027-01-20',
+  });
   const withdrawals = serve(withdrawFromOrder, () => {
     const timeline = [{ kind: 'withdrawn' as const, at: shop.order.createdAt, refundId: null }];
     return (shop.order = { ...shop.order, canWithdraw: false, timeline });
