@@ -10,7 +10,7 @@ function project(name: string, minutes: number, test: TestProjectInlineConfigura
   };
 }
 
-const onShop = { include: ['tests/**/*.test.ts'], exclude: ['tests/{corpus,release}/**'], globalSetup };
+const onShop = { include: ['tests/**/*.test.ts'], exclude: ['tests/{corpus,release,soak}/**'], globalSetup };
 
 export default defineConfig({
   test: {
@@ -20,6 +20,7 @@ export default defineConfig({
       project('unit', 0.5, { include: ['{packages/*,apps/cli}/{src,test}/**/*.test.ts'] }),
       project('shop', 1, onShop),
       project('corpus', 15, { include: ['tests/corpus/**/*.test.ts'], globalSetup }),
+      project('soak', 60, { include: ['tests/soak/*.test.ts'] }),
       project('release', 15, { include: ['tests/release/**/*.test.ts'], globalSetup }),
     ],
   },

@@ -50,7 +50,7 @@ interface SignUpForm {
 }
 
 export interface TestShopOptions extends Partial<
-  Pick<LocalShopOptions, 'settings' | 'jobTimer' | 'confirmEmails' | 'port'>
+  Pick<LocalShopOptions, 'settings' | 'jobTimer' | 'confirmEmails' | 'port' | 'disposable'>
 > {
   /** `empty` has the stores and delivery prices, and no books. */
   size?: DemoSize;
@@ -73,6 +73,9 @@ async function signUp(shop: LocalShop, form: SignUpForm = {}): Promise<Customer>
   const session = { id: user.id as string, token: token as string };
   return { ...session, email, password, ...createCaller(shop.url + API_PATH, shop.databaseUrl, session) };
 }
+
+// A runner ends its workers with SIGTERM. Going through `exit` stops the servers of a shop that was left open.
+process.once('SIGTERM', () => process.exit(1));
 
 /** A real shop of the test's own: Postgres, Auth, the API and the stand-ins, all over HTTP on loopback. */
 export async function startTestShop({

@@ -74,9 +74,7 @@ async function assemble(
   const [databaseUrl, superuserUrl] = [urlFor('postgres'), urlFor(SUPERUSER)];
 
   const faults: Faults = {};
-  const standIns = await startStandIns(gateway, data.standIns, faults);
-  const allStandIns: StandIn[] = Object.values(standIns);
-  onClose(() => Promise.all(allStandIns.map(async (standIn) => standIn.close?.())));
+  const standIns = await startStandIns(gateway, data.standIns, faults, onClose);
 
   const auth = openAuth({
     databaseUrl: superuserUrl,
@@ -91,7 +89,7 @@ async function assemble(
   gateway.mount('/auth/v1', unlessOffline(gateway.url, auth.fetch));
 
   const settings = {
-    ...vendorSettings(allStandIns, options.env),
+    ...vendorSettings(Object.values(standIns), options.env),
     SANDBOX: 'true',
     DATABASE_URL: databaseUrl,
     CATALOGUE_DATABASE_URL: urlFor('shop_catalogue'),

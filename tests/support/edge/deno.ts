@@ -62,6 +62,7 @@ export async function runFunction(
       env: { ...env, DENO_DIR: `${file}.cache`, DENO_NO_UPDATE_CHECK: '1', NO_COLOR: '1' },
     },
   );
+  process.once('exit', () => child.kill('SIGKILL'));
   createInterface(child.stderr).on('line', onErrorLine);
 
   const [port] = await Promise.race([once(createInterface(child.stdout), 'line'), once(child, 'close')]);

@@ -40,6 +40,7 @@ export async function startPooler(folder: string, databaseUrl: string): Promise<
   const env = { PATH: `${process.env.PATH}${delimiter}/usr/sbin` };
   const asUser = process.getuid?.() === 0 ? ['--user', 'nobody'] : [];
   const child = spawn('pgbouncer', [...asUser, config], { env, stdio: 'ignore' });
+  process.once('exit', () => child.kill('SIGKILL'));
   await once(child, 'spawn');
   while (!(await isListening(port))) {
     if (child.exitCode !== null) throw new Error('PgBouncer did not start.');

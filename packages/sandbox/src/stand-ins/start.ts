@@ -22,7 +22,7 @@ async function loadSaved<Value>(path: string, create: () => Value | Promise<Valu
   return saved;
 }
 
-export async function startStandIns(gateway: Gateway, root: string, faults: Faults): Promise<StandIns> {
+export async function startStandIns(gateway: Gateway, root: string, faults: Faults, onClose: (cleanup: () => unknown) => void): Promise<StandIns> {
   const start = async (name: StandInName): Promise<[StandInName, StandIn]> => {
     const path = `${STAND_INS_PATH}/${name}`;
     const folder = join(root, name);
@@ -37,9 +37,13 @@ export async function startStandIns(gateway: Gateway, root: string, faults: Faul
       saved: (file, create) => loadSaved(join(folder, `${file}.json`), create),
       fault,
     });
+    onClose(() => standIn.close?.());
     const server = new Hono().use(obey(fault)).route(path, standIn.routes ?? new Hono());
     gateway.mount(path, unlessOffline(gateway.url, server.fetch));
     return [name, standIn];
   };
-  return Object.fromEntries(await Promise.all(standInNames.map(start))) as StandIns;
+  const starting = standInNames.map(start);
+  // If one fails, the others must have said how to close them.
+  await Promise.allSettled(starting);
+  return Object.fromEntries(await Promise.all(starting)) as StandIns;
 }

@@ -12,7 +12,7 @@ const dueRows = sql`
   select 'refunds' as queue, due_at from shop.refunds where status = 'pending'
   union all select 'mail', due_at from shop.mail_outbox
   union all select 'pushes', due_at from shop.pushes where state = 'waiting'
-  union all select 'alerts', due_at from shop.alert_events
+  union all select 'alerts', due_at from shop.alert_events where due_at <= now()
   union all select 'play_purchases', due_at from shop.open_play_tokens`;
 
 /** The same on every host, since they are read from the database. */
