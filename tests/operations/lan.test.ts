@@ -54,19 +54,25 @@ describe.each([
     expect((await (await fetch(url)).arrayBuffer()).byteLength).toBe(sizeBytes);
   });
 
-  test.each(['/sandbox', '/sandbox/cards', '/sandbox/actions/set-fault', '/sandbox/vendors/%2e%2e/actions/set-fault'])(
-    'cannot reach %s',
-    async (path) => {
-      const body = new URLSearchParams({ vendor: 'adyen', state: 'down' });
-      expect((await fetch(origin + path, { method: 'POST', headers: { origin }, body })).status).toBe(403);
-      expect(shop.faults.adyen).toBeUndefined();
-    },
-  );
+  test.each([
+    '/sandbox',
+    '/sandbox/cards',
+    '/sandbox/actions/set-fault',
+    '/sandbox/vendors/%2e%2e/actions/set-fault',
+  ])('cannot reach %s', async (path) => {
+    const body = new URLSearchParams({ vendor: 'adyen', state: 'down' });
+    expect((await fetch(origin + path, { method: 'POST', headers: { origin }, body })).status).toBe(403);
+    expect(shop.faults.adyen).toBeUndefined();
+  });
 });
 
 test("another site cannot press the editor's buttons", async () => {
   const press = (origin: string) =>
-    fetch(`${shop.url}/sandbox/actions/set-fault`, { method: 'POST', headers: { origin }, body: new URLSearchParams({ vendor: 'omniva', state: 'down' }) });
+    fetch(`${shop.url}/sandbox/actions/set-fault`, {
+      method: 'POST',
+      headers: { origin },
+      body: new URLSearchParams({ vendor: 'omniva', state: 'down' }),
+    });
   expect((await press('https://elsewhere.example')).status).toBe(403);
   expect((await press(shop.url)).status).toBe(200);
 });

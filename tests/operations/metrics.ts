@@ -13,7 +13,9 @@ export async function scrape(origin: string, token: string | undefined): Promise
 
 /** The queues that hold anything, and the money that is still owed. */
 export function waitingWork(metrics: Record<string, number>): [series: string, value: number][] {
-  return Object.entries(metrics).filter(([series, value]) => /^bookstore_(queue_rows|unrefunded_cents)/.test(series) && value > 0);
+  return Object.entries(metrics).filter(
+    ([series, value]) => /^bookstore_(queue_rows|unrefunded_cents)/.test(series) && value > 0,
+  );
 }
 
 /** Lets the rest before each retry pass. */

@@ -48,7 +48,10 @@ async function expectNoFault(endpoint: Endpoint, address: string, body?: BodyIni
 
 /** Sends only the first byte, so an answer shows that the rest was not waited for. */
 async function announceHugeBody(method: string, address: string): Promise<number> {
-  const upload = request(shop.apiUrl + address, { method, headers: { 'content-length': MAX_BODY_BYTES + 1 } });
+  const upload = request(shop.apiUrl + address, {
+    method,
+    headers: { 'content-length': MAX_BODY_BYTES + 1 },
+  });
   upload.write('{');
   const [response] = await once(upload, 'response');
   upload.destroy();

@@ -14,7 +14,11 @@ import { startTestShop } from '../support/test-shop';
 const CPU_MS = 2000;
 const MEMORY_MB = 256;
 
-const shop = await startTestShop({ size: 'full', host: 'edge', settings: ({ standIns }) => standIns.klevu.settingsToUse });
+const shop = await startTestShop({
+  size: 'full',
+  host: 'edge',
+  settings: ({ standIns }) => standIns.klevu.settingsToUse,
+});
 afterAll(shop.close);
 await growShop(shop, 200_000);
 
@@ -36,16 +40,23 @@ async function metered<Result>(name: string, work: () => Promise<Result>): Promi
 }
 
 test('every request and job step fits an edge function, at 200,000 titles', async ({ annotate }) => {
-  const { count } = await shop.db.selectFrom('books').select((row) => row.fn.countAll().as('count')).executeTakeFirstOrThrow();
+  const { count } = await shop.db
+    .selectFrom('books')
+    .select((row) => row.fn.countAll().as('count'))
+    .executeTakeFirstOrThrow();
   expect(Number(count)).toBeGreaterThanOrEqual(200_000);
 
   // A change to every wished-for price gives the alert jobs a full load.
-  await shop.sql('update shop.books set price_cents = price_cents - 1 where price_cents > 100 and id in (select book_id from shop.wish_items)');
+  await shop.sql(
+    'update shop.books set price_cents = price_cents - 1 where price_cents > 100 and id in (select book_id from shop.wish_items)',
+  );
   const headers = { authorization: `Bearer ${shop.settings.JOBS_SECRET}` };
   for (const job of await dueJobs(shop.api)) {
-    for (let jobs = [job]; jobs.length > 0; ) {
+    for (let jobs = [job]; jobs.length > 0;) {
       const body = JSON.stringify({ jobs });
-      ({ jobs } = await metered(job, async () => (await shop.guest.fetch('/jobs/turn', { method: 'POST', headers, body })).json()));
+      ({ jobs } = await metered(job, async () =>
+        (await shop.guest.fetch('/jobs/turn', { method: 'POST', headers, body })).json(),
+      ));
     }
   }
 
@@ -61,7 +72,9 @@ test('every request and job step fits an edge function, at 200,000 titles', asyn
 
   const peakMb = Number(/VmHWM:\s+(\d+)/.exec(status('status'))![1]) / 1024;
   const costliest = [...costs].sort((a, b) => b[1] - a[1]).slice(0, 4);
-  await annotate(`Peak memory ${Math.round(peakMb)} MB; most CPU: ${costliest.map(([name, ms]) => `${name} ${ms} ms`).join(', ')}`);
+  await annotate(
+    `Peak memory ${Math.round(peakMb)} MB; most CPU: ${costliest.map(([name, ms]) => `${name} ${ms} ms`).join(', ')}`,
+  );
   expect(shop.errors).toEqual([]);
   expect(shop.standIns.klevu.records.size).toBeGreaterThanOrEqual(200_000);
   expect([...costs].filter(([, ms]) => ms >= CPU_MS)).toEqual([]);

@@ -3,16 +3,15 @@ import { join } from 'node:path';
 
 import { withClient } from '@bookstore/sandbox/database/client';
 import { demoAccount } from '@bookstore/sandbox/demo/demo';
-import { afterAll, expect, test } from 'vitest';
+import { afterAll, expect, onTestFinished, test } from 'vitest';
 
 import { startTestShop, type TestShop } from '../support/test-shop';
 
-const [lost, restored] = [await startTestShop({ size: 'small' }), await startTestShop()];
+const lost = await startTestShop({ size: 'small' });
 afterAll(lost.close);
-afterAll(restored.close);
 
 const tool = (name: string, ...args: string[]) =>
-  execFileSync(join(process.env.POSTGRES_TOOLS ?? '', name), args);
+  execFileSync(join(process.env.POSTGRES_TOOLS ?? '', name), args, { stdio: 'pipe' });
 
 /** A digest of every row of every table, and who may use the table. */
 async function contents(shop: TestShop): Promise<Record<string, unknown>> {
@@ -32,17 +31,48 @@ async function contents(shop: TestShop): Promise<Record<string, unknown>> {
   return digests;
 }
 
-test('a dump restores on another server, as the manual says, into a shop that works', async () => {
-  const dump = join(lost.folder, 'shop.dump');
-  tool('pg_dump', '--format=custom', '--file', dump, lost.superuserUrl);
+/** The two ways that docs/operations.md gives. */
+const ways = {
+  async 'a whole dump, as a superuser'(restored: TestShop) {
+    const dump = join(lost.folder, 'shop.dump');
+    tool('pg_dump', '--format=custom', '--file', dump, lost.superuserUrl);
+    // The new server has the roles, and an empty database.
+    await withClient(restored.superuserUrl, (client) =>
+      client.query('drop schema shop, auth, extensions, supabase_migrations cascade'),
+    );
+    tool('pg_restore', '--exit-on-error', '--dbname', restored.superuserUrl, dump);
+  },
 
-  // The new server has the roles, and an empty database.
-  await withClient(restored.superuserUrl, (client) =>
-    client.query(
-      'set client_min_messages = error; drop schema shop, auth, extensions, supabase_migrations cascade',
-    ),
-  );
-  tool('pg_restore', '--exit-on-error', '--dbname', restored.superuserUrl, dump);
+  async "the data alone, as a hosted project's owner"(restored: TestShop) {
+    const dump = join(lost.folder, 'shop.sql');
+    tool(
+      'pg_dump',
+      '--data-only',
+      '--table=shop.*',
+      '--table=auth.users',
+      '--table=auth.identities',
+      '--file',
+      dump,
+      lost.databaseUrl,
+    );
+    const restore = () =>
+      tool(
+        'psql',
+        '--single-transaction',
+        '--set=ON_ERROR_STOP=1',
+        '--file=supabase/before-restore.sql',
+        `--file=${dump}`,
+        restored.databaseUrl,
+      );
+    restore();
+    expect(restore).toThrow('This database has customers');
+  },
+};
+
+test.each(Object.entries(ways))('%s restores into a shop that works', async (_way, restore) => {
+  const restored = await startTestShop();
+  onTestFinished(restored.close);
+  await restore(restored);
 
   expect(await contents(restored)).toEqual(await contents(lost));
   expect(await restored.bookstore('check')).toMatchObject({ code: 0 });

@@ -28,7 +28,10 @@ await replaceTiers(shop.db, [{ priceCents: 599, productId }]);
 const [book, ebook] = [await shop.addBook({ title: 'Kevade', stockQty: 1000 }), await addEbook(shop)];
 await shop.runJobs();
 
-async function buyEbook(store: 'app_store' | 'google_play', pay: (intentId: string) => Promise<string> | string) {
+async function buyEbook(
+  store: 'app_store' | 'google_play',
+  pay: (intentId: string) => Promise<string> | string,
+) {
   const customer = await shop.signUp();
   const intent = await customer.call(intendPurchase, { body: { bookId: ebook.id, productId } });
   await customer.call(sendReceipt, { body: { store, receipt: await pay(intent.id) } });
@@ -39,14 +42,24 @@ async function buyEbook(store: 'app_store' | 'google_play', pay: (intentId: stri
 const errands: Record<StandInName, () => Promise<unknown>> = {
   async adyen() {
     const customer = await shop.signUp();
-    expect(await till.read(customer, await till.buy(customer, [copies(book)]))).toMatchObject({ status: 'paid' });
+    expect(await till.read(customer, await till.buy(customer, [copies(book)]))).toMatchObject({
+      status: 'paid',
+    });
   },
-  appStore: () => buyEbook('app_store', async (appAccountToken) => (await appStore.buy({ productId, appAccountToken })).receipt),
+  appStore: () =>
+    buyEbook(
+      'app_store',
+      async (appAccountToken) => (await appStore.buy({ productId, appAccountToken })).receipt,
+    ),
   googlePlay: () => buyEbook('google_play', (profileId) => googlePlay.buy({ productId, profileId })),
   async googleBooks() {
     const code = nextIsbn();
-    googleBooks.volumes.set(code, [{ title: 'Elsewhere', industryIdentifiers: [{ type: 'ISBN_13', identifier: code }] }]);
-    expect(await (await shop.signUp()).call(lookUpIsbn, { params: { code } })).toMatchObject({ outside: { title: 'Elsewhere' } });
+    googleBooks.volumes.set(code, [
+      { title: 'Elsewhere', industryIdentifiers: [{ type: 'ISBN_13', identifier: code }] },
+    ]);
+    expect(await (await shop.signUp()).call(lookUpIsbn, { params: { code } })).toMatchObject({
+      outside: { title: 'Elsewhere' },
+    });
   },
   async storage() {
     const customer = await shop.signUp();
@@ -54,7 +67,10 @@ const errands: Record<StandInName, () => Promise<unknown>> = {
     const { url, sizeBytes } = await customer.call(downloadBook, { params: { bookId: ebook.id } });
     expect((await (await fetch(url)).arrayBuffer()).byteLength).toBe(sizeBytes);
   },
-  klevu: async () => expect((await shop.guest.call(searchBooks, { query: { q: 'kevade' } })).items).toMatchObject([{ id: book.id }]),
+  klevu: async () =>
+    expect((await shop.guest.call(searchBooks, { query: { q: 'kevade' } })).items).toMatchObject([
+      { id: book.id },
+    ]),
   omniva: async () => expect((await shop.guest.call(listLockers)).items).not.toEqual([]),
   expoPush: () => shop.guest.call(getBook, { params: book }),
   smtp: () => shop.guest.call(getBook, { params: book }),
@@ -80,7 +96,9 @@ test.each(standInNames.flatMap((vendor) => faults.map((fault) => [vendor, fault.
     await Promise.all([
       shop.runJobs('refresh-lockers', 'read-app-store-refunds', 'read-google-play-refunds'),
       ...standInNames.map((name) =>
-        name === vendor && NEEDED_AT_ONCE.includes(name) ? errands[name]().catch(() => undefined) : errands[name](),
+        name === vendor && NEEDED_AT_ONCE.includes(name)
+          ? errands[name]().catch(() => undefined)
+          : errands[name](),
       ),
     ]);
 

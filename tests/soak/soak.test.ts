@@ -31,13 +31,17 @@ afterAll(() => Promise.all(servers.map((server) => server.stop())));
 const balancer = createProxyServer({ agent: new Agent({ keepAlive: true }) });
 let requests = 0;
 shop.gateway.mount(API_PATH, async (_request, { incoming, outgoing }) => {
-  await balancer.web(incoming, outgoing, { target: servers[requests++ % servers.length]!.url }).catch(() => outgoing.destroy());
+  await balancer
+    .web(incoming, outgoing, { target: servers[requests++ % servers.length]!.url })
+    .catch(() => outgoing.destroy());
   return RESPONSE_ALREADY_SENT;
 });
 
 const survivorsMetrics = () => scrape(servers[0]!.url, shop.settings.METRICS_TOKEN);
 
-test('mixed traffic on two servers, with one killed and Postgres restarted, loses nothing and leaks nothing', async ({ annotate }) => {
+test('mixed traffic on two servers, with one killed and Postgres restarted, loses nothing and leaks nothing', async ({
+  annotate,
+}) => {
   const end = new AbortController();
   const running = runTraffic(shop, end.signal);
 
@@ -64,19 +68,32 @@ test('mixed traffic on two servers, with one killed and Postgres restarted, lose
 
   /** The second fifth of the run, when it is warm, against the last. */
   const fifths = (series: string, share: number) =>
-    [1, 4].map((fifth) => percentile(samples.slice((fifth * SAMPLES) / 5, ((fifth + 1) * SAMPLES) / 5).map((sample) => sample[series]! / 2 ** 20), share));
+    [1, 4].map((fifth) =>
+      percentile(
+        samples
+          .slice((fifth * SAMPLES) / 5, ((fifth + 1) * SAMPLES) / 5)
+          .map((sample) => sample[series]! / 2 ** 20),
+        share,
+      ),
+    );
   // The heap's troughs are what is left after a collection.
-  const memory = { resident: fifths('process_resident_memory_bytes', 0.5), heap: fifths('nodejs_heap_size_used_bytes', 0.1) };
+  const memory = {
+    resident: fifths('process_resident_memory_bytes', 0.5),
+    heap: fifths('nodejs_heap_size_used_bytes', 0.1),
+  };
   await annotate(
     `${requests} requests, turns ${JSON.stringify(turns)}, ${failures.length} failed; ` +
-      Object.entries(memory).map(([name, sizes]) => `${name} ${sizes.map(Math.round).join(' → ')} MB`).join(', '),
+      Object.entries(memory)
+        .map(([name, sizes]) => `${name} ${sizes.map(Math.round).join(' → ')} MB`)
+        .join(', '),
   );
 
   // Visitors pick customers and books at random, and now and then trip over each other or a rate limit.
   const faults = failures.filter(({ message }) => !/answered 4\d\d/.test(message));
   expect.soft(faults.filter(({ at }) => !blows.some(([from, to]) => at >= from && at <= to))).toEqual([]);
   expect.soft(faults.filter(({ message }) => message.includes('answered 500'))).toEqual([]);
-  for (const [before, after] of Object.values(memory)) expect.soft(after! / before!).toBeLessThan(MOST_GROWTH);
+  for (const [before, after] of Object.values(memory))
+    expect.soft(after! / before!).toBeLessThan(MOST_GROWTH);
 
   const drained = async () => {
     await shop.standIns.adyen.webhooks.release();

@@ -29,7 +29,8 @@ export async function runTraffic(shop: TestShop, until: AbortSignal): Promise<Tr
   const onSale = await Promise.all(Array.from({ length: 10 }, () => shop.addBook({ stockQty: 100_000 })));
 
   const traffic: Traffic = { turns: {}, failures: [], chargedOrders: [] };
-  const callerFor = (token?: string) => createCaller(shop.apiUrl, shop.databaseUrl, token ? { id: '', token } : undefined);
+  const callerFor = (token?: string) =>
+    createCaller(shop.apiUrl, shop.databaseUrl, token ? { id: '', token } : undefined);
   const call: Call = (endpoint, input, as) => callerFor(as?.token).call(endpoint, input);
 
   async function buy(): Promise<void> {
@@ -44,7 +45,10 @@ export async function runTraffic(shop: TestShop, until: AbortSignal): Promise<Tr
   }
 
   const reprice = () =>
-    shop.sql('update shop.books set price_cents = $2 where id = $1', [pick(world.books).id, 500 + Math.floor(Math.random() * 2000)]);
+    shop.sql('update shop.books set price_cents = $2 where id = $1', [
+      pick(world.books).id,
+      500 + Math.floor(Math.random() * 2000),
+    ]);
 
   async function visit(kind: string, restMs: number, turn: () => Promise<unknown>): Promise<void> {
     while (!until.aborted) {

@@ -10,6 +10,8 @@ export const settingsSchema = z.object({
   DATABASE_URL: databaseUrl,
   /** Signs in as `shop_catalogue`, on the primary or on a read replica. */
   CATALOGUE_DATABASE_URL: databaseUrl,
+  /** The PEM certificate that the database's own is signed with. With it, connections use TLS. */
+  DATABASE_CA: z.string().includes('BEGIN CERTIFICATE').optional(),
   DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(10),
   SUPABASE_URL: address,
   SUPABASE_PUBLISHABLE_KEY: z

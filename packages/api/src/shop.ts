@@ -25,7 +25,7 @@ export interface Shop {
 }
 
 export function openShop(settings: Settings, log: Log = consoleLog): Shop {
-  const options = { poolSize: settings.DATABASE_POOL_SIZE, log };
+  const options = { poolSize: settings.DATABASE_POOL_SIZE, ca: settings.DATABASE_CA, log };
   const queues = { db: new PoolQueue(), catalogue: new PoolQueue() };
   const db = openDatabase(settings.DATABASE_URL, { ...options, queue: queues.db });
   const catalogue = openDatabase(settings.CATALOGUE_DATABASE_URL, { ...options, queue: queues.catalogue });

@@ -44,6 +44,7 @@ export async function moveToEdge(shop: LocalShop, folder: string, log: Log): Pro
   const { SUPABASE_JWT_SECRET, SUPABASE_PUBLISHABLE_KEY, ...secrets } = shop.settings;
   const env = {
     ...secrets,
+    DATABASE_CA: pooler.certificate,
     DATABASE_URL: pooler.through(shop.databaseUrl),
     CATALOGUE_DATABASE_URL: pooler.through(shop.api.settings.CATALOGUE_DATABASE_URL),
   };

@@ -14,7 +14,7 @@ import { parsePort } from '../terminal/arguments';
 import { print } from '../terminal/output';
 
 const migrateSettings = settingsSchema
-  .pick({ DATABASE_URL: true, CATALOGUE_DATABASE_URL: true })
+  .pick({ DATABASE_URL: true, DATABASE_CA: true, CATALOGUE_DATABASE_URL: true })
   .partial({ CATALOGUE_DATABASE_URL: true });
 
 /** Supabase's pooler wants the project's name after the role's. */
@@ -28,9 +28,13 @@ export function addProductionCommands(program: Command): void {
     .command('migrate')
     .description('bring the database at DATABASE_URL up to date')
     .action(async () => {
-      const { DATABASE_URL, CATALOGUE_DATABASE_URL } = parseSettings(migrateSettings, process.env);
-      const applied = await migrate(
+      const {
         DATABASE_URL,
+        DATABASE_CA: ca,
+        CATALOGUE_DATABASE_URL,
+      } = parseSettings(migrateSettings, process.env);
+      const applied = await migrate(
+        { connectionString: DATABASE_URL, ssl: ca ? { ca } : undefined },
         CATALOGUE_DATABASE_URL && cataloguePassword(CATALOGUE_DATABASE_URL),
       );
       console.log([...applied.map((file) => `Applied ${file}`), 'The database is up to date.'].join('\n'));

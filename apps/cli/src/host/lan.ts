@@ -6,9 +6,9 @@ import { join } from 'node:path';
 
 import { closeNow, type Gateway } from '@bookstore/sandbox/gateway';
 import { readJson, writeJson } from '@bookstore/sandbox/json-file';
+import { selfSigned, type Certificate } from '@bookstore/sandbox/net/certificate';
 import { listen } from '@bookstore/sandbox/net/listen';
 import { getRequestListener, type HttpBindings } from '@hono/node-server';
-import { generate } from 'selfsigned';
 
 /** The sandbox page, but not the vendors' stand-ins beneath it, which a phone needs to pay and download. */
 const STAFF_ONLY = /^\/sandbox(?!\/vendors\/)(\/|$)/;
@@ -35,19 +35,9 @@ export function lanAddress(choice: string | true): string {
 }
 
 /** Kept, so that a phone is asked to accept it only once. */
-async function certificateFor(address: string, folder: string): Promise<{ key: string; cert: string }> {
+async function certificateFor(address: string, folder: string): Promise<Certificate> {
   const path = join(folder, `certificate-${address}.json`);
-  const kept = readJson<{ key: string; cert: string }>(path);
-  if (kept) return kept;
-  const made = await generate([{ name: 'commonName', value: 'Bookstore sandbox' }], {
-    keyType: 'ec',
-    algorithm: 'sha256',
-    extensions: [
-      { name: 'subjectAltName', altNames: [{ type: 7, ip: address }] },
-      { name: 'extKeyUsage', serverAuth: true },
-    ],
-  });
-  const certificate = { key: made.private, cert: made.cert };
+  const certificate = readJson<Certificate>(path) ?? (await selfSigned(address));
   writeJson(path, certificate);
   return certificate;
 }

@@ -19,7 +19,7 @@ export async function writeSupabaseProject(
   settings: Pick<SiteSettings, 'SUPABASE_URL' | 'SUPABASE_PUBLISHABLE_KEY'>,
 ): Promise<void> {
   const source = join(packageRoot, 'supabase');
-  for (const name of ['migrations', 'config.toml'])
+  for (const name of ['migrations', 'templates', 'config.toml', 'before-restore.sql'])
     cpSync(join(source, name), join(folder, name), { recursive: true });
 
   const jobsUrl = `${settings.SUPABASE_URL}${API_PATH}/jobs/run`.replaceAll("'", "''");

@@ -10,12 +10,20 @@ export type Database = Kysely<DB>;
 
 const CONNECT_DEADLINE_MS = 10_000;
 
+interface PoolOptions {
+  poolSize?: number;
+  ca?: string;
+  log?: Log;
+  queue?: PoolQueue;
+}
+
 export function openDatabase(
   url: string,
-  { poolSize = 4, log = consoleLog, queue }: { poolSize?: number; log?: Log; queue?: PoolQueue } = {},
+  { poolSize = 4, ca, log = consoleLog, queue }: PoolOptions = {},
 ): Database {
   const pool = new pg.Pool({
     connectionString: url,
+    ssl: ca ? { ca } : undefined,
     max: poolSize,
     connectionTimeoutMillis: CONNECT_DEADLINE_MS,
   });

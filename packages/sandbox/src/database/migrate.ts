@@ -83,8 +83,11 @@ async function apply(client: pg.Client, { file, version, name }: Migration): Pro
  * Applies the migrations that a database lacks, each in its own transaction, and gives their file names.
  * A migration cannot hold a secret, so the catalogue role gets its password here.
  */
-export async function migrate(url: string, cataloguePassword?: string): Promise<string[]> {
-  return withClient(url, async (client) => {
+export async function migrate(
+  target: string | pg.ClientConfig,
+  cataloguePassword?: string,
+): Promise<string[]> {
+  return withClient(target, async (client) => {
     const applied: string[] = [];
     await client.query(`${TAKE_TURN}; ${PREREQUISITES}; ${HISTORY}; commit`);
     for (;;) {

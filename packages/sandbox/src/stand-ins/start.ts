@@ -22,7 +22,12 @@ async function loadSaved<Value>(path: string, create: () => Value | Promise<Valu
   return saved;
 }
 
-export async function startStandIns(gateway: Gateway, root: string, faults: Faults, onClose: (cleanup: () => unknown) => void): Promise<StandIns> {
+export async function startStandIns(
+  gateway: Gateway,
+  root: string,
+  faults: Faults,
+  onClose: (cleanup: () => unknown) => void,
+): Promise<StandIns> {
   const start = async (name: StandInName): Promise<[StandInName, StandIn]> => {
     const path = `${STAND_INS_PATH}/${name}`;
     const folder = join(root, name);
