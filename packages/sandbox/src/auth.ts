@@ -37,6 +37,8 @@ export function openAuth(options: AuthOptions): Auth {
   });
   const app = new App({
     connection,
+    // The links in e-mails lead here.
+    api: { external_url: options.shopUrl },
     auth: {
       enabled: true,
       site_url: options.shopUrl,

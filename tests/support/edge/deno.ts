@@ -50,7 +50,7 @@ export async function runFunction(
     '--no-config',
     '--no-remote',
     '--no-prompt',
-    '--allow-net=127.0.0.1,localhost',
+    '--allow-net=127.0.0.1',
     '--allow-env',
     '--allow-read',
     '--allow-sys',

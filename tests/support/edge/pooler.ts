@@ -23,7 +23,7 @@ export async function startPooler(folder: string, databaseUrl: string): Promise<
     users,
     ['postgres', 'shop_catalogue'].map((role) => `"${role}" "${database.password}"\n`).join(''),
   );
-  const { key, cert } = await selfSigned('localhost');
+  const { key, cert } = await selfSigned('127.0.0.1');
   const identity = join(folder, 'pooler.pem');
   writeFileSync(identity, `${key}\n${cert}`);
   const lines = [
@@ -58,6 +58,6 @@ export async function startPooler(folder: string, databaseUrl: string): Promise<
   return {
     process: child,
     certificate: cert,
-    through: (url) => Object.assign(new URL(url), { hostname: 'localhost', port }).href,
+    through: (url) => Object.assign(new URL(url), { port }).href,
   };
 }

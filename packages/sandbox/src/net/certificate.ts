@@ -1,5 +1,3 @@
-import { isIP } from 'node:net';
-
 import { exportPKCS8 } from 'jose';
 
 export interface Certificate {
@@ -7,8 +5,8 @@ export interface Certificate {
   cert: string;
 }
 
-/** A server's certificate for one address or name, signed by itself, in PEM. It lasts a year. */
-export async function selfSigned(host: string): Promise<Certificate> {
+/** A server's certificate for one IP address, signed by itself, in PEM. It lasts a year. */
+export async function selfSigned(address: string): Promise<Certificate> {
   // The polyfill must run first, and a bundler may reorder static imports.
   await import('reflect-metadata');
   const x509 = await import('@peculiar/x509');
@@ -19,7 +17,7 @@ export async function selfSigned(host: string): Promise<Certificate> {
     keys,
     signingAlgorithm: algorithm,
     extensions: [
-      new x509.SubjectAlternativeNameExtension([{ type: isIP(host) ? 'ip' : 'dns', value: host }]),
+      new x509.SubjectAlternativeNameExtension([{ type: 'ip', value: address }]),
       new x509.ExtendedKeyUsageExtension([x509.ExtendedKeyUsage.serverAuth]),
     ],
   });
