@@ -95,6 +95,13 @@ describe('a damaged table', () => {
     ]);
   });
 
+  it('has its last row refused when the file was cut short in it', async () => {
+    expect(await problemsIn(CLEAN.slice(0, -8))).toMatchObject([
+      { line: 3, reason: expect.stringContaining('stops') },
+    ]);
+    expect(await problemsIn(CLEAN.trimEnd())).toEqual([]);
+  });
+
   it.each<[string, string | Uint8Array, string]>([
     ['a bare decimal comma', 'isbn,price\n9788072037179,12,95\n', 'quotation marks'],
     ['one that fills an empty column', 'isbn,price,old_price\n9788072037179,12,95,\n', 'quotation marks'],

@@ -18,13 +18,19 @@ const dialect = {
 };
 
 async function* readRows(source: Source, delimiter: string): AsyncGenerator<RawRow> {
+  let lastText = '';
+  async function* text() {
+    for await (const chunk of readText(source)) if (chunk) yield (lastText = chunk);
+  }
   const parser = parse({ ...dialect, delimiter, ltrim: delimiter !== '\t' });
   // A failure on either side destroys the parser, and so surfaces in the loop below.
-  pipeline(Readable.from(readText(source)), parser, () => undefined);
+  pipeline(Readable.from(text()), parser, () => undefined);
   let line = 1;
+  let held: RawRow | undefined;
   try {
     for await (const cells of parser as AsyncIterable<string[]>) {
-      yield { line, cells };
+      if (held) yield held;
+      held = { line, cells };
       line += 1 + countLineBreaks(cells.join(' '));
     }
   } catch (error) {
@@ -34,6 +40,7 @@ async function* readRows(source: Source, delimiter: string): AsyncGenerator<RawR
         'Close it, or get the file again if it was cut short.',
     );
   }
+  if (held) yield { ...held, isUnfinished: !/[\r\n]$/.test(lastText) };
 }
 
 /** One reading of the file for each delimiter. The header shows which is right. */

@@ -22,6 +22,7 @@ export interface Table<Spec extends Columns> {
   rows: AsyncIterable<Row<Spec>>;
 }
 
+const CUT_SHORT = 'The file stops in the middle of this row. Get the whole file again, or end the line.';
 const SPREADSHEET_ERROR = /^#(?:N\/A|REF!|VALUE!|DIV\/0!|NAME\?|NUM!|NULL!|Н\/Д|ЗНАЧ!|ССЫЛКА!|ИМЯ\?|#{3,})$/;
 
 /** Why a text file's row does not line up with its header, if it does not. */
@@ -66,11 +67,17 @@ function readRow<Spec extends Columns>({ line, cells }: RawRow, header: Header):
 
 async function* readRows<Spec extends Columns>(header: Header): AsyncGenerator<Row<Spec>> {
   let rowsAbove = header.offset + 1;
+  let fewestCells: number | undefined;
   for await (const row of header.sheet.rows()) {
     if (rowsAbove-- > 0 || row.cells.every((cell) => cell.trim() === '')) continue;
     // Files that were joined together, or paged for printing, repeat their header.
     if (header.found.every(({ index }) => row.cells[index]?.trim() === header.cells[index]?.trim())) continue;
-    yield readRow(row, header);
+
+    const isCutShort = row.isUnfinished && row.cells.length < (fewestCells ?? 0);
+    fewestCells = Math.min(fewestCells ?? header.cells.length, row.cells.length);
+    yield isCutShort
+      ? { problems: [{ line: row.line, column: '', reason: CUT_SHORT }] }
+      : readRow(row, header);
   }
 }
 

@@ -2,6 +2,8 @@ export interface RawRow {
   /** The line that the row starts on, or a spreadsheet's row number. */
   line: number;
   cells: string[];
+  /** The text stops in this row, with no line break after it. */
+  isUnfinished?: boolean;
 }
 
 /** A grid of text that may hold a table: a workbook's sheet, or a text file split one way. */
