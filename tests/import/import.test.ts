@@ -1,3 +1,4 @@
+import { listAlerts } from '@bookstore/domain/api/alerts';
 import { getBook } from '@bookstore/domain/api/catalogue';
 import { searchBooks } from '@bookstore/domain/api/search';
 import { genreNames, genres } from '@bookstore/domain/genres';
@@ -72,6 +73,20 @@ describe('a table', () => {
     const written = await fingerprint();
     expect((await load(delta)).counts).toMatchObject({ changed: 0, unchanged: 1 });
     expect(await fingerprint()).toEqual(written);
+  });
+
+  it('is followed by price history, alerts and search, as any edit is', async () => {
+    const { id, isbn } = await shop.addBook({ priceCents: 2000 });
+    const mari = await shop.signUp();
+    await mari.fetch(`/wishlist/${id}`, { method: 'PUT' });
+    await load(['isbn,title,price,old_price', `${isbn},Rehepapp,15,30`]);
+    await shop.runJobs();
+
+    expect((await mari.call(listAlerts, { query: {} })).items).toMatchObject([
+      { kind: 'discount', bookId: id },
+    ]);
+    const { items } = await shop.guest.call(searchBooks, { query: { q: 'rehepapp' } });
+    expect(items).toMatchObject([{ id, priceCents: 1500, oldPriceCents: 2000 }]);
   });
 
   it('fills stores’ stock by code or name, and the warehouse’s where no store is named', async () => {

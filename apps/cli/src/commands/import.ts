@@ -98,7 +98,7 @@ export function addImportCommands(program: Command): void {
     .action(async (file, options) => {
       const { importFile } = await import('@bookstore/staff/catalogue/import');
       const report = await withShop(options, async ({ db }) => {
-        const countedAt = options.countedAt && (await countedInstant(db, options.countedAt));
+        const countedAt = options.countedAt ? await countedInstant(db, options.countedAt) : undefined;
         return showingPhases((onProgress) => importFile(db, file, { ...options, countedAt, onProgress }));
       });
       printImportReport(options, report);
