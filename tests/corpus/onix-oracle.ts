@@ -80,7 +80,9 @@ function factsOf(product: string) {
     ].sort(),
     description: wordsOf(prose(['03', '02'], ['01', '03', '02'])[0]),
     quotes: prose(['06'], ['08']).slice(0, 10).map(wordsOf),
-    coverUrl: first(cover, 'ResourceLink|x435|MediaFileLink')?.match(/^http\S+$/)?.[0].replace('http:', 'https:'),
+    coverUrl: first(cover, 'ResourceLink|x435|MediaFileLink')
+      ?.match(/^http\S+$/)?.[0]
+      .replace('http:', 'https:'),
     centsIn: (country: string) => centsIn(xml, country),
   };
 }
