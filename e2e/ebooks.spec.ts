@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { wordsOnScreen } from '../packages/reader/test/page-driver';
+import { wordsShown } from '../packages/reader/test/page-driver';
 import type { TestShop } from '../tests/support/test-shop';
 import { expect, expectAccessible, test } from './support/fixtures';
 
@@ -11,14 +11,12 @@ async function anEnglishEbook(shop: TestShop) {
   return book!;
 }
 
-const words = async (page: Page) => (await page.frame('reader')?.childFrames()[0]?.evaluate(wordsOnScreen).catch(() => '')) ?? '';
-
 async function turnPage(page: Page): Promise<string> {
-  await expect.poll(() => words(page)).not.toBe('');
-  const before = await words(page);
+  await expect.poll(() => wordsShown(page)).not.toBe('');
+  const before = await wordsShown(page);
   await page.getByRole('button', { name: 'Next page' }).click();
-  await expect.poll(async () => [before, ''].includes(await words(page))).toBe(false);
-  return words(page);
+  await expect.poll(async () => [before, ''].includes(await wordsShown(page))).toBe(false);
+  return wordsShown(page);
 }
 
 async function buy(page: Page, choice: string) {
@@ -52,7 +50,7 @@ test('acceptance check 10: a bought e-book appears in Library and opens offline 
   await page.goBack();
   await context.setOffline(true);
   await row.click();
-  await expect.poll(() => words(page)).toBe(savedPage);
+  await expect.poll(() => wordsShown(page)).toBe(savedPage);
 
   await page.goBack();
   await page.getByRole('tab', { name: 'Home' }).click();
@@ -87,7 +85,7 @@ test('a guest reads the sample, signs in to buy, and carries on from the same pa
 
   await shop.standIns.appStore.approve(shop.standIns.appStore.transactions.at(-1)!.transactionId);
   await expect(page.getByText('of sample')).toBeHidden();
-  await expect.poll(() => words(page)).toContain(lastPage);
+  await expect.poll(() => wordsShown(page)).toContain(lastPage);
   await turnPage(page);
   expect(await turnPage(page)).not.toBe('');
 });
