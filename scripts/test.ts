@@ -14,7 +14,7 @@ const checks: Steps = {
   types: 'tsc -p . && tsc -p apps/mobile && tsc -p packages/reader',
   format: 'prettier --check --log-level warn .',
   imports: 'depcruise apps packages supabase',
-  'dead code': 'knip',
+  unused: 'knip',
 };
 
 /** These use all the cores themselves. */

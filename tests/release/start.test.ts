@@ -32,7 +32,9 @@ const titles = async ({ url }: Running) =>
 test('npm start takes paths from where the user stands, and leaves nothing running when npm is ended', async () => {
   const shop = await ready(
     untilReady(
-      spawn('npm', ['--prefix', packageRoot, 'start', '--', ...START, '--data', 'my shop'], { cwd: scratch }),
+      spawn('npm', ['--prefix', packageRoot, 'start', '--', ...START.slice(1), '--data', 'my shop'], {
+        cwd: scratch,
+      }),
     ),
   );
   const ports = [Number(new URL(shop.url).port), postgresPort()];

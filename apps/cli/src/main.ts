@@ -15,7 +15,11 @@ import { addSandboxCommands } from './commands/sandbox';
 import { addSearchCommands } from './commands/search';
 import { explain } from './terminal/explain';
 
-const program = new Command('bookstore').description(description).version(version);
+const program = new Command('bookstore')
+  .description(description)
+  .version(version)
+  .option('--settings <file>', 'read environment variables from this file')
+  .on('option:settings', (file: string) => process.loadEnvFile(file)) as Command;
 
 const topics = {
   'Try it': addSandboxCommands,
