@@ -73,8 +73,9 @@ test('a guest reads the sample, signs in to buy, and carries on from the same pa
   await page.goto(`/books/${id}`);
   await page.getByRole('button', { name: 'Sample' }).click();
   const end = page.getByText('That’s the end of the sample');
-  let lastPage = '';
-  while (!lastPage.includes('screwdriver') && !(await end.isVisible())) lastPage = await turnPage(page);
+  // The sample is a title page and one page of text.
+  const lastPage = await turnPage(page);
+  await expect(end).toBeVisible();
 
   await page.getByRole('button', { name: /^Buy e-book/ }).last().click();
   await page.getByLabel('E-mail').fill(mari.email);
@@ -85,9 +86,8 @@ test('a guest reads the sample, signs in to buy, and carries on from the same pa
 
   await shop.standIns.appStore.approve(shop.standIns.appStore.transactions.at(-1)!.transactionId);
   await expect(page.getByText('of sample')).toBeHidden();
-  await expect.poll(() => wordsShown(page)).toContain(lastPage);
-  await turnPage(page);
-  expect(await turnPage(page)).not.toBe('');
+  await expect.poll(() => wordsShown(page)).toContain(lastPage.slice(0, 80));
+  expect(await turnPage(page)).toContain('screwdriver');
 });
 
 test('outside a sandbox the web app sells no e-book, and still offers the sample', async ({ page, shop }) => {

@@ -47,6 +47,7 @@ describe('checking a file', () => {
     ['half a download', () => aNovel().subarray(0, 900), 'damaged'],
     ['a missing package document', () => having({ 'book/package.opf': null }), 'damaged'],
     ['a missing chapter', () => having({ 'book/text/c2.xhtml': null }), 'damaged'],
+    ['a broken package document', () => buildEpub({ chapters, metadata: '<dc:title>Open' }), 'damaged'],
     ['an empty spine', () => buildEpub({ chapters: [] }), 'damaged'],
     ['DRM', () => having({ 'META-INF/encryption.xml': encryption('http://www.w3.org/2001/04/xmlenc#aes128-cbc', 'book/text/c1.xhtml') }), 'drm'],
     ['a chapter that unpacks past the limit', () => having({ 'book/text/c1.xhtml': new Uint8Array(MAX_EPUB_TEXT_BYTES + 1) }), 'too_large'],

@@ -4,7 +4,7 @@ import { downloadBook, getLibrary, type OwnedBook } from '@bookstore/domain/api/
 import { screen } from '@testing-library/react-native';
 
 import { queryClient } from '@/api/query-client';
-import { usePurchases } from '@/features/billing/buy';
+import { usePurchases } from '@/features/billing/progress';
 import { useTransfers } from '@/features/library/downloads';
 
 import type * as FileSystem from './__mocks__/expo-file-system';

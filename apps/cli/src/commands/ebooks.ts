@@ -1,6 +1,7 @@
 import { statSync } from 'node:fs';
 
 import { listTiers } from '@bookstore/api/features/billing/tiers';
+import type { Shop } from '@bookstore/api/shop';
 import { toDecimal } from '@bookstore/domain/money';
 import { readTiers } from '@bookstore/feeds/tiers';
 import { readIsbn } from '@bookstore/feeds/values/isbn';
@@ -31,23 +32,30 @@ function describeAttached({ title, outcome, sampleShare }: Attached): string {
     : `Attached to "${title}", with ${Math.round(sampleShare * 100)}% of it as the sample.`;
 }
 
+async function warnWithoutTiers({ db }: Shop): Promise<void> {
+  if ((await listTiers(db)).length > 0) return;
+  console.warn('No e-book can be bought until there are price tiers: see "bookstore tiers --help".');
+}
+
 function addFileCommands(ebook: Command): void {
   staffCommand(ebook, 'attach', 'check an EPUB, or a folder of them, cut the sample and put it on sale')
     .argument('<path>', 'a file or a folder; the ISBN in a file’s name says which book it is')
     .option('--isbn <isbn>', 'the book, for one file whose name has no ISBN', parseIsbn)
-    .action(async (path, options) => {
-      if (!options.isbn && statSync(path, { throwIfNoEntry: false })?.isDirectory()) {
-        const report = await withShop(options, (shop) =>
-          withProgress((progress) =>
+    .action((path, options) =>
+      withShop(options, async (shop) => {
+        if (!options.isbn && statSync(path, { throwIfNoEntry: false })?.isDirectory()) {
+          const report = await withProgress((progress) =>
             attachFolder(shop, path, (done, total) => progress('Attaching', done / total)),
-          ),
-        );
-        return printFolderReport(options, report);
-      }
-      const isbn = options.isbn ?? isbnInName(path);
-      if (!isbn) throw new Error(`${path} is not a folder, and its name has no ISBN. Give one with --isbn.`);
-      print(options, await withShop(options, (shop) => attachEpub(shop, isbn, path)), describeAttached);
-    });
+          );
+          printFolderReport(options, report);
+        } else {
+          const isbn = options.isbn ?? isbnInName(path);
+          if (!isbn) throw new Error(`${path} is not a folder, and its name has no ISBN. Give one with --isbn.`);
+          print(options, await attachEpub(shop, isbn, path), describeAttached);
+        }
+        await warnWithoutTiers(shop);
+      }),
+    );
 
   staffCommand(ebook, 'sample', 'turn a title’s free sample on or off')
     .argument('<isbn>', 'the e-book', parseIsbn)

@@ -1,3 +1,5 @@
+import { SaxesParser } from 'saxes';
+
 import { type Archive, openArchive, resolveLink } from './archive';
 import { EpubError } from './epub-error';
 import { type Element, findAll, hasToken, type Markup, ownText, parseMarkup } from './markup';
@@ -31,9 +33,20 @@ export interface Epub {
   spine: Section[];
 }
 
+/** The reader forgives a broken chapter, but in the files that describe the book only a stray ampersand. */
+async function readStrictly(archive: Archive, name: string): Promise<Markup> {
+  const markup = parseMarkup(await archive.read(name));
+  try {
+    new SaxesParser({ xmlns: true }).write(markup.source.trimStart().replaceAll('&', '&amp;')).close();
+  } catch (cause) {
+    throw new EpubError('damaged', `${name} in the book is not well-formed XML.`, { cause });
+  }
+  return markup;
+}
+
 async function refuseDrm(archive: Archive): Promise<void> {
   if (!archive.has(ENCRYPTION)) return;
-  const methods = findAll(parseMarkup(await archive.read(ENCRYPTION)).root, 'encryptionmethod');
+  const methods = findAll((await readStrictly(archive, ENCRYPTION)).root, 'encryptionmethod');
   if (methods.some(({ attributes }) => !FONT_OBFUSCATION.includes(attributes.Algorithm ?? ''))) {
     throw new EpubError('drm', 'The book is locked with DRM. Ask the publisher for an unlocked file.');
   }
@@ -41,7 +54,7 @@ async function refuseDrm(archive: Archive): Promise<void> {
 
 async function findPackage(archive: Archive): Promise<string> {
   if (!archive.has(CONTAINER)) throw new EpubError('not_an_epub', 'The file is a zip, but not an EPUB.');
-  const [rootfile] = findAll(parseMarkup(await archive.read(CONTAINER)).root, 'rootfile');
+  const [rootfile] = findAll((await readStrictly(archive, CONTAINER)).root, 'rootfile');
   const target = resolveLink(archive, '', rootfile?.attributes['full-path'] ?? '');
   if (!target) throw new EpubError('damaged', 'The book has no package document.');
   return target.name;
@@ -75,7 +88,7 @@ export async function openEpub(bytes: Buffer): Promise<Epub> {
   await refuseDrm(archive);
   for (const name of archive.names) await archive.read(name);
 
-  const packageDocument = parseMarkup(await archive.read(packageName));
+  const packageDocument = await readStrictly(archive, packageName);
   const manifest = findAll(packageDocument.root, 'item').map((element) => {
     const { href, 'media-type': mediaType = '' } = element.attributes;
     return {

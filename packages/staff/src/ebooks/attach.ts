@@ -37,7 +37,7 @@ async function store({ vendors }: Shop, folder: string, bytes: Buffer<ArrayBuffe
   return { objectName, md5, sizeBytes: bytes.length };
 }
 
-/** Checks an EPUB, cuts its sample and puts both on sale. A refused file leaves the book as it was. */
+/** Checks an EPUB, cuts its sample and uploads both. A refused file leaves the book as it was. */
 export async function attachEpub(shop: Shop, isbn: string, path: string): Promise<Attached> {
   const { id: bookId, title } = await findEbook(shop.db, isbn);
   const bytes = await readEpub(path);

@@ -9,7 +9,8 @@ import { Button } from '@/ui/Button';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/Text';
 
-import { buy, usePurchases } from './buy';
+import { buy } from './buy';
+import { usePurchases } from './progress';
 import { useStorePrice } from './queries';
 
 interface Props {

@@ -1,7 +1,6 @@
 import { intendPurchase } from '@bookstore/domain/api/billing';
 import { getBook } from '@bookstore/domain/api/catalogue';
 import { getLibrary } from '@bookstore/domain/api/library';
-import { create } from 'zustand';
 
 import { api } from '@/api/client';
 import { unlessOffline } from '@/api/connection';
@@ -10,17 +9,11 @@ import { invalidate } from '@/api/queries';
 import { setWanted } from '@/features/library/copies';
 import { currentI18n } from '@/i18n/use-i18n';
 import { billing } from '@/platform/billing';
-import { storedAccount } from '@/storage/stored';
 import { toast, toastError } from '@/ui/toast';
 
+import { type Progress, usePurchases } from './progress';
 import { resendUnfinished } from './queries';
 import { deliver, deliverUnfinished } from './receipts';
-
-/** `undelivered`: the store has the money, and the shop has not answered yet. */
-type Progress = 'buying' | 'pending' | 'undelivered';
-
-export const usePurchases = create<Record<string, Progress | undefined>>(() => ({}));
-storedAccount.subscribe(() => usePurchases.setState({}, true));
 
 interface Order {
   bookId: string;

@@ -12,6 +12,8 @@ import { billing } from '@/platform/billing';
 import type { StoreReceipt } from '@/platform/billing-contract';
 import { toast } from '@/ui/toast';
 
+import { usePurchases } from './progress';
+
 type Delivery = 'granted' | 'pending' | 'cancelled' | 'mismatched' | 'invalid';
 
 function explainMismatch(reason: unknown): void {
@@ -27,7 +29,10 @@ function explainMismatch(reason: unknown): void {
 async function verify({ store, receipt }: StoreReceipt): Promise<Delivery> {
   try {
     const { status, bookId } = await api(sendReceipt, { body: { store, receipt } });
-    if (status === 'granted' && bookId) setWanted(bookId, true);
+    if (status === 'granted' && bookId) {
+ setWanted(bookId, true);
+ if (usePurchases.getState()[bookId] !== 'buying') usePurchases.setState({ [bookId]: undefined });
+}
     return status;
   } catch (error) {
     if (hasCode(error, 'invalid_receipt', 'invalid_request')) return 'invalid';

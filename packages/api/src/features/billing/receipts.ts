@@ -22,6 +22,7 @@ async function settle({ db, vendors }: Shop, store: AppStore, receipt: string): 
 export const receiptRoute = routeInSteps(
   sendReceipt,
   async ({ shop, customerId, body, transact }) => {
+    // This only refuses a deleted account. The receipt is then recorded with the owner's rights.
     await transact(() => Promise.resolve());
     const settled = await settle(shop, body.store, body.receipt).catch((cause: unknown) => {
       if (cause instanceof InvalidReceipt) throw new Refusal('invalid_receipt');
