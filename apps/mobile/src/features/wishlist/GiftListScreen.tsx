@@ -39,7 +39,7 @@ export function GiftListScreen({ params: { token } }: ScreenProps<{ token: strin
   function offer(book: Book): ReactNode {
     if (list?.takenIds.includes(book.id)) return <Badge tone="success" label={t('wishlist.gift.taken')} />;
     if (book.format === 'ebook') return <Badge label={t('wishlist.gift.printOnly')} />;
-    return book.stockQty !== 0 && <AddToCartButton book={book} giftToken={token} />;
+    return book.stockQty !== 0 && <AddToCartButton book={book} giftToken={token} compact />;
   }
 
   return (

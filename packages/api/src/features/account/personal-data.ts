@@ -19,6 +19,8 @@ const PERSONAL_TABLES = [
   'billing_testers',
   'reading_positions',
   'reading_marks',
+  'tastes',
+  'work_fans',
 ];
 
 /** A book's id alone would tell the reader nothing. */

@@ -1,0 +1,91 @@
+import { getProfile, updateProfile } from '@bookstore/domain/api/account';
+import { sendFeedback } from '@bookstore/domain/api/feedback';
+import { answerAlert } from '@test/alerts';
+import { json, refuse, serve, serveRaw } from '@test/fake-api';
+import { aProfile } from '@test/profile';
+import { currentScreen, renderApp } from '@test/render-app';
+import { ACCOUNT, aSession } from '@test/session';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { setItemAsync } from 'expo-secure-store';
+
+import { currentAccount } from '@/session/account';
+
+const press = async (name: string | RegExp) => fireEvent.press(await screen.findByRole('button', { name }));
+const type = async (label: string, text: string) =>
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+
+async function submitSignIn(answer: () => Response) {
+  serveRaw('POST', '/auth/v1/token', answer);
+  await renderApp({ path: '/sign-in' });
+  await type('E-mail', ` ${ACCOUNT.email} `);
+  await type('Password', 'correct horse');
+  await press('Sign in');
+}
+
+test('with Auth down, sign-in says "Try again" and keeps what was typed', async () => {
+  await submitSignIn(() => new Response('Bad Gateway', { status: 502 }));
+  await screen.findByText('Sign-in isn’t answering. Try again.');
+
+  serveRaw('POST', '/auth/v1/token', () => json(aSession()));
+  await press('Try again');
+  await waitFor(() => expect(currentAccount()).toEqual(ACCOUNT));
+});
+
+test.each([
+  ['invalid_credentials', 'The e-mail or the password isn’t right.'],
+  ['email_not_confirmed', /enter the code that we sent to mari@example\.com/],
+])('Auth’s %s is explained', async (code, words) => {
+  await submitSignIn(() => json({ error_code: code, msg: 'Refused' }, 400));
+  await screen.findByText(words);
+});
+
+test('a session that the phone cannot save is reported', async () => {
+  jest.mocked(setItemAsync).mockRejectedValueOnce(new Error('The keychain is locked'));
+  await submitSignIn(() => json(aSession()));
+  await screen.findByText('This device couldn’t save your sign-in. Try again.');
+  expect(currentAccount()).toBeNull();
+});
+
+test('a new language shows at once, and is sent on for pushes and e-mails', async () => {
+  const changes = serve(updateProfile, ({ body }) => aProfile(body));
+  await renderApp({ path: '/account', signedIn: true });
+  await press(/^Language\b/);
+  fireEvent.press(await screen.findByRole('radio', { name: 'Русский' }));
+
+  await screen.findByText('Заказы');
+  await waitFor(() => expect(changes.at(-1)?.body).toEqual({ locale: 'ru' }));
+});
+
+test('a toggle that the shop refuses goes back, with a message', async () => {
+  serve(getProfile, () => aProfile());
+  serve(updateProfile, () => refuse('internal_error'));
+  await renderApp({ path: '/account', signedIn: true });
+  await screen.findByText('Mari');
+  fireEvent(screen.getByLabelText('New offers'), 'valueChange', true);
+
+  await screen.findByText('Something went wrong on our side. Try again.');
+  await waitFor(() => expect(screen.getByLabelText('New offers').props.value).toBe(false));
+});
+
+test('a guest who wants a reply gives an address, and loses no text to a failure or a stray tap', async () => {
+  serve(sendFeedback, () => refuse('too_many_requests'));
+  await renderApp({ path: '/feedback' });
+  await type('Your message', 'More poetry, please');
+  fireEvent(screen.getByLabelText('I’d like a reply by e-mail'), 'valueChange', true);
+  await press('Send');
+  await screen.findByText('Enter an address like name@example.com.');
+
+  await type('E-mail', 'guest@example.com');
+  await press('Send');
+  await screen.findByText(/Wait a little/);
+  await press('Close');
+  await answerAlert('Keep writing');
+  expect(currentScreen()).toBe('Feedback');
+
+  const sent = serve(sendFeedback);
+  await press('Send');
+  await screen.findByText('Thank you');
+  expect(sent).toMatchObject([
+    { body: { text: 'More poetry, please', wantsReply: true, email: 'guest@example.com' } },
+  ]);
+});

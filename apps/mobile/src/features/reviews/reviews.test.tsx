@@ -1,0 +1,74 @@
+import { getBook } from '@bookstore/domain/api/catalogue';
+import {
+  blockAuthor,
+  getMyReviews,
+  type OwnReview,
+  reportReview,
+  type Review,
+  writeReview,
+} from '@bookstore/domain/api/reviews';
+import { aBook, aBookDetails, anId } from '@test/books';
+import { serve, setOffline } from '@test/fake-api';
+import { renderApp } from '@test/render-app';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+const book = aBook();
+const press = async (name: string | RegExp) => fireEvent.press(await screen.findByRole('button', { name }));
+
+const aReview = (n: number, authorName: string): Review => ({
+  id: anId(n),
+  workId: book.workId,
+  authorKey: anId(n + 100),
+  authorName,
+  isBought: false,
+  stars: 5,
+  text: `Written by ${authorName}`,
+  createdAt: '2026-05-01T10:00:00Z',
+});
+
+async function openBookWith(reviews: Review[]) {
+  const mine = {
+    items: [] as OwnReview[],
+    reportedIds: [] as string[],
+    blockedAuthors: [] as { authorKey: string; authorName: null }[],
+  };
+  serve(getBook, () => aBookDetails({ reviews }));
+  serve(getMyReviews, () => mine);
+  await renderApp({ path: `/books/${book.id}`, signedIn: true });
+  return mine;
+}
+
+test('a review is measured as a person would, needs a connection, and then shows as pending', async () => {
+  const mine = await openBookWith([]);
+  serve(writeReview, ({ body }) => (mine.items[0] = { ...aReview(1, 'Mari'), ...body, status: 'pending' }));
+  await press('Write review');
+  fireEvent.changeText(await screen.findByLabelText('Your review'), '👨‍👩‍👧‍👦'.repeat(9));
+  await press('Submit review');
+  await screen.findByText('Write at least 10 characters.');
+  await screen.findByText('Choose 1 to 5 stars.');
+
+  fireEvent.press(screen.getByRole('radio', { name: '4 stars' }));
+  fireEvent.changeText(screen.getByLabelText('Your review'), 'A fine, warm story!!');
+  setOffline();
+  await press('Submit review');
+  await screen.findByText('Needs connection');
+
+  setOffline(false);
+  await press('Submit review');
+  await screen.findByText('Pending');
+  expect(mine.items).toMatchObject([{ stars: 4, text: 'A fine, warm story!!' }]);
+});
+
+test('a reported review and a blocked author’s review leave the screen', async () => {
+  const [spam, rude] = [aReview(1, 'Spammer'), aReview(2, 'Troll')];
+  const mine = await openBookWith([spam, rude, aReview(3, 'Jaan')]);
+  serve(reportReview, ({ params }) => void mine.reportedIds.push(params.id));
+  serve(blockAuthor, () => void mine.blockedAuthors.push({ authorKey: rude.authorKey!, authorName: null }));
+
+  await press('Report or block: Spammer');
+  await press('It is spam or advertising');
+  await press('Report or block: Troll');
+  await press(/^Block Troll/);
+  await waitFor(() => expect(screen.getAllByText(/^Written by/)).toHaveLength(1));
+  expect(screen.getByText('Written by Jaan')).toBeTruthy();
+});
