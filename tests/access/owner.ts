@@ -1,8 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { registerDevice } from '@bookstore/domain/api/alerts';
-import { intendPurchase, sendReceipt } from '@bookstore/domain/api/billing';
-import { getBook } from '@bookstore/domain/api/catalogue';
+import { getTiers, intendPurchase, sendReceipt } from '@bookstore/domain/api/billing';
 import { sendFeedback } from '@bookstore/domain/api/feedback';
 import { cancelOrder } from '@bookstore/domain/api/orders';
 import { syncReading } from '@bookstore/domain/api/reading';
@@ -20,12 +19,12 @@ async function firstId(shop: TestShop, from: string): Promise<string> {
 }
 
 async function buyEbook(shop: TestShop, customer: Customer) {
-  const ebook = await addEbook(shop);
-  const productId = (await customer.call(getBook, { params: { id: ebook.id } })).ebook!.productId!;
+  const { priceCents, productId } = (await customer.call(getTiers)).items[0]!;
+  const [ebook, unownedEbook] = [await addEbook(shop, { priceCents }), await addEbook(shop, { priceCents })];
   const intent = await customer.call(intendPurchase, { body: { bookId: ebook.id, productId } });
   const receipt = shop.standIns.googlePlay.buy({ productId, profileId: intent.id });
   await customer.call(sendReceipt, { body: { store: 'google_play', receipt } });
-  return { ebook, productId, receipt };
+  return { ebook, unownedEbook, productId, receipt };
 }
 
 async function readAndHighlight(customer: Customer, bookId: string, note: string) {
@@ -101,7 +100,6 @@ export async function addOwner(shop: TestShop) {
     ],
     ...purchase,
     book,
-    unownedEbook: await addEbook(shop),
     pickup: till.pickup,
     giftToken: giftLink.token,
     reviewId: review.id,

@@ -15,7 +15,7 @@ export async function isRightPassword(
     });
     return true;
   } catch (cause) {
-    if (cause instanceof VendorError && cause.status === 400) return false;
+    if (cause instanceof VendorError && cause.body.includes('invalid_credentials')) return false;
     throw cause;
   }
 }

@@ -61,10 +61,11 @@ test('a toggle that the shop refuses goes back, with a message', async () => {
   serve(updateProfile, () => refuse('internal_error'));
   await renderApp({ path: '/account', signedIn: true });
   await screen.findByText('Mari');
+  expect(screen.getByLabelText('Wish list alerts')).toBeChecked();
   fireEvent(screen.getByLabelText('New offers'), 'valueChange', true);
 
   await screen.findByText('Something went wrong on our side. Try again.');
-  await waitFor(() => expect(screen.getByLabelText('New offers').props.value).toBe(false));
+  await waitFor(() => expect(screen.getByLabelText('New offers')).not.toBeChecked());
 });
 
 test('a guest who wants a reply gives an address, and loses no text to a failure or a stray tap', async () => {

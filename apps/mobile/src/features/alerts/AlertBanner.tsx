@@ -1,6 +1,7 @@
 import { combinedNews, type News } from '@bookstore/domain/alert-news';
 import { type Alert, listAlerts } from '@bookstore/domain/api/alerts';
 import { getBook } from '@bookstore/domain/api/catalogue';
+import { getOrder, listOrders } from '@bookstore/domain/api/orders';
 import { getWishlist, listPurchases } from '@bookstore/domain/api/wishlist';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useCallback, useEffect, useState } from 'react';
@@ -23,7 +24,7 @@ import { openSubject } from './open-subject';
 
 const SHOWN_MS = 8000;
 /** What an alert makes out of date. */
-const AFFECTED = [listAlerts, getWishlist, getBook, listPurchases];
+const AFFECTED = [listAlerts, getWishlist, getBook, listPurchases, getOrder, listOrders];
 
 /** Tells of new alerts over whichever screen is open. */
 export function AlertBanner(): ReactNode {

@@ -18,6 +18,8 @@ import { QueryView } from '@/ui/QueryView';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 
+import { useOpenGift } from './open-gift';
+
 function Heading({ list }: { list: GiftList }): ReactNode {
   const { t } = useI18n();
   return (
@@ -35,6 +37,7 @@ export function GiftListScreen({ params: { token } }: ScreenProps<{ token: strin
   const { t } = useI18n();
   const query = useApiQuery(getGiftList, { params: { token } }, { staleTime: 0, gcTime: 0 });
   const list = query.data;
+  const openGift = useOpenGift(token);
 
   function offer(book: Book): ReactNode {
     if (list?.takenIds.includes(book.id)) return <Badge tone="success" label={t('wishlist.gift.taken')} />;
@@ -49,7 +52,9 @@ export function GiftListScreen({ params: { token } }: ScreenProps<{ token: strin
           <List
             items={gifts.books}
             keyOf={(book) => book.id}
-            renderItem={(book) => <BookRow book={book} footer={offer(book)} trailing={null} />}
+            renderItem={(book) => (
+              <BookRow book={book} footer={offer(book)} trailing={null} onPress={openGift} />
+            )}
             header={<Heading list={gifts} />}
             empty={<EmptyState icon={Gift} title={t('wishlist.gift.empty')} />}
             onRefresh={query.refetch}

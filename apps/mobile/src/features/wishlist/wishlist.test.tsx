@@ -2,6 +2,7 @@ import { getProfile } from '@bookstore/domain/api/account';
 import { getBook } from '@bookstore/domain/api/catalogue';
 import {
   addWish,
+  getGiftList,
   getWishlist,
   listPurchases,
   removeWish,
@@ -16,6 +17,7 @@ import { renderApp } from '@test/render-app';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { checkConnection } from '@/api/connection';
+import { cart } from '@/features/cart/cart';
 import { currentAccount } from '@/session/account';
 
 const book = aBook();
@@ -107,4 +109,18 @@ test('signing out warns of a heart that is not synced', async () => {
   await press('Sign out');
   expect(await answerAlert('Cancel')).toMatchObject({ title: 'Some changes aren’t synced' });
   expect(currentAccount()).not.toBeNull();
+});
+
+test('a friend sees what is taken, and a gift stays a gift when it is added from its own page', async () => {
+  const token = anId(77);
+  const taken = aBook({ id: anId(2), title: 'Suvi' });
+  serve(getBook, () => aBookDetails());
+  serve(getGiftList, () => ({ displayName: 'Mari', books: [book, taken], takenIds: [taken.id] }));
+  await renderApp({ path: `/gifts/${token}` });
+  await screen.findByText('Taken');
+  expect(screen.getAllByRole('button', { name: /^Add to cart/ })).toHaveLength(1);
+
+  fireEvent.press(screen.getByRole('link', { name: /Kevade/ }));
+  await press('Add to cart · €12.95');
+  expect(cart.get()).toMatchObject([{ book: { id: book.id }, giftToken: token }]);
 });

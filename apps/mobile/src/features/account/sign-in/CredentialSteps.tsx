@@ -1,10 +1,12 @@
 import { displayName, emailAddress, newPassword } from '@bookstore/domain/api/account';
+import { brand } from '@bookstore/domain/brand';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 
 import { useI18n } from '@/i18n/use-i18n';
 import { finishSignIn } from '@/navigation/navigate';
+import { openExternally } from '@/platform/external-link';
 import { useZodForm } from '@/ui/form';
 
 import { faultOf, signIn, signUp } from './auth-calls';
@@ -80,6 +82,7 @@ export function SignUpStep({ email, goTo }: StepProps): ReactNode {
           label: t('account.signIn.link'),
           onPress: () => goTo({ name: 'signIn', email: getValues('email') }),
         },
+        { label: t('account.home.privacy'), onPress: () => openExternally(brand.contact.privacyUrl) },
       ]}
     >
       <NameField
