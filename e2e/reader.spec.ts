@@ -60,7 +60,14 @@ test('a downloaded book reopens on the same page with no network and an expired 
   await expect.poll(() => wordsShown(page)).toBe(words);
 
   await turn(page);
-  const percent = Number((await page.getByText(/^\d+%$/).textContent())?.replace('%', ''));
+  const percent = Number(
+    (
+      await page
+        .getByRole('main')
+        .getByText(/^\d+%$/)
+        .textContent()
+    )?.replace('%', ''),
+  );
   await context.setOffline(false);
   await expect
     .poll(async () => Math.floor(((await serverCopy(customer)).positions[0]?.progress ?? 0) * 100))

@@ -1,4 +1,5 @@
-import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState, type ReactNode } from 'react';
+import { readerHtml } from '@bookstore/reader/html';
+import { useEffectEvent, useImperativeHandle, useLayoutEffect, useRef, type ReactNode } from 'react';
 
 import type { BookFrameProps } from './book-frame-props';
 
@@ -7,7 +8,6 @@ const STYLE = { position: 'absolute', width: '100%', height: '100%', border: 0 }
 
 export function BookFrame({ ref, title, onMessage, onKey }: BookFrameProps): ReactNode {
   const frame = useRef<HTMLIFrameElement>(null);
-  const [html, setHtml] = useState<string>();
   useImperativeHandle(
     ref,
     () => ({ post: (message) => frame.current?.contentWindow?.postMessage(message, '/') }),
@@ -22,34 +22,25 @@ export function BookFrame({ ref, title, onMessage, onKey }: BookFrameProps): Rea
     if (PAGE_KEYS.includes(key) && !isCovered && !altKey && !metaKey) onKey(key);
   });
 
-  useEffect(() => {
+  // Before the frame can load and say that it is ready.
+  useLayoutEffect(() => {
     const listening = new AbortController();
     window.addEventListener('message', receive, { signal: listening.signal });
     window.addEventListener('keydown', press, { signal: listening.signal });
-    // The page carries fonts, which the app's first download is spared. A failure goes to the crash screen.
-    import('@bookstore/reader/html').then(
-      ({ readerHtml }) => setHtml(readerHtml),
-      (error: unknown) =>
-        setHtml(() => {
-          throw error;
-        }),
-    );
     return () => listening.abort();
   }, []);
 
   return (
-    html && (
-      <iframe
-        ref={frame}
-        name="reader"
-        // Without one, a closing sheet that hands the focus back sets it to -1.
-        tabIndex={0}
-        title={title}
-        srcDoc={html}
-        sandbox="allow-scripts allow-same-origin"
-        style={STYLE}
-        onLoad={() => frame.current?.contentWindow?.focus()}
-      />
-    )
+    <iframe
+      ref={frame}
+      name="reader"
+      // Without one, a closing sheet that hands the focus back sets it to -1.
+      tabIndex={0}
+      title={title}
+      srcDoc={readerHtml}
+      sandbox="allow-scripts allow-same-origin"
+      style={STYLE}
+      onLoad={() => frame.current?.contentWindow?.focus()}
+    />
   );
 }

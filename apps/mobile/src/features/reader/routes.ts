@@ -1,9 +1,9 @@
 import { route } from '@/navigation/route';
 
-import { ReaderScreen } from './ReaderScreen';
+import { LazyReaderScreen } from './LazyReaderScreen';
 
 export const readerRoutes = {
-  Reader: route(ReaderScreen, {
+  Reader: route(LazyReaderScreen, {
     path: 'read/:bookId',
     fullScreen: true,
     noShake: true,

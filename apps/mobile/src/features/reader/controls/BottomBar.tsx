@@ -1,5 +1,6 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
@@ -7,6 +8,7 @@ import { useI18n } from '@/i18n/use-i18n';
 import { useScreenReader } from '@/platform/screen-reader';
 import { Slider } from '@/platform/Slider';
 import { maxWidth, space, TARGET } from '@/theme/tokens';
+import { Button } from '@/ui/Button';
 import { IconButton } from '@/ui/IconButton';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/Text';
@@ -21,8 +23,8 @@ const MAX_CAPTION_SCALE = 1.4;
 /** Progress and time left, and with the controls, the slider. Its height is fixed, so the page never moves. */
 export function BottomBar(): ReactNode {
   const { t } = useI18n();
-  const { book, send, go } = useSession();
-  const { location, contents, rightToLeft, showsControls } = useReader((state) => state);
+  const { book, send, go, goBack } = useSession();
+  const { location, contents, rightToLeft, showsControls, trail } = useReader((state) => state);
   const isSpoken = useScreenReader();
   const { fontScale } = useWindowDimensions();
   const [aim, setAim] = useState<number | null>(null);
@@ -31,6 +33,7 @@ export function BottomBar(): ReactNode {
   const bar = [styles.bar, { height: TARGET + CAPTION_HEIGHT * Math.min(fontScale, MAX_CAPTION_SCALE) }];
   if (!location) return <Column style={bar} />;
 
+  const left = trail.at(-1);
   const progress = aim ?? location.progress;
   const minutes = minutesToRead(location.charactersLeftInChapter);
   const timeLeft =
@@ -55,6 +58,16 @@ export function BottomBar(): ReactNode {
     <Column justify="flex-end" style={bar}>
       <Row justify="space-between">
         {turnButton('left')}
+        {left && (
+          <Button
+            variant="quiet"
+            compact
+            icon={Undo2}
+            label={percent(left.progress)}
+            aria-label={t('reader.backTo', { percent: percent(left.progress) })}
+            onPress={goBack}
+          />
+        )}
         {(showsControls || isSpoken) && (
           <Slider
             label={t('reader.position')}

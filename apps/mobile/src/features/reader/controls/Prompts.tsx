@@ -1,7 +1,6 @@
 import type { Passage } from '@bookstore/reader/messages';
 import type { HighlightColour } from '@bookstore/reader/settings';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
-import Undo2 from 'lucide-react-native/icons/undo-2';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 
@@ -69,13 +68,12 @@ function SelectionActions({
 export function Prompts({ scrolls }: { scrolls: boolean }): ReactNode {
   const { t } = useI18n();
   const styles = useStyles();
-  const { book, store, send, go, goBack } = useSession();
-  const { location, selection, trail, hidesSampleEnd } = useReader((state) => state);
+  const { book, store, send, go } = useSession();
+  const { location, selection, hidesSampleEnd } = useReader((state) => state);
   const positions = usePositions();
   if (!location) return null;
 
   const further = furtherOn(positions, book.id, location.lastCfi);
-  const left = trail.at(-1);
   const next = { label: t('reader.nextChapter'), onPress: () => send({ type: 'turn', step: 1 }) };
   let prompt: ReactNode = null;
 
@@ -85,8 +83,9 @@ export function Prompts({ scrolls }: { scrolls: boolean }): ReactNode {
     );
   } else if (book.sampleShare !== null && location.atBookEnd && !hidesSampleEnd) {
     prompt = (
-      <Column style={[styles.card, styles.wide]}>
-        <Column align="flex-end">
+      <Column style={[styles.card, styles.wide, styles.offer]}>
+        <SampleEnd bookId={book.id} />
+        <Column style={styles.corner}>
           <IconButton
             icon={X}
             color="muted"
@@ -94,7 +93,6 @@ export function Prompts({ scrolls }: { scrolls: boolean }): ReactNode {
             onPress={() => store.setState({ hidesSampleEnd: true })}
           />
         </Column>
-        <SampleEnd bookId={book.id} />
       </Column>
     );
   } else if (further) {
@@ -119,18 +117,6 @@ export function Prompts({ scrolls }: { scrolls: boolean }): ReactNode {
           action={location.atBookEnd ? undefined : next}
         />
       </Column>
-    );
-  } else if (left) {
-    prompt = (
-      <Card onClose={() => store.setState({ trail: [] })}>
-        <Button
-          variant="quiet"
-          compact
-          icon={Undo2}
-          label={t('reader.backTo', { percent: percent(left.progress) })}
-          onPress={goBack}
-        />
-      </Card>
     );
   } else if (scrolls && location.layout === 'reflowable' && location.atSectionEnd && !location.atBookEnd) {
     prompt = <Button {...next} variant="secondary" compact />;
@@ -160,6 +146,8 @@ const useStyles = makeStyles(({ colors }) => ({
     backgroundColor: colors.surface,
     boxShadow: `0 2px 12px ${colors.line}`,
   },
-  wide: { width: 480, maxWidth: '100%', paddingBottom: space.sm },
+  wide: { width: 480, maxWidth: '100%' },
+  offer: { paddingHorizontal: space.lg, paddingTop: space.xxl, paddingBottom: space.md },
+  corner: { position: 'absolute', top: 0, right: 0 },
   words: { padding: space.sm },
 }));
