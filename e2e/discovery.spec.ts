@@ -71,6 +71,33 @@ test('with location, the nearest store is first and the position is not sent', a
   expect(sent.join()).not.toMatch(/58\.37|26\.72/);
 });
 
+test('the keyboard walks a long list in order, and Back returns to the same place', async ({ page }) => {
+  await page.goto('/sale');
+  await bookLinks(page).first().waitFor();
+  await bookLinks(page)
+    .first()
+    .evaluate((link) => {
+      let list = link;
+      while (getComputedStyle(list).overflowY !== 'auto') list = list.parentElement!;
+      list.scrollTop = 1900;
+    });
+  const tops = () =>
+    bookLinks(page).evaluateAll((links) => links.map((link) => link.getBoundingClientRect().top));
+  await expect(async () => {
+    const inDocumentOrder = await tops();
+    expect(inDocumentOrder.at(-1)).toBeGreaterThan(844);
+    expect(inDocumentOrder).toEqual(inDocumentOrder.toSorted((a, b) => a - b));
+  }).toPass();
+
+  const middle = bookLinks(page).nth((await tops()).findIndex((top) => top > 300));
+  const [text, box] = [await middle.textContent(), await middle.boundingBox()];
+  await middle.press('Enter');
+  await expect(page.getByText('ISBN')).toBeVisible();
+  await page.goBack();
+  await expect(heading(page, 'Sale')).toBeVisible();
+  expect(await bookLinks(page).filter({ hasText: text! }).boundingBox()).toEqual(box);
+});
+
 test('browsing by links and Back, and reading the same pages offline after a restart', async ({
   page,
   shop,

@@ -1,7 +1,8 @@
 import { QueryClientProvider, useQuery } from '@tanstack/react-query';
 import { useLocales } from 'expo-localization';
+import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, type ReactNode } from 'react';
 import { Platform, useColorScheme, View } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
@@ -20,12 +21,16 @@ import { ErrorState } from '@/ui/ErrorState';
 import { Backgrounds } from './Backgrounds';
 import { UpdateNotice } from './UpdateNotice';
 
+void SplashScreen.preventAutoHideAsync();
+
 function Shop(): ReactNode {
+  // The first screen is drawn before the work behind it starts.
+  const isDrawn = useDeferredValue(true, false);
   useEffect(watchConnection, []);
   return (
     <>
       <Navigation />
-      <Backgrounds />
+      {isDrawn && <Backgrounds />}
       <ConfirmDialog />
       <UpdateNotice />
     </>
@@ -33,11 +38,15 @@ function Shop(): ReactNode {
 }
 
 function Start(): ReactNode {
-  const { data, error, refetch } = useQuery({
+  const { data, error, isPending, refetch } = useQuery({
     queryKey: [PUBLIC, 'start'],
     queryFn: () => Promise.all([loadConfig(), loadFonts()]),
     staleTime: 'static',
   });
+  useEffect(() => {
+    if (!isPending) SplashScreen.hide();
+  }, [isPending]);
+
   if (data) return <Shop />;
   return error && <ErrorState error={error} onRetry={() => void refetch()} />;
 }

@@ -1,5 +1,4 @@
-// Hermes has no Intl.PluralRules.
-import 'intl-pluralrules';
+import '@/platform/intl';
 
 import { locales, type Locale } from '@bookstore/domain/locales';
 import { getLocales } from 'expo-localization';

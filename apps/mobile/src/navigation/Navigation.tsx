@@ -1,7 +1,10 @@
 import { brand } from '@bookstore/domain/brand';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import {
+  createNativeStackNavigator,
+  type NativeStackNavigationOptions,
+} from '@react-navigation/native-stack';
 import { useMemo, type ReactNode } from 'react';
 
 import { useTheme } from '@/theme/theme';
@@ -11,6 +14,7 @@ import { linking } from './linking';
 import { navigationRef, onNavigated, onNavigatorReady, routeOptions } from './navigate';
 import type { Route } from './route';
 import { routes } from './routes';
+import { Scene, sceneOptions } from './Scene';
 import { ScreenFrame } from './ScreenFrame';
 import { TabBar } from './TabBar';
 import { isTab, stackOf, tabs, TABS_ROUTE, type Tab } from './tabs';
@@ -33,13 +37,17 @@ function screensWhere(belongs: (name: string, route: Route) => boolean): ReactNo
           ...(route.modal && { animation: 'slide_from_bottom' }),
         }}
       >
-        {({ route: { params } }) => <ScreenFrame route={route} params={params} />}
+        {({ route: { params } }) => (
+          <Scene>
+            <ScreenFrame route={route} params={params} />
+          </Scene>
+        )}
       </Stack.Screen>
     ));
 }
 
-function useStackOptions(): { headerShown: false; animation: 'fade' | 'default' } {
-  return { headerShown: false, animation: useReducedMotion() ? 'fade' : 'default' };
+function useStackOptions(): NativeStackNavigationOptions {
+  return { ...sceneOptions, headerShown: false, animation: useReducedMotion() ? 'fade' : 'default' };
 }
 
 function TabStack({ tab }: { tab: Tab }): ReactNode {
@@ -52,17 +60,19 @@ function TabStack({ tab }: { tab: Tab }): ReactNode {
 
 function Tabs(): ReactNode {
   return (
-    <BottomTabs.Navigator
-      backBehavior="history"
-      screenOptions={{ headerShown: false }}
-      tabBar={(props) => <TabBar {...props} />}
-    >
-      {tabs.map((tab) => (
-        <BottomTabs.Screen key={tab} name={stackOf(tab)}>
-          {() => <TabStack tab={tab} />}
-        </BottomTabs.Screen>
-      ))}
-    </BottomTabs.Navigator>
+    <Scene>
+      <BottomTabs.Navigator
+        backBehavior="history"
+        screenOptions={{ headerShown: false }}
+        tabBar={(props) => <TabBar {...props} />}
+      >
+        {tabs.map((tab) => (
+          <BottomTabs.Screen key={tab} name={stackOf(tab)}>
+            {() => <TabStack tab={tab} />}
+          </BottomTabs.Screen>
+        ))}
+      </BottomTabs.Navigator>
+    </Scene>
   );
 }
 

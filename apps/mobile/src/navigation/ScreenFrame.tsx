@@ -1,5 +1,5 @@
 import UserRound from 'lucide-react-native/icons/user-round';
-import { Suspense, type ComponentType, type ReactNode } from 'react';
+import { memo, Suspense, type ComponentType, type ReactNode } from 'react';
 
 import { useI18n } from '@/i18n/use-i18n';
 import { useAccount } from '@/session/account';
@@ -30,7 +30,13 @@ function SignInFirst(): ReactNode {
 const inScreen = (content: ReactNode): ReactNode => <Screen>{content}</Screen>;
 
 /** What surrounds every screen: its sign-in rule, the wait for its code, and recovery from a crash. */
-export function ScreenFrame({ route, params = NO_PARAMS }: { route: Route; params?: object }): ReactNode {
+export const ScreenFrame = memo(function ScreenFrame({
+  route,
+  params = NO_PARAMS,
+}: {
+  route: Route;
+  params?: object;
+}): ReactNode {
   const account = useAccount();
   const Content = route.screen as ComponentType<ScreenProps<object>>;
   if (route.signIn && !account) return <SignInFirst />;
@@ -42,4 +48,4 @@ export function ScreenFrame({ route, params = NO_PARAMS }: { route: Route; param
       </Suspense>
     </CrashBoundary>
   );
-}
+});

@@ -1,8 +1,9 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useRef, type ReactElement, type ReactNode } from 'react';
+import { useId, useRef, type ReactElement, type ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 
+import { keepRowOrder } from '@/platform/row-order';
 import { GUTTER, space } from '@/theme/tokens';
 
 import { useColumn } from './column';
@@ -40,22 +41,25 @@ export function List<Item>({
   onRefresh,
   onEndReached,
 }: ListProps<Item>): ReactNode {
+  const id = useId();
   const list = useRef<FlashListRef<Item>>(null);
   // The list spans the window, so that it also scrolls from beside its column.
   const { side } = useColumn();
   useScrollToTop(list);
   // Each cell of a grid brings half of the gap, and the list's margins give that much back.
   const halfGap = columns > 1 ? GRID_GAP / 2 : 0;
-  const cell = (content: ReactNode): ReactElement => (
-    <View style={{ paddingHorizontal: halfGap }}>{content}</View>
+  const cell = (content: ReactNode, testID?: string): ReactElement => (
+    <View testID={testID} style={{ paddingHorizontal: halfGap }}>
+      {content}
+    </View>
   );
 
   return (
-    <View style={{ flex: 1, marginHorizontal: -side }}>
+    <View id={id} style={{ flex: 1, marginHorizontal: -side }}>
       <FlashList
         ref={list}
         data={items}
-        renderItem={({ item, index }) => cell(renderItem(item, index))}
+        renderItem={({ item, index }) => cell(renderItem(item, index), 'list-row')}
         keyExtractor={keyOf}
         numColumns={columns}
         ListHeaderComponent={cell(header)}
@@ -67,6 +71,7 @@ export function List<Item>({
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
         refreshControl={useRefreshControl(onRefresh)}
+        onCommitLayoutEffect={() => keepRowOrder(id)}
         onEndReached={onEndReached}
         onEndReachedThreshold={2}
       />

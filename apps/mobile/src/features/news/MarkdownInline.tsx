@@ -7,6 +7,7 @@ import { webLink } from '@/api/config';
 import { openPath } from '@/navigation/navigate';
 import { openExternally } from '@/platform/external-link';
 import { fonts } from '@/platform/fonts';
+import { pressByKey } from '@/ui/keyboard';
 import { Span } from '@/ui/Text';
 
 /** What following a link does, or null for one that is not safe to follow. */
@@ -27,7 +28,13 @@ function Piece({ token }: { token: MarkedToken }): ReactNode {
       const onPress = follow(decode(token.href));
       if (!onPress) return inline(token.tokens);
       return (
-        <Span role="link" color="accent" onPress={onPress} style={styles.link}>
+        <Span
+          role="link"
+          color="accent"
+          onPress={onPress}
+          {...pressByKey('link', onPress)}
+          style={styles.link}
+        >
           {inline(token.tokens)}
         </Span>
       );
