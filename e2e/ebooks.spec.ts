@@ -20,7 +20,11 @@ async function turnPage(page: Page): Promise<string> {
 }
 
 async function buy(page: Page, choice: string) {
-  await page.getByRole('button', { name: /^Buy e-book/ }).filter({ visible: true }).last().click();
+  await page
+    .getByRole('button', { name: /^Buy e-book/ })
+    .filter({ visible: true })
+    .last()
+    .click();
   await page.frameLocator('iframe[title="App store"]').getByRole('button', { name: choice }).click();
 }
 
@@ -68,7 +72,10 @@ test('acceptance check 10: a bought e-book appears in Library and opens offline 
   await expect(page.getByText('This book isn’t in your Library')).toBeVisible();
 });
 
-test('a guest reads the sample, signs in to buy, and carries on from the same page', async ({ page, shop }) => {
+test('a guest reads the sample, signs in to buy, and carries on from the same page', async ({
+  page,
+  shop,
+}) => {
   const [{ id }, mari] = await Promise.all([anEnglishEbook(shop), shop.signUp({ locale: 'en' })]);
   await page.goto(`/books/${id}`);
   await page.getByRole('button', { name: 'Sample' }).click();
@@ -77,7 +84,10 @@ test('a guest reads the sample, signs in to buy, and carries on from the same pa
   const lastPage = await turnPage(page);
   await expect(end).toBeVisible();
 
-  await page.getByRole('button', { name: /^Buy e-book/ }).last().click();
+  await page
+    .getByRole('button', { name: /^Buy e-book/ })
+    .last()
+    .click();
   await page.getByLabel('E-mail').fill(mari.email);
   await page.getByLabel('Password', { exact: true }).fill(mari.password);
   await page.getByRole('button', { name: 'Sign in', exact: true }).click();

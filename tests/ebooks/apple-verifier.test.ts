@@ -2,7 +2,12 @@ import { X509Certificate } from 'node:crypto';
 
 import { Environment, SignedDataVerifier } from '@apple/app-store-server-library';
 import { sendReceipt } from '@bookstore/domain/api/billing';
-import { type Authority, createAuthority, createRoot, signAs } from '@bookstore/sandbox/stand-ins/app-store/authority';
+import {
+  type Authority,
+  createAuthority,
+  createRoot,
+  signAs,
+} from '@bookstore/sandbox/stand-ins/app-store/authority';
 import { BUNDLE_ID } from '@bookstore/sandbox/stand-ins/app-store/ledger';
 import { APPLE_ROOT } from '@bookstore/vendors/app-store/signed-data';
 import { connectVendors } from '@bookstore/vendors/vendors';
@@ -21,20 +26,37 @@ const shop = await startTestShop({ settings: () => ({ APP_STORE_STAND_IN_ROOT: r
 afterAll(shop.close);
 const mari = await shop.signUp();
 
-const transaction = { transactionId: '1', productId: 'tier', bundleId: BUNDLE_ID, environment: 'Production', purchaseDate: Date.now() };
-const signed = (changes: object = {}, authority: Authority = good) => signAs(authority, { ...transaction, ...changes });
-const spoiled = async (flaws: Parameters<typeof createAuthority>[1], changes = {}) => signed(changes, await createAuthority(root, flaws));
+const transaction = {
+  transactionId: '1',
+  productId: 'tier',
+  bundleId: BUNDLE_ID,
+  environment: 'Production',
+  purchaseDate: Date.now(),
+};
+const signed = (changes: object = {}, authority: Authority = good) =>
+  signAs(authority, { ...transaction, ...changes });
+const spoiled = async (flaws: Parameters<typeof createAuthority>[1], changes = {}) =>
+  signed(changes, await createAuthority(root, flaws));
 
 async function withPart(index: number, change: (jws: string) => object | ''): Promise<string> {
   const jws = await signed();
   const part = change(jws);
-  return jws.split('.').with(index, part && base64url.encode(JSON.stringify(part))).join('.');
+  return jws
+    .split('.')
+    .with(index, part && base64url.encode(JSON.stringify(part)))
+    .join('.');
 }
 
 async function appleAccepts(jws: string): Promise<boolean> {
   const verdicts = await Promise.allSettled(
     [Environment.PRODUCTION, Environment.SANDBOX].map((environment) =>
-      new SignedDataVerifier([Buffer.from(root.certificate, 'base64')], false, environment, BUNDLE_ID, 1).verifyAndDecodeTransaction(jws),
+      new SignedDataVerifier(
+        [Buffer.from(root.certificate, 'base64')],
+        false,
+        environment,
+        BUNDLE_ID,
+        1,
+      ).verifyAndDecodeTransaction(jws),
     ),
   );
   return verdicts.some(({ status }) => status === 'fulfilled');
@@ -43,15 +65,27 @@ async function appleAccepts(jws: string): Promise<boolean> {
 test.each<[string, boolean, () => Promise<string>]>([
   ['a good transaction', true, () => signed()],
   ['a tester’s transaction', true, () => signed({ environment: 'Sandbox' })],
-  ['one signed before its leaf expired', true, () => spoiled({ leaf: { notAfter: yesterday } }, { signedDate: Date.now() - 2 * DAY_MS })],
+  [
+    'one signed before its leaf expired',
+    true,
+    () => spoiled({ leaf: { notAfter: yesterday } }, { signedDate: Date.now() - 2 * DAY_MS }),
+  ],
   ['an expired leaf', false, () => spoiled({ leaf: { notAfter: yesterday } })],
   ['an expired intermediate', false, () => spoiled({ intermediate: { notAfter: yesterday } })],
   ['a date before the chain existed', false, () => signed({ signedDate: 0 })],
   ['another app’s bundle', false, () => signed({ bundleId: 'com.example.other' })],
   ['a developer’s own Xcode receipt', false, () => signed({ environment: 'Xcode' })],
   ['another root of the same name', false, () => signed({}, stranger)],
-  ['another root’s chain, ending in ours', false, () => signed({}, { ...stranger, chain: [stranger.chain[0], stranger.chain[1], good.chain[2]] })],
-  ['another leaf under our intermediate', false, () => signed({}, { ...stranger, chain: [stranger.chain[0], good.chain[1], good.chain[2]] })],
+  [
+    'another root’s chain, ending in ours',
+    false,
+    () => signed({}, { ...stranger, chain: [stranger.chain[0], stranger.chain[1], good.chain[2]] }),
+  ],
+  [
+    'another leaf under our intermediate',
+    false,
+    () => signed({}, { ...stranger, chain: [stranger.chain[0], good.chain[1], good.chain[2]] }),
+  ],
   ['our chain with another key', false, () => signed({}, { ...good, leafKey: stranger.leafKey })],
   ['a leaf without Apple’s mark', false, () => spoiled({ leaf: { mark: undefined } })],
   ['an intermediate without Apple’s mark', false, () => spoiled({ intermediate: { mark: undefined } })],

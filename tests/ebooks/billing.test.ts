@@ -29,7 +29,11 @@ interface Payment {
   refund: () => Promise<void>;
 }
 
-async function pay(store: AppStore, intentId: string, { productId = DEAR, isTest = false } = {}): Promise<Payment> {
+async function pay(
+  store: AppStore,
+  intentId: string,
+  { productId = DEAR, isTest = false } = {},
+): Promise<Payment> {
   if (store === 'google_play') {
     const receipt = googlePlay.buy({ productId, profileId: intentId, isTest });
     const refund = async () => {
@@ -38,7 +42,9 @@ async function pay(store: AppStore, intentId: string, { productId = DEAR, isTest
     };
     return { key: receipt, body: { store, receipt }, refund };
   }
-  const { transactionId, receipt } = await silently(() => appStore.buy({ productId, appAccountToken: intentId, isTest }));
+  const { transactionId, receipt } = await silently(() =>
+    appStore.buy({ productId, appAccountToken: intentId, isTest }),
+  );
   // The shop would otherwise catch up on this notification, and the receipt must do the work.
   appStore.undelivered.pop();
   return { key: transactionId, body: { store, receipt }, refund: () => appStore.refund(transactionId) };
@@ -60,7 +66,8 @@ const notify = (signedPayload: string) =>
 
 test('a book that is owned, hidden, printed, repriced or without a file gets no intent', async () => {
   const mari = await shop.signUp();
-  const refusal = async (bookId: string, productId = DEAR) => (await mari.refusal(intendPurchase, { body: { bookId, productId } })).code;
+  const refusal = async (bookId: string, productId = DEAR) =>
+    (await mari.refusal(intendPurchase, { body: { bookId, productId } })).code;
 
   expect(await refusal((await shop.addBook({ format: 'ebook', priceCents: 599 })).id)).toBe('not_for_sale');
   expect(await refusal((await shop.addBook({ priceCents: 599 })).id)).toBe('not_for_sale');
@@ -69,12 +76,16 @@ test('a book that is owned, hidden, printed, repriced or without a file gets no 
   await grantBook(shop.db, book.isbn, mari.email);
   expect(await refusal(book.id)).toBe('already_owned');
   await expect(
-    mari.sql('insert into shop.purchase_intents (customer_id, book_id, product_id, price_cents) values ($1, $2, $3, 99)', [mari.id, book.id, CHEAP]),
+    mari.sql(
+      'insert into shop.purchase_intents (customer_id, book_id, product_id, price_cents) values ($1, $2, $3, 99)',
+      [mari.id, book.id, CHEAP],
+    ),
   ).rejects.toThrow('permission denied');
 });
 
 describe.each(appStores)('%s', (store) => {
-  const salesOf = (bookId: string) => shop.sql('select kind, amount_cents from shop.ebook_sales where book_id = $1 order by at', [bookId]);
+  const salesOf = (bookId: string) =>
+    shop.sql('select kind, amount_cents from shop.ebook_sales where book_id = $1 order by at', [bookId]);
 
   test('grants once however often the receipt comes, and a refund takes the book back for good', async () => {
     const { id: bookId } = await addEbook(shop);
@@ -100,16 +111,24 @@ describe.each(appStores)('%s', (store) => {
   test('a receipt sent by another account goes to the one who bought', async () => {
     const [mari, jaan] = await Promise.all([aBuyer(), aBuyer()]);
     const { body } = await pay(store, mari.intentId);
-    expect(await jaan.refusal(sendReceipt, { body })).toMatchObject({ code: 'receipt_mismatch', reason: 'other_account' });
+    expect(await jaan.refusal(sendReceipt, { body })).toMatchObject({
+      code: 'receipt_mismatch',
+      reason: 'other_account',
+    });
     expect([await ownedIds(mari), await ownedIds(jaan)]).toEqual([[book.id], []]);
   });
 
   test('a cheap tier, or a payment with no intent, grants nothing and is listed for staff', async () => {
     const mari = await aBuyer();
-    const payments = { wrong_product: await pay(store, mari.intentId, { productId: CHEAP }), no_intent: await pay(store, 'not-an-intent') };
+    const payments = {
+      wrong_product: await pay(store, mari.intentId, { productId: CHEAP }),
+      no_intent: await pay(store, 'not-an-intent'),
+    };
     for (const [reason, { body }] of Object.entries(payments)) {
       expect(await mari.refusal(sendReceipt, { body })).toMatchObject({ code: 'receipt_mismatch', reason });
-      expect(await unmatchedPurchases(shop.db)).toContainEqual(expect.objectContaining({ store, outcome: reason }));
+      expect(await unmatchedPurchases(shop.db)).toContainEqual(
+        expect.objectContaining({ store, outcome: reason }),
+      );
     }
     expect(await ownedIds(mari)).toEqual([]);
   });
@@ -130,7 +149,9 @@ describe.each(appStores)('%s', (store) => {
     const mari = await aBuyer();
     const [first, second] = [await pay(store, mari.intentId), await pay(store, mari.intentId)];
     await Promise.all([first, second].map(({ body }) => mari.call(sendReceipt, { body })));
-    expect((await unmatchedPurchases(shop.db)).filter(({ email }) => email === mari.email)).toMatchObject([{ outcome: 'already_owned' }]);
+    expect((await unmatchedPurchases(shop.db)).filter(({ email }) => email === mari.email)).toMatchObject([
+      { outcome: 'already_owned' },
+    ]);
 
     await first.refund();
     await expect(revokeGift(shop.db, book.isbn, mari.email)).rejects.toThrow('has paid for');
@@ -150,7 +171,9 @@ describe.each(appStores)('%s', (store) => {
 
   test.each(['made-up', 'a.b.c', '../voidedpurchases', '..'])('refuses the receipt %j', async (receipt) => {
     const mari = await shop.signUp();
-    expect(await mari.refusal(sendReceipt, { body: { store, receipt } })).toMatchObject({ code: 'invalid_receipt' });
+    expect(await mari.refusal(sendReceipt, { body: { store, receipt } })).toMatchObject({
+      code: 'invalid_receipt',
+    });
   });
 });
 
@@ -176,7 +199,11 @@ describe('the App Store', () => {
     const mari = await aBuyer();
     const { transactionId } = await appStore.buy({ productId: DEAR, appAccountToken: mari.intentId });
     await silently(async () => {
-      await Promise.all(Array.from({ length: 20 }, () => appStore.buy({ productId: DEAR, appAccountToken: randomUUID(), isTest: true })));
+      await Promise.all(
+        Array.from({ length: 20 }, () =>
+          appStore.buy({ productId: DEAR, appAccountToken: randomUUID(), isTest: true }),
+        ),
+      );
       await appStore.refund(transactionId);
     });
     expect(await ownedIds(mari)).toEqual([book.id]);
@@ -191,7 +218,9 @@ describe('the App Store', () => {
     const { bundleId, environment } = decodeJwt(body.receipt);
     const receipt = await signAs(forger, decodeJwt(body.receipt));
 
-    expect(await mari.refusal(sendReceipt, { body: { ...body, receipt } })).toMatchObject({ code: 'invalid_receipt' });
+    expect(await mari.refusal(sendReceipt, { body: { ...body, receipt } })).toMatchObject({
+      code: 'invalid_receipt',
+    });
     const data = { bundleId, environment, signedTransactionInfo: body.receipt };
     expect((await notify(await signAs(forger, { data }))).status).toBe(401);
     expect(await ownedIds(mari)).toEqual([]);
@@ -207,7 +236,9 @@ describe('Google Play', () => {
   test('a pending payment grants nothing; once paid it is granted and consumed without the phone', async () => {
     const mari = await aBuyer();
     const receipt = googlePlay.buy({ productId: DEAR, profileId: mari.intentId, state: 'PENDING' });
-    expect(await mari.call(sendReceipt, { body: { store: 'google_play', receipt } })).toMatchObject({ status: 'pending' });
+    expect(await mari.call(sendReceipt, { body: { store: 'google_play', receipt } })).toMatchObject({
+      status: 'pending',
+    });
     await runDueTokens();
     expect(await ownedIds(mari)).toEqual([]);
 
@@ -242,6 +273,9 @@ test('deleting the account keeps the sale and forgets the buyer', async () => {
   await shop.sql('delete from auth.users where id = $1', [mari.id]);
   await refund();
   expect(
-    await shop.sql('select customer_id, price_cents, refunded_at is not null as refunded from shop.store_purchases where transaction_key = $1', [key]),
+    await shop.sql(
+      'select customer_id, price_cents, refunded_at is not null as refunded from shop.store_purchases where transaction_key = $1',
+      [key],
+    ),
   ).toEqual([{ customer_id: null, price_cents: 599, refunded: true }]);
 });

@@ -32,7 +32,9 @@ test('only an owner gets the link, which lasts 15 minutes and opens only that fi
   const epub = aNovel();
   const [book, mari, jaan] = await Promise.all([addEbook(shop, {}, epub), shop.signUp(), shop.signUp()]);
   const params = { bookId: book.id };
-  expect(await shop.bookstore('ebook', 'grant', book.isbn, mari.email.toUpperCase())).toMatchObject({ code: 0 });
+  expect(await shop.bookstore('ebook', 'grant', book.isbn, mari.email.toUpperCase())).toMatchObject({
+    code: 0,
+  });
 
   const link = await mari.call(downloadBook, { params });
   expect(await fetchFile(link)).toEqual(epub);
@@ -40,7 +42,9 @@ test('only an owner gets the link, which lasts 15 minutes and opens only that fi
   expect(await jaan.refusal(downloadBook, { params })).toMatchObject({ code: 'not_owned', status: 403 });
   expect(await shop.guest.refusal(downloadBook, { params })).toMatchObject({ code: 'not_signed_in' });
   expect(await jaan.sql('select from shop.entitlements')).toEqual([]);
-  await expect(jaan.sql('insert into shop.entitlements (customer_id, book_id) values ($1, $2)', [jaan.id, book.id])).rejects.toThrow('permission denied');
+  await expect(
+    jaan.sql('insert into shop.entitlements (customer_id, book_id) values ($1, $2)', [jaan.id, book.id]),
+  ).rejects.toThrow('permission denied');
 
   const sample = await shop.guest.call(downloadSample, { params });
   expect((await fetch(link.url.split('?')[0] + new URL(sample.url).search)).status).toBe(403);
@@ -56,7 +60,9 @@ test('a hidden e-book stays with its owner and loses its sample', async () => {
 
   expect(await ownedIds(mari)).toEqual([book.id]);
   await fetchFile(await mari.call(downloadBook, { params: { bookId: book.id } }));
-  expect(await shop.guest.refusal(downloadSample, { params: { bookId: book.id } })).toMatchObject({ code: 'not_found' });
+  expect(await shop.guest.refusal(downloadSample, { params: { bookId: book.id } })).toMatchObject({
+    code: 'not_found',
+  });
 });
 
 test('anyone reads the opening tenth until staff turn it off, and a new file does not turn it back on', async () => {
@@ -64,12 +70,21 @@ test('anyone reads the opening tenth until staff turn it off, and a new file doe
   const params = { bookId: book.id };
   const sample = await shop.guest.call(downloadSample, { params });
   expect(sample.sampleShare).toBeCloseTo(0.1);
-  expect(new Set(Object.values(unpack(await fetchFile(sample))).join().match(/word\dx/g))).toEqual(new Set(['word0x']));
+  expect(
+    new Set(
+      Object.values(unpack(await fetchFile(sample)))
+        .join()
+        .match(/word\dx/g),
+    ),
+  ).toEqual(new Set(['word0x']));
 
   await allowSample(shop.db, book.isbn, false);
   await attachEpub(shop.api, book.isbn, write('second.epub', aNovel('second edition')));
   expect(await shop.guest.refusal(downloadSample, { params })).toMatchObject({ code: 'not_found' });
-  expect((await shop.guest.call(getBook, { params: { id: book.id } })).ebook).toEqual({ productId: 'ebook_0599', hasSample: false });
+  expect((await shop.guest.call(getBook, { params: { id: book.id } })).ebook).toEqual({
+    productId: 'ebook_0599',
+    hasSample: false,
+  });
 });
 
 test('a refused file leaves the book as it was, and a good one reaches its owners', async () => {
@@ -78,7 +93,11 @@ test('a refused file leaves the book as it was, and a good one reaches its owner
   const fileNow = async () => (await mari.call(getLibrary)).items[0]!.file;
   const first = await fileNow();
 
-  const refusal = await shop.bookstore('ebook', 'attach', write(`${book.isbn}.epub`, aNovel().subarray(0, 500)));
+  const refusal = await shop.bookstore(
+    'ebook',
+    'attach',
+    write(`${book.isbn}.epub`, aNovel().subarray(0, 500)),
+  );
   expect(refusal).toMatchObject({ code: 1, stderr: expect.stringContaining('cut short or damaged') });
   expect(await fileNow()).toEqual(first);
 
@@ -87,12 +106,17 @@ test('a refused file leaves the book as it was, and a good one reaches its owner
 });
 
 test('a folder is matched by ISBN, and a second run does only what is left', async () => {
-  const [good, broken, printed] = await Promise.all([shop.addBook({ format: 'ebook' }), shop.addBook({ format: 'ebook' }), shop.addBook()]);
+  const [good, broken, printed] = await Promise.all([
+    shop.addBook({ format: 'ebook' }),
+    shop.addBook({ format: 'ebook' }),
+    shop.addBook(),
+  ]);
   mkdirSync(join(shop.folder, 'batch'));
   write(`batch/Kevade_${good.isbn}.epub`, aNovel());
   write(`batch/${broken.isbn}.epub`, 'not a book');
   write(`batch/${printed.isbn}.epub`, aNovel());
-  const attach = async () => JSON.parse((await shop.bookstore('ebook', 'attach', join(shop.folder, 'batch'), '--json')).stdout);
+  const attach = async () =>
+    JSON.parse((await shop.bookstore('ebook', 'attach', join(shop.folder, 'batch'), '--json')).stdout);
 
   const first = await attach();
   expect(first).toMatchObject({ uploaded: 1, unchanged: 0 });
@@ -124,12 +148,24 @@ test('the demo’s e-books and samples pass the checks that staff’s files do',
 test('new tiers reprice the e-books and are written out for both stores', async () => {
   const book = await addEbook(shop, { priceCents: 799 });
   const out = join(shop.folder, 'lists');
-  const loaded = await shop.bookstore('tiers', write('tiers.csv', 'price;product_id\n2,49;\n6,99 €;tier.b\n9,99;\n'), '--out', out);
+  const loaded = await shop.bookstore(
+    'tiers',
+    write('tiers.csv', 'price;product_id\n2,49;\n6,99 €;tier.b\n9,99;\n'),
+    '--out',
+    out,
+  );
 
   expect(loaded).toMatchObject({ code: 0 });
-  expect(await shop.guest.call(getBook, { params: { id: book.id } })).toMatchObject({ priceCents: 699, ebook: { productId: 'tier.b' } });
-  expect(readFileSync(join(out, 'app-store-products.csv'), 'utf8')).toContain('ebook_0249,E-book 2.49,Consumable,2.49');
-  expect(readFileSync(join(out, 'google-play-products.csv'), 'utf8')).toMatch(/^tier\.b,published,.*,EE; 6990000$/m);
+  expect(await shop.guest.call(getBook, { params: { id: book.id } })).toMatchObject({
+    priceCents: 699,
+    ebook: { productId: 'tier.b' },
+  });
+  expect(readFileSync(join(out, 'app-store-products.csv'), 'utf8')).toContain(
+    'ebook_0249,E-book 2.49,Consumable,2.49',
+  );
+  expect(readFileSync(join(out, 'google-play-products.csv'), 'utf8')).toMatch(
+    /^tier\.b,published,.*,EE; 6990000$/m,
+  );
 });
 
 test.each([

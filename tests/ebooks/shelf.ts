@@ -9,7 +9,11 @@ import type { Customer, TestShop } from '../support/test-shop';
 import { aNovel } from './build-epub';
 
 /** An e-book with a file attached. */
-export async function addEbook(shop: TestShop, details: NewBook = {}, epub: Uint8Array = aNovel()): Promise<BookRow> {
+export async function addEbook(
+  shop: TestShop,
+  details: NewBook = {},
+  epub: Uint8Array = aNovel(),
+): Promise<BookRow> {
   const book = await shop.addBook({ format: 'ebook', priceCents: 599, ...details });
   const path = join(shop.folder, `${book.isbn}.epub`);
   writeFileSync(path, epub);

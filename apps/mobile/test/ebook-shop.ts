@@ -22,7 +22,9 @@ export function anEbook(n: number, title: string, content = `The text of ${title
   const bytes = Buffer.from(content);
   const file = { sizeBytes: bytes.length, md5: createHash('md5').update(bytes).digest('hex') };
   const names = { id: anId(n), workId: anId(100 + n), title, authors: ['Oskar Luts'], language: 'et' };
-  return { ...names, coverUrl: null, grantedAt: '2027-01-01T10:00:00Z', file, bytes } satisfies OwnedBook & { bytes: Buffer };
+  return { ...names, coverUrl: null, grantedAt: '2027-01-01T10:00:00Z', file, bytes } satisfies OwnedBook & {
+    bytes: Buffer;
+  };
 }
 
 export type Ebook = ReturnType<typeof anEbook>;

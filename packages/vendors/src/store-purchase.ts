@@ -33,6 +33,8 @@ export class InvalidReceipt extends Error {
 }
 
 /** Reads the last minute's changes, which needs the store's address and keys to be right. */
-export async function probeChanges(client: { changes(query: ChangesQuery): Promise<Changes> }): Promise<void> {
+export async function probeChanges(client: {
+  changes(query: ChangesQuery): Promise<Changes>;
+}): Promise<void> {
   await client.changes({ from: new Date(Date.now() - 60_000), to: new Date(), pageToken: null });
 }

@@ -50,7 +50,8 @@ function addFileCommands(ebook: Command): void {
           printFolderReport(options, report);
         } else {
           const isbn = options.isbn ?? isbnInName(path);
-          if (!isbn) throw new Error(`${path} is not a folder, and its name has no ISBN. Give one with --isbn.`);
+          if (!isbn)
+            throw new Error(`${path} is not a folder, and its name has no ISBN. Give one with --isbn.`);
           print(options, await attachEpub(shop, isbn, path), describeAttached);
         }
         await warnWithoutTiers(shop);

@@ -37,7 +37,11 @@ async function listEntries(zip: ZipFile): Promise<Map<string, Entry>> {
     // Names in an EPUB are UTF-8 even when the zip does not say so.
     const name = entry.fileNameRaw.toString('utf8');
     if (entry.isEncrypted()) throw new EpubError('drm', 'The file is locked with a password.');
-    refuseOver(TEXT_FILE.test(name) ? MAX_EPUB_TEXT_BYTES : MAX_EPUB_ENTRY_BYTES, entry.uncompressedSize, name);
+    refuseOver(
+      TEXT_FILE.test(name) ? MAX_EPUB_TEXT_BYTES : MAX_EPUB_ENTRY_BYTES,
+      entry.uncompressedSize,
+      name,
+    );
     refuseOver(MAX_UNPACKED_BYTES, (unpacked += entry.uncompressedSize), 'The unpacked book');
     if (!name.endsWith('/')) entries.set(name, entry);
   }

@@ -36,6 +36,10 @@ export async function seedEbooks(demo: Demo): Promise<void> {
   await insertRows(
     demo.db,
     'shop.entitlements',
-    owned.map(({ id }, index) => ({ customer_id: demo.accountId, book_id: id, granted_at: daysFromNow(-3 - 9 * index) })),
+    owned.map(({ id }, index) => ({
+      customer_id: demo.accountId,
+      book_id: id,
+      granted_at: daysFromNow(-3 - 9 * index),
+    })),
   );
 }

@@ -19,10 +19,13 @@ const settings = z
     APP_STORE_PRIVATE_KEY: z.string(),
     APP_STORE_STAND_IN_ROOT: z.string().optional(),
   })
-  .refine(({ APP_STORE_STAND_IN_ROOT: root, APP_STORE_URL: url }) => !root || url.startsWith('http://127.0.0.1:'), {
-    path: ['APP_STORE_STAND_IN_ROOT'],
-    error: 'is only for a stand-in on this machine; the real store is trusted by Apple’s own root',
-  });
+  .refine(
+    ({ APP_STORE_STAND_IN_ROOT: root, APP_STORE_URL: url }) => !root || url.startsWith('http://127.0.0.1:'),
+    {
+      path: ['APP_STORE_STAND_IN_ROOT'],
+      error: 'is only for a stand-in on this machine; the real store is trusted by Apple’s own root',
+    },
+  );
 
 const historySchema = z.object({
   notificationHistory: z.array(z.object({ signedPayload: z.string() })).default([]),
@@ -71,4 +74,9 @@ function connect(config: z.infer<typeof settings>): AppStoreClient {
   };
 }
 
-export const appStore = defineVendor({ name: NAME, settings, connect, probe: (client) => probeChanges(client) });
+export const appStore = defineVendor({
+  name: NAME,
+  settings,
+  connect,
+  probe: (client) => probeChanges(client),
+});

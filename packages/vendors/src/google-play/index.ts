@@ -2,7 +2,13 @@ import { z } from 'zod';
 
 import { type Call, call, jsonOf } from '../call';
 import { serviceAccount, serviceAccountSetting } from '../google/service-account';
-import { type Changes, type ChangesQuery, InvalidReceipt, probeChanges, type StorePurchase } from '../store-purchase';
+import {
+  type Changes,
+  type ChangesQuery,
+  InvalidReceipt,
+  probeChanges,
+  type StorePurchase,
+} from '../store-purchase';
 import { defineVendor, VendorError } from '../vendor';
 
 const NAME = 'Google Play';
@@ -100,7 +106,10 @@ function connect(config: z.infer<typeof settings>): GooglePlayClient {
       // Outside the try: a refused key also answers 400, and says nothing about the token.
       const options = await signed();
       try {
-        return readPurchase(token, await call(NAME, `${base}/productsv2/tokens/${token}`, jsonOf(purchaseSchema), options));
+        return readPurchase(
+          token,
+          await call(NAME, `${base}/productsv2/tokens/${token}`, jsonOf(purchaseSchema), options),
+        );
       } catch (cause) {
         const isUnknown = cause instanceof VendorError && UNKNOWN_TOKEN_STATUSES.includes(cause.status ?? 0);
         throw isUnknown ? new InvalidReceipt('Google Play does not know this purchase', { cause }) : cause;
@@ -136,4 +145,9 @@ function connect(config: z.infer<typeof settings>): GooglePlayClient {
   };
 }
 
-export const googlePlay = defineVendor({ name: NAME, settings, connect, probe: (client) => probeChanges(client) });
+export const googlePlay = defineVendor({
+  name: NAME,
+  settings,
+  connect,
+  probe: (client) => probeChanges(client),
+});

@@ -1,7 +1,16 @@
 import { getTiers, intendPurchase, sendReceipt } from '@bookstore/domain/api/billing';
 import { getBook } from '@bookstore/domain/api/catalogue';
 import { aBookDetails } from '@test/books';
-import { anEbook, disk, type Ebook, filesOnDisk, never, relaunch, serveLibrary, store } from '@test/ebook-shop';
+import {
+  anEbook,
+  disk,
+  type Ebook,
+  filesOnDisk,
+  never,
+  relaunch,
+  serveLibrary,
+  store,
+} from '@test/ebook-shop';
 import { refuse, serve, setOffline } from '@test/fake-api';
 import { renderApp } from '@test/render-app';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
@@ -29,7 +38,14 @@ function serveShop(reach: (step: string) => unknown = () => undefined) {
   store.reach = reach;
 
   serve(getBook, ({ params: { id } }) =>
-    aBookDetails({ id, title: find(id).title, format: 'ebook', stockQty: null, priceCents: 599, ebook: { productId: TIER, hasSample: true } }),
+    aBookDetails({
+      id,
+      title: find(id).title,
+      format: 'ebook',
+      stockQty: null,
+      priceCents: 599,
+      ebook: { productId: TIER, hasSample: true },
+    }),
   );
   serve(intendPurchase, async ({ body }) => {
     if (owned.includes(find(body.bookId))) return refuse('already_owned');
@@ -99,7 +115,9 @@ test('shows the store’s own price, and sends one receipt to that store’s ver
   fireEvent.press(button);
   await screen.findByText('The book is in your Library');
   expect(store.purchases).toHaveLength(1);
-  expect(receipts.map(({ body }) => body.store)).toEqual([Platform.OS === 'ios' ? 'app_store' : 'google_play']);
+  expect(receipts.map(({ body }) => body.store)).toEqual([
+    Platform.OS === 'ios' ? 'app_store' : 'google_play',
+  ]);
 });
 
 test('cancelling costs nothing, a failure is explained, and a pending payment arrives by itself', async () => {
@@ -143,7 +161,12 @@ test('paid just as the network goes: Buy does not charge again, and the book com
 });
 
 test.each([
-  ['another account’s purchase is finished', () => refuse('receipt_mismatch', { reason: 'other_account' }), /another account/, true],
+  [
+    'another account’s purchase is finished',
+    () => refuse('receipt_mismatch', { reason: 'other_account' }),
+    /another account/,
+    true,
+  ],
   ['a receipt that fails verification is not', () => refuse('invalid_receipt'), /couldn’t confirm/, false],
 ])('%s', async (_, refusal, message, isFinished) => {
   serveShop();
@@ -160,7 +183,13 @@ test('Restore purchases brings what the shop knows of and what the store still h
   await screen.findByText('No e-books yet');
 
   owned.push(kevade);
-  store.purchases.push({ purchaseToken: 'left', productId: TIER, intentId: suvi.id, purchaseState: 'purchased', isFinished: false });
+  store.purchases.push({
+    purchaseToken: 'left',
+    productId: TIER,
+    intentId: suvi.id,
+    purchaseState: 'purchased',
+    isFinished: false,
+  });
   fireEvent.press(screen.getByRole('button', { name: 'Restore purchases' }));
   await screen.findByText('Your Library is up to date: 2 e-books');
   await screen.findByRole('button', { name: 'Download Kevade' });

@@ -30,9 +30,9 @@ async function verify({ store, receipt }: StoreReceipt): Promise<Delivery> {
   try {
     const { status, bookId } = await api(sendReceipt, { body: { store, receipt } });
     if (status === 'granted' && bookId) {
- setWanted(bookId, true);
- if (usePurchases.getState()[bookId] !== 'buying') usePurchases.setState({ [bookId]: undefined });
-}
+      setWanted(bookId, true);
+      if (usePurchases.getState()[bookId] !== 'buying') usePurchases.setState({ [bookId]: undefined });
+    }
     return status;
   } catch (error) {
     if (hasCode(error, 'invalid_receipt', 'invalid_request')) return 'invalid';

@@ -61,9 +61,17 @@ test('a refused link is renewed once, and after that it is up to the reader', as
 });
 
 test.each([
-  ['a file with the wrong hash', () => (disk.answer = () => Buffer.from('The text of Kevad3')), 'Download failed, retry'],
+  [
+    'a file with the wrong hash',
+    () => (disk.answer = () => Buffer.from('The text of Kevad3')),
+    'Download failed, retry',
+  ],
   ['a disk that is full', () => (disk.freeBytes = 1000), 'Not enough space on this device'],
-  ['a disk that fills on the way', () => (disk.answer = () => ((disk.freeBytes = 0), Promise.reject(new Error('ENOSPC')))), 'Not enough space on this device'],
+  [
+    'a disk that fills on the way',
+    () => (disk.answer = () => ((disk.freeBytes = 0), Promise.reject(new Error('ENOSPC')))),
+    'Not enough space on this device',
+  ],
 ])('%s leaves a message and no file', async (_, spoil, message) => {
   serveLibrary([kevade]);
   spoil();

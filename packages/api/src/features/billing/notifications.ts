@@ -1,4 +1,5 @@
 import { InvalidReceipt } from '@bookstore/vendors/store-purchase';
+import type { Context } from 'hono';
 import { z } from 'zod';
 
 import { jsonBody } from '../../http/input';
@@ -18,7 +19,7 @@ export const notificationRoute = signedRoute(
     body,
     problems: ['bad_signature'],
   },
-  async (context, { db, vendors }) => {
+  async (context: Context, { db, vendors }) => {
     const signedPayload = body.safeParse(await jsonBody(context.req)).data?.signedPayload ?? '';
     const purchase = await vendors.appStore.verifyNotification(signedPayload).catch((cause: unknown) => {
       throw cause instanceof InvalidReceipt ? new Refusal('bad_signature') : cause;

@@ -47,7 +47,8 @@ export const closePlayTokens: Job = {
   async step(shop) {
     const token = await claimToken(shop.db);
     if (token === undefined) return 'done';
-    if (await close(shop, token)) await shop.db.deleteFrom('openPlayTokens').where('token', '=', token).execute();
+    if (await close(shop, token))
+      await shop.db.deleteFrom('openPlayTokens').where('token', '=', token).execute();
     return 'more';
   },
 };

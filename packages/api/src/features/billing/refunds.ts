@@ -16,12 +16,20 @@ export function readRefunds(store: AppStore): Job {
     priority: 'money',
     everySeconds: 15 * 60,
     async step({ db, vendors }) {
-      const last = await db.selectFrom('storeCheckpoints').selectAll().where('store', '=', store).executeTakeFirst();
+      const last = await db
+        .selectFrom('storeCheckpoints')
+        .selectAll()
+        .where('store', '=', store)
+        .executeTakeFirst();
       const now = Date.now();
       const readTo = last ? last.readingTo.getTime() - OVERLAP_MS : 0;
       const query = last?.pageToken
         ? { from: last.readingFrom, to: last.readingTo, pageToken: last.pageToken }
-        : { from: new Date(Math.max(readTo, now - LONGEST_LOOK_BACK_MS)), to: new Date(now), pageToken: null };
+        : {
+            from: new Date(Math.max(readTo, now - LONGEST_LOOK_BACK_MS)),
+            to: new Date(now),
+            pageToken: null,
+          };
 
       const save = async (readingTo: Date, pageToken: string | null): Promise<void> => {
         const checkpoint = { readingFrom: query.from, readingTo, pageToken };

@@ -24,10 +24,13 @@ export const library: Feature = {
     route(
       downloadBook,
       async ({ db, customerId, params, shop }) => {
-        const book = await ownedBooks(db, customerId).where('books.id', '=', params.bookId).executeTakeFirst();
+        const book = await ownedBooks(db, customerId)
+          .where('books.id', '=', params.bookId)
+          .executeTakeFirst();
         if (!book) throw new Refusal('not_owned');
         const { title, authors, language, objectName, sizeBytes, md5 } = book;
-        if (!objectName || !sizeBytes || !md5) throw new Refusal('not_found', { detail: 'The book has no file.' });
+        if (!objectName || !sizeBytes || !md5)
+          throw new Refusal('not_found', { detail: 'The book has no file.' });
         const url = await shop.vendors.storage.private.signedUrl(objectName, LINK_SECONDS);
         return { url, sizeBytes, md5, title, authors, language };
       },

@@ -4,7 +4,8 @@ import { strToU8, zipSync } from 'fflate';
 import type { Story } from './story';
 
 const XML = '<?xml version="1.0" encoding="UTF-8"?>';
-const STYLE = 'h1, header { text-align: center } h1 { margin: 2em 0 1em } p { margin: 0 } p + p { text-indent: 1.2em }';
+const STYLE =
+  'h1, header { text-align: center } h1 { margin: 2em 0 1em } p { margin: 0 } p + p { text-indent: 1.2em }';
 
 function page({ language }: Story, title: string, body: string): string {
   return `${XML}
@@ -15,8 +16,12 @@ function page({ language }: Story, title: string, body: string): string {
 }
 
 function chapterBody({ title, text, note }: Story['chapters'][number]): string {
-  const paragraphs = text.split('\n').map((paragraph) => `<p>${paragraph}</p>`).join('');
-  const aside = note && text.includes('*') ? `<aside epub:type="footnote" id="note"><p>${note}</p></aside>` : '';
+  const paragraphs = text
+    .split('\n')
+    .map((paragraph) => `<p>${paragraph}</p>`)
+    .join('');
+  const aside =
+    note && text.includes('*') ? `<aside epub:type="footnote" id="note"><p>${note}</p></aside>` : '';
   return `<h1>${title}</h1>${paragraphs.replace('*', '<a epub:type="noteref" href="#note"><sup>1</sup></a>')}${aside}`;
 }
 
@@ -25,7 +30,8 @@ export function bindEpub(story: Story): Uint8Array {
     { title: story.title, body: `<header><h1>${story.title}</h1><p><em>${story.notice}</em></p></header>` },
     ...story.chapters.map((chapter) => ({ title: chapter.title, body: chapterBody(chapter) })),
   ].map((section, index) => ({ ...section, id: `s${index}`, href: `s${index}.xhtml` }));
-  const each = (write: (section: (typeof sections)[number]) => string): string => sections.map(write).join('');
+  const each = (write: (section: (typeof sections)[number]) => string): string =>
+    sections.map(write).join('');
 
   const files = {
     'META-INF/container.xml': `${XML}
@@ -52,7 +58,9 @@ ${each(({ id, href }) => `<item id="${id}" href="${href}" media-type="applicatio
       story.title,
       `<nav epub:type="toc"><ol>${each(({ href, title }) => `<li><a href="${href}">${title}</a></li>`)}</ol></nav>`,
     ),
-    ...Object.fromEntries(sections.map(({ href, title, body }) => [`book/${href}`, page(story, title, body)])),
+    ...Object.fromEntries(
+      sections.map(({ href, title, body }) => [`book/${href}`, page(story, title, body)]),
+    ),
   };
   return zipSync({
     mimetype: [strToU8('application/epub+zip'), { level: 0 }],

@@ -19,7 +19,9 @@ async function createApiKey(): Promise<{ privateKey: string; publicKey: string }
 }
 
 export async function startAppStore(context: StandInContext): Promise<StandIn & Ledger> {
-  const { value: authority } = await context.saved('authority', async () => createAuthority(await createRoot()));
+  const { value: authority } = await context.saved('authority', async () =>
+    createAuthority(await createRoot()),
+  );
   const { value: apiKey } = await context.saved('api-key', createApiKey);
   const ledger = await openLedger(context, authority);
   const publicKey = await importSPKI(apiKey.publicKey, 'ES256');

@@ -63,7 +63,11 @@ export async function createAuthority(
     mark: '1.2.840.113635.100.6.2.1',
     ...changes.intermediate,
   });
-  const leaf = await issue('leaf', { issuer: intermediate, mark: '1.2.840.113635.100.6.11.1', ...changes.leaf });
+  const leaf = await issue('leaf', {
+    issuer: intermediate,
+    mark: '1.2.840.113635.100.6.11.1',
+    ...changes.leaf,
+  });
   return {
     chain: [leaf.certificate, intermediate.certificate, root.certificate],
     leafKey: await exportPKCS8(leaf.keys.privateKey),

@@ -1,6 +1,6 @@
 import { randomBytes, randomInt } from 'node:crypto';
 
-import { type Context, Hono } from 'hono';
+import { Hono } from 'hono';
 
 import { startServiceAccount } from '../google/service-account';
 import type { StandIn, StandInContext } from '../stand-in';
@@ -33,8 +33,8 @@ interface GooglePlayStandIn extends StandIn {
   refund(token: string): void;
 }
 
-function refuse(c: Context, code: 400 | 401, message: string): Response {
-  return c.json({ error: { code, message } }, code);
+function refuse(code: 400 | 401, message: string): Response {
+  return Response.json({ error: { code, message } }, { status: code });
 }
 
 function describe(purchase: Purchase): object {
@@ -73,11 +73,11 @@ export async function startGooglePlay(context: StandInContext): Promise<GooglePl
     .use(`${PURCHASES}/*`, async (c, next) =>
       (await account.allows(c.req.header('authorization'), SCOPE))
         ? next()
-        : refuse(c, 401, 'Invalid Credentials'),
+        : refuse(401, 'Invalid Credentials'),
     )
     .get(`${PURCHASES}/productsv2/tokens/:token`, (c) => {
       const purchase = purchases.get(c.req.param('token'));
-      return purchase ? c.json(describe(purchase)) : refuse(c, 400, 'Invalid Value');
+      return purchase ? c.json(describe(purchase)) : refuse(400, 'Invalid Value');
     })
     .post(`${PURCHASES}/products/:productId/tokens/:action`, (c) => {
       const [token = '', verb] = c.req.param('action').split(':');
@@ -88,7 +88,7 @@ export async function startGooglePlay(context: StandInContext): Promise<GooglePl
         state !== 'PURCHASED' ||
         isConsumed
       ) {
-        return refuse(c, 400, 'The purchase is not in a state to be consumed.');
+        return refuse(400, 'The purchase is not in a state to be consumed.');
       }
       change(token, { isConsumed: true });
       return c.body(null, 204);
@@ -99,7 +99,7 @@ export async function startGooglePlay(context: StandInContext): Promise<GooglePl
         query.token?.split('-') ?? [query.startTime, query.endTime]
       ).map(Number);
       if (!(from >= Date.now() - VOIDED_KEPT_MS && to <= Date.now()))
-        return refuse(c, 400, 'Invalid time range');
+        return refuse(400, 'Invalid time range');
       const voided = [...purchases].filter(([, { voidedAt = 0 }]) => voidedAt >= from && voidedAt <= to);
       const end = offset + Number(query.maxResults ?? 1000);
       const page = voided.slice(offset, end).map(([purchaseToken, { orderId, purchasedAt, voidedAt }]) => ({
