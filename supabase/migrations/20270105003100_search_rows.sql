@@ -2,6 +2,8 @@
 create table shop.search_rows (
   book_id uuid primary key,
   popularity integer not null,
+  year integer,
+  series_name text,
   heading text collate "C" not null,
   title text not null,
   authors text[] not null,
@@ -41,9 +43,9 @@ begin
   select array_agg(terms) into lost from removed;
 
   with added as (
-    insert into shop.search_rows (book_id, popularity, heading, title, authors, series, terms)
+    insert into shop.search_rows (book_id, popularity, year, series_name, heading, title, authors, series, terms)
     select
-      book.id, book.popularity,
+      book.id, book.popularity, book.year, book.series,
       case when book.title ~ '[(:;[]' then shop.heading_of(book.title) else left(folded.title, 200) end,
       folded.title, folded.authors, folded.series,
       array_to_tsvector(array_remove(
@@ -122,9 +124,9 @@ language plpgsql security definer set search_path = '' as $$
 begin
   perform shop.index_books(array(
     select id from (
-      select id, title, authors, series, format, language, genres, popularity, hidden from new_books
+      select id, title, authors, series, format, language, genres, popularity, year, hidden from new_books
       except all
-      select id, title, authors, series, format, language, genres, popularity, hidden from old_books
+      select id, title, authors, series, format, language, genres, popularity, year, hidden from old_books
     ) edited
   ));
   return null;

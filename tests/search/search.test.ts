@@ -42,6 +42,7 @@ describe('finds the book', () => {
   test.each([
     ['as it is typed', 'keisri h', 'Keisri hull'],
     ['by title and author in any order', 'hull kross', 'Keisri hull'],
+    ['with a space left out', 'keisrihull', 'Keisri hull'],
     ['with a swap', 'rehpeapp', 'Rehepapp'],
     ['with a slip in each word', 'wikmni poisit', 'Wikmani poisid'],
     ['with two slips in one word', 'rhepap', 'Rehepapp'],

@@ -4,26 +4,24 @@ import { AppState, StyleSheet } from 'react-native';
 
 import { prepareBarcodeDecoder } from './camera-setup';
 
-prepareBarcodeDecoder();
-
 /** The shop's other goods are read too, so that we can say that they are not books. */
 const SETTINGS: BarcodeSettings = { barcodeTypes: ['ean13', 'ean8', 'upc_a'] };
 
-export type CameraAccess = 'asking' | 'granted' | 'denied';
+export type CameraAccess = 'asking' | 'granted' | 'denied' | 'failed';
 
 /** Asks once, and notices when the customer comes back from Settings with another answer. */
 export function useCameraAccess(): CameraAccess {
   const [access, setAccess] = useState<CameraAccess>('asking');
   useEffect(() => {
-    const asked = Camera.requestCameraPermissionsAsync().then(
-      ({ granted }) => setAccess(granted ? 'granted' : 'denied'),
-      () => setAccess('denied'),
+    const asked = Promise.all([Camera.requestCameraPermissionsAsync(), prepareBarcodeDecoder()]).then(
+      ([{ granted }]) => setAccess(granted ? 'granted' : 'denied'),
+      () => setAccess('failed'),
     );
     const listener = AppState.addEventListener('change', (state) => {
       if (state !== 'active') return;
       asked
         .then(() => Camera.getCameraPermissionsAsync())
-        .then(({ granted }) => granted && setAccess('granted'))
+        .then(({ granted }) => granted && setAccess((known) => (known === 'denied' ? 'granted' : known)))
         .catch(() => undefined);
     });
     return () => listener.remove();

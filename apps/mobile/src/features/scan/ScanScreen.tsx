@@ -89,8 +89,8 @@ export function ScanScreen(): ReactNode {
         </>
       }
     >
-      {access === 'denied' || hasFailed ? (
-        <NoCamera isDenied={!hasFailed} />
+      {access === 'denied' || access === 'failed' || hasFailed ? (
+        <NoCamera isDenied={access === 'denied'} />
       ) : (
         <Viewfinder isAllowed={access === 'granted'} lookup={lookup} onFail={() => setFailed(true)} />
       )}

@@ -1,6 +1,5 @@
-import type { Book } from '@bookstore/domain/api/catalogue';
 import type { SearchHit } from '@bookstore/domain/api/search';
-import { sql } from 'kysely';
+import { type Expression, sql } from 'kysely';
 import { z } from 'zod';
 
 import { type Database, valueOf } from '../../database/database';
@@ -9,11 +8,6 @@ import { type Database, valueOf } from '../../database/database';
 export const offsetSchema = z.int().min(0).max(100_000);
 
 /** The rows to show for these books, with price and stock as they are now. */
-export async function hitsOf(db: Database, bookIds: string[]): Promise<SearchHit[]> {
-  if (bookIds.length === 0) return [];
-  const { books, inBothFormats } = await valueOf(
-    db,
-    sql<{ books: Book[]; inBothFormats: string[] }>`shop.search_hits(${bookIds})`,
-  );
-  return books.map((book) => ({ ...book, inBothFormats: inBothFormats.includes(book.id) }));
+export function hitsOf(db: Database, bookIds: string[] | Expression<string[]>): Promise<SearchHit[]> {
+  return valueOf(db, sql<SearchHit[]>`shop.hits_of(${bookIds})`);
 }

@@ -1,16 +1,9 @@
 import type { InputOf } from '@bookstore/domain/api/endpoint';
-import {
-  MAX_QUERY_LENGTH,
-  type searchBooks,
-  type SearchFilters,
-  type SearchHit,
-  type SearchReply,
-} from '@bookstore/domain/api/search';
+import { MAX_QUERY_LENGTH, type searchBooks, type SearchReply } from '@bookstore/domain/api/search';
 import { parseIsbn } from '@bookstore/domain/isbn';
 import { sql } from 'kysely';
 import { z } from 'zod';
 
-import { type Database, valueOf } from '../../database/database';
 import { readCursor, writeCursor } from '../../http/cursor';
 import { Refusal } from '../../http/refusal';
 import type { Shop } from '../../shop';
@@ -20,23 +13,6 @@ import { searchKlevu } from './klevu/search';
 
 /** The engines order books differently, so a list that Postgres began stays with it. */
 const cursorSchema = z.object({ offset: offsetSchema, engine: z.enum(['klevu', 'postgres']) });
-
-/** An ISBN names one edition, so filters do not apply to it. */
-async function byIsbn(db: Database, isbn: string): Promise<Found> {
-  const bookIds = await valueOf(db, sql<string[]>`array(select id from shop.books where isbn = ${isbn})`);
-  return { ...NOTHING, bookIds };
-}
-
-/** Klevu's prices and stock lag behind ours, and it knows nothing of works. */
-function stillPassing(
-  hits: SearchHit[],
-  { minPriceCents = 0, maxPriceCents = Infinity, inStock }: SearchFilters,
-) {
-  return hits
-    .filter(({ priceCents }) => priceCents >= minPriceCents && priceCents <= maxPriceCents)
-    .filter(({ stockQty }) => inStock !== 'true' || stockQty !== 0)
-    .filter((hit, _, all) => all.find(({ workId }) => workId === hit.workId) === hit);
-}
 
 export async function answerSearch(
   shop: Shop,
@@ -52,21 +28,20 @@ export async function answerSearch(
   const { offset, engine } = readCursor(cursor, cursorSchema) ?? { offset: 0, engine: 'klevu' };
   const search = { query, filters, sort, offset, limit };
 
-  const replyOf = async ({ bookIds, hasMore, ...hints }: Found, by: typeof engine) => ({
-    items: await hitsOf(db, bookIds),
+  const replyOf = ({ hasMore, ...found }: Found, by: typeof engine): SearchReply => ({
+    ...found,
     nextCursor: hasMore ? writeCursor({ offset: offset + limit, engine: by }) : null,
-    ...hints,
   });
 
   const isbn = parseIsbn(query);
-  if (isbn) return replyOf(await byIsbn(db, isbn), 'postgres');
+  if (isbn) {
+    // An ISBN names one edition, so filters do not apply to it.
+    const items = await hitsOf(db, sql<string[]>`array(select id from shop.books where isbn = ${isbn})`);
+    return replyOf({ ...NOTHING, items }, 'postgres');
+  }
 
   const fromKlevu = engine === 'klevu' && (await searchKlevu(shop, search));
-  if (fromKlevu) {
-    const reply = await replyOf(fromKlevu, 'klevu');
-    const items = stillPassing(reply.items, filters);
-    // Postgres may know a newer book, a correction, or that a filter is the cause.
-    if (items.length > 0 || offset > 0) return { ...reply, items };
-  }
+  // Where Klevu finds nothing, Postgres may know a newer book, a correction, or that a filter is the cause.
+  if (fromKlevu && (fromKlevu.items.length > 0 || offset > 0)) return replyOf(fromKlevu, 'klevu');
   return replyOf(await searchPostgres(db, search), 'postgres');
 }

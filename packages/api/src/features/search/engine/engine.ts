@@ -17,32 +17,37 @@ export interface Search {
 }
 
 /** One page of an engine's results. */
-export interface Found extends Omit<SearchReply, 'items' | 'nextCursor'> {
-  bookIds: string[];
+export interface Found extends Omit<SearchReply, 'nextCursor'> {
   hasMore: boolean;
 }
 
 export const NOTHING: Found = {
-  bookIds: [],
+  items: [],
   hasMore: false,
   suggestions: [],
   correction: null,
   isFilteredOut: false,
 };
 
-const FIRST_DEPTH: Depth = { scan: 600, keep: 40 };
-const SORTED_DEPTH: Depth = { scan: 2 ** 30, keep: 1000 };
+const EVERY_ROW = 2 ** 30;
 /** Each adds its books after those of the one before, so that pages never repeat or skip a book. */
-const FURTHER_DEPTHS: Depth[] = [
+const DEPTHS: Depth[] = [
+  { scan: 600, keep: 40 },
   { scan: 5000, keep: 60 },
   { scan: 50_000, keep: 300 },
-  { scan: 2 ** 30, keep: 2000 },
+  { scan: EVERY_ROW, keep: 2000 },
 ];
+/** Another order sorts one set of the best matches, and looks further only if filters leave it small. */
+const SORTED_DEPTHS: Depth[] = [
+  { scan: 5000, keep: 500 },
+  { scan: EVERY_ROW, keep: 500 },
+];
+const ENOUGH_TO_SORT = 100;
 
 const orders: Record<Exclude<SearchSort, 'relevance'>, (a: Candidate, b: Candidate) => number> = {
   popular: (a, b) => b.popularity - a.popularity,
-  price: (a, b) => a.priceCents - b.priceCents,
-  price_desc: (a, b) => b.priceCents - a.priceCents,
+  price: (a, b) => a.hit.priceCents - b.hit.priceCents,
+  price_desc: (a, b) => b.hit.priceCents - a.hit.priceCents,
   newest: (a, b) => (b.year ?? Number.MIN_SAFE_INTEGER) - (a.year ?? Number.MIN_SAFE_INTEGER),
 };
 
@@ -59,14 +64,22 @@ interface Attempt {
 async function* attemptsAt(db: Database, { query, filters }: Search): AsyncGenerator<Attempt> {
   const { words, facets: facetCounts } = await lookUpWords(db, query, filters, 'close');
   if (words.length === 0 && query !== '') return;
-  yield { query, plan: strictPlan(termsOf(words, 'close')), facetCounts, isLenient: false };
+  const strictly = async (text: string): Promise<Attempt> => {
+    const known = text === query ? words : (await lookUpWords(db, text, filters, 'close')).words;
+    return { query: text, plan: strictPlan(termsOf(known, 'close')), facetCounts, isLenient: false };
+  };
+
+  const asTyped = await strictly(query);
+  // "harrypotter" is two words, unless one slip explains it.
+  const isRunTogether = asTyped.plan.terms.some(
+    ({ variants }, index) => words[index]?.split && variants.every(({ cost }) => cost >= 2),
+  );
+  if (isRunTogether) yield await strictly(words.map(({ word, split }) => split ?? word).join(' '));
+  yield asTyped;
 
   const isMostlyUnknown =
     words.filter(({ word, books }) => books === 0 || word.length < 3).length * 2 > words.length;
-  for (const retyped of isMostlyUnknown ? onOtherLayouts(query) : []) {
-    const retypedTerms = termsOf((await lookUpWords(db, retyped, filters, 'close')).words, 'close');
-    yield { query: retyped, plan: strictPlan(retypedTerms), facetCounts, isLenient: false };
-  }
+  for (const retyped of isMostlyUnknown ? onOtherLayouts(query) : []) yield await strictly(retyped);
 
   const looser = await lookUpWords(db, query, filters, 'loose');
   yield { query, plan: lenientPlan(termsOf(looser.words, 'loose')), facetCounts, isLenient: true };
@@ -75,22 +88,27 @@ async function* attemptsAt(db: Database, { query, filters }: Search): AsyncGener
 /** At least `wanted` works if that many match, one book for each. */
 async function matchesOf(
   db: Database,
-  { query, plan, facetCounts, isLenient }: Attempt,
+  { query, plan: firstPlan, facetCounts, isLenient }: Attempt,
   { filters, sort }: Pick<Search, 'filters' | 'sort'>,
   wanted: number,
 ): Promise<Match[]> {
   const works = new Map<string, Match>();
-  for (const depth of sort === 'relevance' ? [FIRST_DEPTH, ...FURTHER_DEPTHS] : [SORTED_DEPTH]) {
+  let plan = firstPlan;
+  for (const depth of sort === 'relevance' ? DEPTHS : SORTED_DEPTHS) {
     const { candidates, isCut } = await gatherCandidates(db, plan, filters, facetCounts, depth);
     let matches = rank(candidates, plan.terms, query);
     if (sort !== 'relevance') {
+      works.clear();
       if (matches.some(isComplete)) matches = matches.filter(isComplete);
       matches.sort((a, b) => orders[sort](a.book, b.book));
     }
     if (isLenient || matches.some((match) => isComplete(match) || isTitleAndExtra(match, plan.terms))) {
-      for (const match of matches) if (!works.has(match.book.workId)) works.set(match.book.workId, match);
+      for (const match of matches)
+        if (!works.has(match.book.hit.workId)) works.set(match.book.hit.workId, match);
     }
-    if (!isCut || works.size >= wanted) break;
+    if (!isCut || works.size >= (sort === 'relevance' ? wanted : ENOUGH_TO_SORT)) break;
+    // Once books that lack a word are being left out, there is no point in fetching more of them.
+    if (isLenient && matches.length > 0 && matches.every(isComplete)) plan = strictPlan(plan.terms);
   }
   return [...works.values()];
 }
@@ -116,7 +134,7 @@ export async function searchPostgres(db: Database, search: Search): Promise<Foun
     if (best) {
       const isRespelled = attempt.query !== search.query || isCorrected(best, attempt.plan.terms);
       return {
-        bookIds: matches.slice(search.offset, end).map(({ book }) => book.id),
+        items: matches.slice(search.offset, end).map(({ book }) => book.hit),
         hasMore: matches.length > end,
         suggestions: search.offset === 0 ? suggestionsOf(matches) : [],
         correction: isRespelled ? spellingOf(best) : null,

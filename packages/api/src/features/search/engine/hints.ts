@@ -21,14 +21,17 @@ export function suggestionsOf(matches: Match[]): Suggestion[] {
   return [
     ...firstFew('author', ({ author }) => author),
     ...firstFew('series', ({ isSeries, book }) => isSeries && book.series),
-    ...firstFew('title', (match) => isComplete(match) && match.titleFit === 'beginning' && match.book.title),
+    ...firstFew(
+      'title',
+      (match) => isComplete(match) && match.titleFit === 'beginning' && match.book.hit.title,
+    ),
   ];
 }
 
 /** A folded word as the book itself spells it, found by its place among the words around it. */
 function asWritten(word: string, { book }: Match): string {
-  const texts = [book.title, book.series ?? '', ...book.authors];
-  const foldedTexts = [book.folded.title, book.folded.series ?? '', ...book.folded.authors];
+  const texts = [book.hit.title, book.series ?? '', ...book.hit.authors];
+  const foldedTexts = [book.foldedTitle, book.foldedSeries ?? '', ...book.foldedAuthors];
   for (const [index, foldedText] of foldedTexts.entries()) {
     const folded = foldedText.split(' ');
     const written = texts[index]?.match(/[\p{L}\p{N}][\p{L}\p{N}\p{M}'’]*/gu) ?? [];

@@ -27,25 +27,10 @@ export interface Depth {
   keep: number;
 }
 
-/** Rows travel as arrays, which halves the time that Postgres spends writing them. */
-type CandidateRow = [
-  id: string,
-  workId: string,
-  title: string,
-  authors: string[],
-  series: string | null,
-  format: Candidate['format'],
-  year: number | null,
-  popularity: number,
-  priceCents: number,
-  stockQty: number | null,
-  folded: [heading: string, title: string, authors: string[], series: string | null],
-];
-
-function candidateOf(row: CandidateRow): Candidate {
-  const [id, workId, title, authors, series, format, year, popularity, priceCents, stockQty, text] = row;
-  const folded = { heading: text[0], title: text[1], authors: text[2], series: text[3] };
-  return { id, workId, title, authors, series, format, year, popularity, priceCents, stockQty, folded };
+interface Gathered {
+  candidates: Candidate[];
+  /** Whether more books match. */
+  isCut: boolean;
 }
 
 export async function gatherCandidates(
@@ -54,7 +39,7 @@ export async function gatherCandidates(
   filters: SearchFilters,
   facetCounts: Vocabulary['facets'],
   depth: Depth,
-): Promise<{ candidates: Candidate[]; isCut: boolean }> {
+): Promise<Gathered> {
   if (readings.length + headings.length === 0) return { candidates: [], isCut: false };
 
   const facets = facetsOf(filters).map((either) => facetCondition(either, facetCounts));
@@ -65,18 +50,17 @@ export async function gatherCandidates(
     Math.ceil(most / Math.sqrt(readings.length || 1)),
   );
 
-  const { rows, isCut } = await valueOf(
+  return valueOf(
     db,
-    sql<{ rows: CandidateRow[]; isCut: boolean }>`shop.search_candidates(
+    sql<Gathered>`shop.search_candidates(
       ${headings}, ${beginning}, ${conditions.map(allOf)},
       ${probes.map(({ query }) => query)}, ${probes.map(({ books }) => books)}, ${allOf(facets)},
       ${saleFilter(filters)}, ${scan}, ${keep}
     )`,
   );
-  return { candidates: rows.map(candidateOf), isCut };
 }
 
 /** A `shop.sale_filter`, as Postgres reads one from text. */
-export function saleFilter({ minPriceCents, maxPriceCents, inStock }: SearchFilters): string {
+function saleFilter({ minPriceCents, maxPriceCents, inStock }: SearchFilters): string {
   return `(${[minPriceCents, maxPriceCents, inStock === 'true' || undefined].join()})`;
 }

@@ -1,20 +1,18 @@
-import type { Format } from '@bookstore/domain/books';
+import type { SearchHit } from '@bookstore/domain/api/search';
 
 import { isCyrillic } from './keyboard';
 import { COMPLETION_COST, type Term } from './terms';
 
 export interface Candidate {
-  id: string;
-  workId: string;
-  title: string;
-  authors: string[];
-  series: string | null;
-  format: Format;
-  year: number | null;
+  hit: SearchHit;
   popularity: number;
-  priceCents: number;
-  stockQty: number | null;
-  folded: { heading: string; title: string; authors: string[]; series: string | null };
+  year: number | null;
+  series: string | null;
+  /** The folded title without its subtitle. */
+  heading: string;
+  foldedTitle: string;
+  foldedAuthors: string[];
+  foldedSeries: string | null;
 }
 
 export interface Match {
@@ -30,7 +28,7 @@ export interface Match {
   namesAnAuthor: boolean;
 }
 
-/** A whole title outweighs everything that is not about the words; popularity reaches about 3. */
+/** A whole title outweighs everything that is not about the words; popularity reaches about 4. */
 const WEIGHT = {
   slip: 6,
   missingWord: 12,
@@ -42,7 +40,7 @@ const WEIGHT = {
   surnameAndTitle: 1.5,
   sameAccents: 3.5,
   sameLetters: 0.4,
-  tenfoldPopularity: 0.45,
+  tenfoldPopularity: 0.55,
   inStock: 0.3,
   printed: 0.01,
 };
@@ -77,17 +75,17 @@ interface Spelling {
   accentedWords: string[];
 }
 
-function spellingScore({ title, authors }: Candidate, { whole, accentedWords }: Spelling): number {
+function spellingScore({ title, authors }: SearchHit, { whole, accentedWords }: Spelling): number {
   const written = [title, ...authors].join('\n').normalize().toLowerCase();
   const hasSameAccents = accentedWords.length > 0 && accentedWords.every((word) => written.includes(word));
   return (hasSameAccents ? WEIGHT.sameAccents : 0) + (written.startsWith(whole) ? WEIGHT.sameLetters : 0);
 }
 
 function matchOf(book: Candidate, terms: Term[], spelling: Spelling): Match {
-  const title = book.folded.title.split(' ');
-  const headingLength = book.folded.heading.split(' ').length;
-  const names = book.folded.authors.map((name) => name.split(' '));
-  const series = book.folded.series?.split(' ') ?? [];
+  const title = book.foldedTitle.split(' ');
+  const headingLength = book.heading.split(' ').length;
+  const names = book.foldedAuthors.map((name) => name.split(' '));
+  const series = book.foldedSeries?.split(' ') ?? [];
   const allWords = [...title, ...names.flat(), ...series];
 
   const anywhere = terms.map((term) => bestWord(term, allWords));
@@ -99,13 +97,15 @@ function matchOf(book: Candidate, terms: Term[], spelling: Spelling): Match {
   const last = terms.at(-1);
   const isLastWhole = !last?.isUnfinished || costOf(last, words.at(-1)) !== COMPLETION_COST;
   const isWhole = inOrder && isLastWhole && [headingLength, title.length].includes(matched.length);
-  const author = book.authors[names.findIndex((name) => holdsAll(name, terms))];
+  // "Harry Potter: A Pop-Up Book" is not what "harry potter" means, though "Emma (Collected Works)" is "emma".
+  const isPartOfTitle = matched.length < title.length && /^[^([]*[:;]/.test(book.hit.title);
+  const author = book.hit.authors[names.findIndex((name) => holdsAll(name, terms))];
   const isSeries = holdsAll(series, terms);
   const covered = title.slice(0, headingLength).filter((word) => words.includes(word)).length;
   const namesAnAuthor = !inOrder && names.some((name) => name.some((word) => words.includes(word)));
 
   const fit = Math.max(
-    isWhole ? WEIGHT.wholeTitle : 0,
+    isWhole && !isPartOfTitle ? WEIGHT.wholeTitle : 0,
     inOrder ? WEIGHT.titleBeginning : 0,
     author && isLastWhole ? WEIGHT.author : 0,
     author ? WEIGHT.titleBeginning / 2 : 0,
@@ -116,11 +116,11 @@ function matchOf(book: Candidate, terms: Term[], spelling: Spelling): Match {
     fit -
     WEIGHT.slip * cost -
     WEIGHT.missingWord * (terms.length - matched.length) +
-    (WEIGHT.titleCovered * covered) / headingLength +
-    spellingScore(book, spelling) +
+    (WEIGHT.titleCovered * covered) / (headingLength + (isPartOfTitle ? 1 : 0)) +
+    spellingScore(book.hit, spelling) +
     WEIGHT.tenfoldPopularity * Math.log10(1 + book.popularity) +
-    (book.stockQty === 0 ? 0 : WEIGHT.inStock) +
-    (book.format === 'print' ? WEIGHT.printed : 0);
+    (book.hit.stockQty === 0 ? 0 : WEIGHT.inStock) +
+    (book.hit.format === 'print' ? WEIGHT.printed : 0);
 
   const titleFit = isWhole ? 'whole' : inOrder ? 'beginning' : 'none';
   return { book, score, words, titleFit, author, isSeries, namesAnAuthor };
@@ -142,7 +142,7 @@ export function rank(candidates: Candidate[], terms: Term[], query: string): Mat
   const accentedWords = whole.match(/\p{L}+/gu)?.filter((word) => /[^a-zа-я]/.test(word)) ?? [];
   const matches = candidates
     .map((book) => matchOf(book, terms, { whole, accentedWords }))
-    .sort((a, b) => b.score - a.score || (a.book.id < b.book.id ? -1 : 1));
+    .sort((a, b) => b.score - a.score || (a.book.hit.id < b.book.hit.id ? -1 : 1));
 
   const [best] = matches;
   const isPlain =

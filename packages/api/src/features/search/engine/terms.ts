@@ -11,6 +11,8 @@ export interface WordEntry {
   /** For the last word: the books with a word that begins so, counted over its first completions. */
   booksBegun: number;
   hasMoreCompletions: boolean;
+  /** An unknown word as two known ones. */
+  split: string | null;
   alike: KnownWord[];
   near: KnownWord[];
   far: KnownWord[];
@@ -40,7 +42,7 @@ export interface Term {
 export const COMPLETION_COST = 0.15;
 const SAME_SOUND_COST = 0.2;
 const SHORT_SAME_SOUND_COST = 0.6;
-const MOST_VARIANTS = 16;
+const MOST_OF_A_SORT = 12;
 /** Completions past the counted ones are guessed at. */
 const UNCOUNTED_FACTOR = 8;
 
@@ -56,6 +58,9 @@ function soundCost(entry: WordEntry, [word, , sound]: KnownWord, isLast: boolean
   const isOtherAlphabet = isCyrillic(word) !== isCyrillic(entry.word);
   // Russian has one spelling, so мой is never мои; and short Latin words sound alike by chance.
   if (!isOtherAlphabet && (isCyrillic(word) || entry.word.length < 5)) return Infinity;
+
+  // A Latin spelling is about as long as the Russian one, or longer.
+  if (isCyrillic(entry.word) && word.length < entry.word.length - 2) return Infinity;
 
   const cost = isOtherAlphabet || entry.word.length >= 8 ? SAME_SOUND_COST : SHORT_SAME_SOUND_COST;
   if (entry.sounds.includes(sound)) return cost;
@@ -73,6 +78,8 @@ function slipCost(typed: string, word: string, isLast: boolean, reach: Reach): n
   return Math.min(asWhole, asBegun);
 }
 
+const byLikelihood = (a: Variant, b: Variant): number => a.cost - b.cost || b.books - a.books;
+
 function termOf(entry: WordEntry, isLast: boolean, reach: Reach): Term {
   const typed = entry.word;
   const isUnfinished = isLast && entry.booksBegun > entry.books;
@@ -89,9 +96,13 @@ function termOf(entry: WordEntry, isLast: boolean, reach: Reach): Term {
     if (cost < Infinity) found.set(word, { word, books, cost, isCorrection: bySlip < bySound });
   }
 
-  const variants = [...found.values()]
-    .sort((a, b) => a.cost - b.cost || b.books - a.books)
-    .slice(0, MOST_VARIANTS);
+  // Each sort has its own share, so that many sound-alikes cannot crowd out the one right correction.
+  const likeliest = (isCorrection: boolean) =>
+    [...found.values()]
+      .filter((variant) => variant.isCorrection === isCorrection)
+      .sort(byLikelihood)
+      .slice(0, MOST_OF_A_SORT);
+  const variants = [...likeliest(false), ...likeliest(true)].sort(byLikelihood);
   const completed = (entry.booksBegun - entry.books) * (entry.hasMoreCompletions ? UNCOUNTED_FACTOR : 1);
   return {
     typed,
