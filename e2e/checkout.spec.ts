@@ -74,7 +74,7 @@ test('a refused card keeps the cart, another pays for a locker, and cancelling b
   await fill(page, { 'Town, street or name': 'parnu aida' });
   await page
     .getByRole('dialog')
-    .getByRole('radio', { name: /Pärnu, Aida/ })
+    .getByRole('radio', { name: /Pärnu Aida/ })
     .click();
   await fill(page, { 'Full name': 'Mari Maasikas', 'Mobile number': '600 1234' });
   await button(page, 'Save').click();

@@ -47,7 +47,7 @@ create index refunds_unfinished on shop.refunds (status, due_at) where status <>
 alter table shop.refunds enable row level security;
 create policy own_rows on shop.refunds for select to authenticated
 using (exists (select from shop.orders where orders.id = order_id));
-grant select (id, order_id, reason, amount_cents, credit_note_number, status, created_at)
+grant select (id, order_id, reason, amount_cents, credit_note_number, book_vat_cents, delivery_vat_cents, status, created_at)
 on shop.refunds to authenticated;
 
 create table shop.refund_lines (

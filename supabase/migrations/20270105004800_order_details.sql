@@ -38,7 +38,7 @@ begin
       'refunds', (
         select coalesce(json_agg(json_build_object(
           'id', refund.id, 'amountCents', refund.amount_cents, 'reason', refund.reason, 'status', refund.status,
-          'creditNoteNumber', refund.credit_note_number
+          'creditNoteNumber', refund.credit_note_number, 'vatCents', refund.book_vat_cents + refund.delivery_vat_cents
         ) order by refund.created_at), '[]')
         from shop.refunds refund where refund.order_id = orders.id
       ),

@@ -35,7 +35,9 @@ await shop.sql(`
 
 await shop.restartDatabase();
 
-const servers = await Promise.all([1, 2].map(() => startBookstore(['serve', '--port', '0', '--no-web', '--data', shop.folder])));
+const servers = await Promise.all(
+  [1, 2].map(() => startBookstore(['serve', '--port', '0', '--no-web', '--data', shop.folder])),
+);
 const apis = servers.map(({ url }) => url + API_PATH);
 afterAll(async () => {
   await Promise.all(servers.map((server) => server.stop('SIGKILL')));
@@ -47,7 +49,13 @@ const orderOf = (lines: CartLine[]) => ({
 });
 
 /** Repeats a request, on one process and then the other, for as long as it gets no answer or "try later". */
-async function persist(shopper: Shopper, first: number, endpoint: Endpoint, input: RawInput, isCrashing = false) {
+async function persist(
+  shopper: Shopper,
+  first: number,
+  endpoint: Endpoint,
+  input: RawInput,
+  isCrashing = false,
+) {
   for (let turn = first; ; turn++) {
     const reply = await shopper(apis[turn % apis.length])
       .send(endpoint, input)
@@ -90,14 +98,18 @@ async function killPostgres() {
 test('of 200 customers who race for 5 copies through two processes, exactly 5 get a payment page', async () => {
   const book = await shop.addBook({ stockQty: 5 });
   const crowd = await gatherCrowd(shop, 200);
-  const replies = await Promise.all(crowd.map((shopper, index) => persist(shopper, index, placeOrder, orderOf([copies(book)]))));
+  const replies = await Promise.all(
+    crowd.map((shopper, index) => persist(shopper, index, placeOrder, orderOf([copies(book)]))),
+  );
 
   expect(tally(replies)).toEqual({ 'payment page': 5, out_of_stock: 195 });
   expect(await till.stock(book)).toEqual({ counted: 5, held: 5, sold: 0 });
 });
 
 test('carts that hold the same books in opposite orders never deadlock', async () => {
-  const lines = await Promise.all([1, 2, 3, 4].map(async () => copies(await shop.addBook({ stockQty: 500 }))));
+  const lines = await Promise.all(
+    [1, 2, 3, 4].map(async () => copies(await shop.addBook({ stockQty: 500 }))),
+  );
   adyen.webhooks.mode = 'doubled';
 
   const replies = await Promise.all(
@@ -114,7 +126,10 @@ test('carts that hold the same books in opposite orders never deadlock', async (
   await expect.poll(() => adyen.webhooks.release()).toBe(0);
 
   expect(tally(replies.flat())).toEqual({ 'payment page': 48 });
-  const [cluster] = await withClient(shop.superuserUrl, async (client) => (await client.query('show data_directory')).rows);
+  const [cluster] = await withClient(
+    shop.superuserUrl,
+    async (client) => (await client.query('show data_directory')).rows,
+  );
   expect(readFileSync(`${cluster.data_directory}.log`, 'utf8')).not.toContain('deadlock');
 });
 

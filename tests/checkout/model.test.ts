@@ -43,7 +43,10 @@ async function run(seed: number): Promise<number> {
   const customers = await gatherCrowd(shop, 6);
   const model = new Model([]);
   for (const counted of [2, 6, 12, 30]) {
-    const { id, isbn, priceCents } = await shop.addBook({ stockQty: counted, priceCents: random.integer(500, 3000) });
+    const { id, isbn, priceCents } = await shop.addBook({
+      stockQty: counted,
+      priceCents: random.integer(500, 3000),
+    });
     model.books.push({ id, isbn, priceCents, counted });
   }
   /** Events that Adyen has yet to deliver, or will deliver again. */
@@ -56,7 +59,9 @@ async function run(seed: number): Promise<number> {
 
   async function checkOut() {
     const customer = random.integer(0, customers.length - 1);
-    const wanted = random.sample(model.books, random.integer(1, 2)).map((book) => ({ book, qty: random.integer(1, 2) }));
+    const wanted = random
+      .sample(model.books, random.integer(1, 2))
+      .map((book) => ({ book, qty: random.integer(1, 2) }));
     const expectedTotalCents = totalOf(wanted) - Number(random.bool(0.05));
     const lines = wanted.map(({ book, qty }) => copies(book, qty));
     const body = { key: randomUUID(), lines, delivery: till.pickup, expectedTotalCents };
@@ -77,12 +82,22 @@ async function run(seed: number): Promise<number> {
 
   async function forge({ id, lines }: ModelOrder) {
     const amount = { value: totalOf(lines), currency: 'EUR' };
-    const event = { eventCode: 'AUTHORISATION', success: true, pspReference: randomUUID(), merchantReference: id, amount };
+    const event = {
+      eventCode: 'AUTHORISATION',
+      success: true,
+      pspReference: randomUUID(),
+      merchantReference: id,
+      amount,
+    };
     expect(await adyen.webhooks.post(event, random.hex(64))).toBe(401);
   }
 
   async function expire(order: ModelOrder) {
-    await shop.db.updateTable('orders').set({ expiresAt: new Date(0) }).where('id', '=', order.id).execute();
+    await shop.db
+      .updateTable('orders')
+      .set({ expiresAt: new Date(0) })
+      .where('id', '=', order.id)
+      .execute();
     await sql`select shop.expire_order()`.execute(shop.db);
     model.release(order);
   }
@@ -100,18 +115,28 @@ async function run(seed: number): Promise<number> {
 
   async function refund(order: ModelOrder) {
     const [line, restock] = [random.pick(order.lines.filter(({ qty }) => qty > 0)), random.bool()];
-    await refundOrder(shop.db, order.id, { lines: [{ isbn: line.book.isbn, qty: 1 }], restock, withDelivery: false });
+    await refundOrder(shop.db, order.id, {
+      lines: [{ isbn: line.book.isbn, qty: 1 }],
+      restock,
+      withDelivery: false,
+    });
     model.refundCopy(order, line, restock);
   }
 
   async function editPrice() {
     const book = Object.assign(random.pick(model.books), { priceCents: random.integer(500, 3000) });
-    await shop.db.updateTable('books').set({ priceCents: book.priceCents }).where('id', '=', book.id).execute();
+    await shop.db
+      .updateTable('books')
+      .set({ priceCents: book.priceCents })
+      .where('id', '=', book.id)
+      .execute();
   }
 
   async function importCount() {
     for (const book of model.books) book.counted = random.integer(0, 16);
-    const rows = model.books.map(({ isbn, priceCents, counted }) => `${isbn},${toDecimal(priceCents)},${counted}`);
+    const rows = model.books.map(
+      ({ isbn, priceCents, counted }) => `${isbn},${toDecimal(priceCents)},${counted}`,
+    );
     const path = join(shop.folder, 'count.csv');
     writeFileSync(path, ['isbn,price,stock', ...rows].join('\n'));
     await importFile(shop.db, path, { force: true });
@@ -147,11 +172,24 @@ async function run(seed: number): Promise<number> {
     while (inTheMail.length > 0) await deliver(false);
   }
   await drain();
-  const failed = await shop.db.selectFrom('refunds').select('orderId').distinct().where('status', '=', 'failed').execute();
+  const failed = await shop.db
+    .selectFrom('refunds')
+    .select('orderId')
+    .distinct()
+    .where('status', '=', 'failed')
+    .execute();
   for (const { orderId } of failed) await retryRefunds(shop.db, orderId);
   await drain();
 
-  const rows = await shop.db.selectFrom('orders').select(['id', 'status']).where('id', 'in', model.orders.map(({ id }) => id)).execute();
+  const rows = await shop.db
+    .selectFrom('orders')
+    .select(['id', 'status'])
+    .where(
+      'id',
+      'in',
+      model.orders.map(({ id }) => id),
+    )
+    .execute();
   for (const order of model.orders) {
     expect(STATUSES[order.state]).toContain(rows.find(({ id }) => id === order.id)?.status);
     expect(till.kept(order)).toBe(model.earned(order));
@@ -165,10 +203,14 @@ async function run(seed: number): Promise<number> {
   return model.orders.length;
 }
 
-test(`over ${ORDERS} orders, the shop holds, sells and keeps what the model does`, { timeout: ORDERS * MS_AN_ORDER }, async () => {
-  for (let [seed, orders] = [FIRST_SEED, 0]; orders < ORDERS; seed++) {
-    orders += await run(seed).catch((cause: unknown) => {
-      throw new Error(`The run with CHECKOUT_SEED=${seed} failed.`, { cause });
-    });
-  }
-});
+test(
+  `over ${ORDERS} orders, the shop holds, sells and keeps what the model does`,
+  { timeout: ORDERS * MS_AN_ORDER },
+  async () => {
+    for (let [seed, orders] = [FIRST_SEED, 0]; orders < ORDERS; seed++) {
+      orders += await run(seed).catch((cause: unknown) => {
+        throw new Error(`The run with CHECKOUT_SEED=${seed} failed.`, { cause });
+      });
+    }
+  },
+);

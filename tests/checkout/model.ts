@@ -25,7 +25,8 @@ export interface ModelOrder {
 const HOLDS_A_DAY = 5;
 const PLENTY = 10;
 
-export const totalOf = (lines: Wanted[]) => lines.reduce((sum, { book, qty }) => sum + qty * book.priceCents, 0);
+export const totalOf = (lines: Wanted[]) =>
+  lines.reduce((sum, { book, qty }) => sum + qty * book.priceCents, 0);
 
 export class Model {
   readonly orders: ModelOrder[] = [];
@@ -45,12 +46,15 @@ export class Model {
   /** The code that a checkout must be refused with, if any. */
   refusal(customer: number, lines: Wanted[], expectedTotalCents: number) {
     const unpaid = this.orders.filter((order) => order.customer === customer && !order.wasPaid);
-    const holdsOf = (book: ModelBook) => unpaid.filter((order) => order.lines.some((line) => line.book === book)).length;
+    const holdsOf = (book: ModelBook) =>
+      unpaid.filter((order) => order.lines.some((line) => line.book === book)).length;
     const left = ({ book, qty }: Wanted) => this.available(book, customer) - qty;
 
     if (lines.some((line) => left(line) < 0)) return 'out_of_stock';
     if (totalOf(lines) !== expectedTotalCents) return 'price_changed';
-    return lines.some((line) => left(line) < PLENTY && holdsOf(line.book) >= HOLDS_A_DAY) ? 'too_many_holds' : undefined;
+    return lines.some((line) => left(line) < PLENTY && holdsOf(line.book) >= HOLDS_A_DAY)
+      ? 'too_many_holds'
+      : undefined;
   }
 
   place(customer: number, wanted: Wanted[], { id, paymentUrl }: { id: string; paymentUrl: string }) {
@@ -67,7 +71,8 @@ export class Model {
   authorise(order: ModelOrder) {
     const canFill = order.lines.every(({ book, qty }) => qty <= this.available(book));
     if (order.state === 'released' && !canFill) order.state = 'closed';
-    if (order.state === 'released' || order.state === 'holding') Object.assign(order, { state: 'paid', wasPaid: true });
+    if (order.state === 'released' || order.state === 'holding')
+      Object.assign(order, { state: 'paid', wasPaid: true });
   }
 
   ship(order: ModelOrder) {
@@ -78,12 +83,15 @@ export class Model {
   refundCopy(order: ModelOrder, line: Wanted, restock: boolean) {
     line.qty -= 1;
     if (order.state === 'shipped' && restock) line.book.counted += 1;
-    if (order.state === 'paid' && !restock && line.book.counted > this.copiesIn('paid', line.book)) line.book.counted -= 1;
+    if (order.state === 'paid' && !restock && line.book.counted > this.copiesIn('paid', line.book))
+      line.book.counted -= 1;
     if (order.lines.every(({ qty }) => qty === 0)) order.state = 'closed';
   }
 
   /** The money that the shop should be left with. */
   earned({ state, lines }: ModelOrder) {
-    return state === 'paid' || state === 'shipped' ? lines.reduce((sum, line) => sum + line.qty * line.unitCents, 0) : 0;
+    return state === 'paid' || state === 'shipped'
+      ? lines.reduce((sum, line) => sum + line.qty * line.unitCents, 0)
+      : 0;
   }
 }

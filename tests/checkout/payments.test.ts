@@ -18,7 +18,9 @@ const { adyen } = shop.standIns;
 const mari = await shop.signUp({ locale: 'en' });
 const jaan = await shop.signUp();
 
-afterEach(async () => expect((await checkAccounts(shop.db)).rules.flatMap((rule) => rule.brokenBy)).toEqual([]));
+afterEach(async () =>
+  expect((await checkAccounts(shop.db)).rules.flatMap((rule) => rule.brokenBy)).toEqual([]),
+);
 
 async function unpaidOrder(stockQty = 10) {
   const book = await shop.addBook({ stockQty });
@@ -60,7 +62,10 @@ describe('a webhook', () => {
     const { book, order } = await unpaidOrder();
     adyen.pay(order.paymentUrl);
     const [event] = adyen.webhooks.take();
-    const [answers] = await Promise.all([Promise.all([1, 2, 3].map(() => adyen.webhooks.post(event!))), till.read(mari, order)]);
+    const [answers] = await Promise.all([
+      Promise.all([1, 2, 3].map(() => adyen.webhooks.post(event!))),
+      till.read(mari, order),
+    ]);
 
     expect(answers).toEqual([200, 200, 200]);
     expect(await till.stock(book)).toEqual({ counted: 10, held: 0, sold: 1 });
@@ -69,11 +74,18 @@ describe('a webhook', () => {
 
   test('is refused when signed with another key, changed after signing, or not signed', async () => {
     const { order } = await unpaidOrder();
-    const refusal = JSON.stringify(notificationOf({ ...authorisation(order), success: false }, adyen.settings.ADYEN_HMAC_KEY!));
-    const bodies = [refusal.replace('"success":"false"', '"success":"true"'), refusal.replace('hmacSignature', 'x'), '{}'];
+    const refusal = JSON.stringify(
+      notificationOf({ ...authorisation(order), success: false }, adyen.settings.ADYEN_HMAC_KEY!),
+    );
+    const bodies = [
+      refusal.replace('"success":"false"', '"success":"true"'),
+      refusal.replace('hmacSignature', 'x'),
+      '{}',
+    ];
 
     expect(await adyen.webhooks.post(authorisation(order), 'ab'.repeat(32))).toBe(401);
-    for (const body of bodies) expect((await shop.guest.fetch('/webhooks/adyen', { method: 'POST', body })).status).toBe(401);
+    for (const body of bodies)
+      expect((await shop.guest.fetch('/webhooks/adyen', { method: 'POST', body })).status).toBe(401);
     expect((await till.read(mari, order)).status).toBe('created');
   });
 
@@ -87,19 +99,26 @@ describe('a webhook', () => {
     await adyen.webhooks.post(event);
     await till.settle();
 
-    expect(await till.read(mari, order)).toMatchObject({ status: 'created', refunds: [{ status: 'succeeded' }] });
+    expect(await till.read(mari, order)).toMatchObject({
+      status: 'created',
+      refunds: [{ status: 'succeeded' }],
+    });
     expect([till.kept(order), await problemsOf(order)]).toEqual([0, ['wrong_amount']]);
   });
 
   test('about another shop’s payment is listed for staff and never refunded', async () => {
     const { order } = await unpaidOrder();
-    const strangers = [{ ...authorisation(order), merchantAccountCode: 'SisterShop' }, authorisation({ id: 'TILL-7' })];
+    const strangers = [
+      { ...authorisation(order), merchantAccountCode: 'SisterShop' },
+      authorisation({ id: 'TILL-7' }),
+    ];
     for (const event of [...strangers, { ...authorisation(order), eventCode: 'REPORT_AVAILABLE' }]) {
       expect(await adyen.webhooks.post(event)).toBe(200);
     }
     expect(await till.read(mari, order)).toMatchObject({ status: 'created', refunds: [] });
 
-    const listed = async () => (await listPaymentProblems(shop.db)).filter((problem) => problem.order === null);
+    const listed = async () =>
+      (await listPaymentProblems(shop.db)).filter((problem) => problem.order === null);
     expect((await listed()).map(({ kind }) => kind)).toEqual(['other_merchant', 'unknown_reference']);
     for (const { pspReference } of strangers) await dismissPaymentProblem(shop.db, pspReference);
     expect(await listed()).toEqual([]);
@@ -112,7 +131,10 @@ describe('money that comes late or twice', () => {
     await till.expire(order);
     adyen.pay(order.paymentUrl);
     await till.settle();
-    expect([(await till.read(mari, order)).status, await till.stock(book)]).toEqual(['paid', { counted: 1, held: 0, sold: 1 }]);
+    expect([(await till.read(mari, order)).status, await till.stock(book)]).toEqual([
+      'paid',
+      { counted: 1, held: 0, sold: 1 },
+    ]);
   });
 
   test('goes back, with the reason, when someone else has the copy by then', async () => {
@@ -134,7 +156,10 @@ describe('money that comes late or twice', () => {
     await till.settle();
 
     expect([till.kept(cancelled), till.kept(order)]).toEqual([0, 1000]);
-    expect(await till.read(mari, order)).toMatchObject({ status: 'paid', refunds: [{ reason: 'paid_twice' }] });
+    expect(await till.read(mari, order)).toMatchObject({
+      status: 'paid',
+      refunds: [{ reason: 'paid_twice' }],
+    });
   });
 });
 
@@ -158,7 +183,10 @@ describe('a refund', () => {
   async function cancelledOrder() {
     const book = await shop.addBook();
     const order = await till.buy(mari, [copies(book, 2)], courier);
-    expect(await mari.call(cancelOrder, { params: order })).toMatchObject({ status: 'cancelled', refunds: [{ amountCents: 2499 }] });
+    expect(await mari.call(cancelOrder, { params: order })).toMatchObject({
+      status: 'cancelled',
+      refunds: [{ amountCents: 2499 }],
+    });
     return { book, order };
   }
 
@@ -172,22 +200,32 @@ describe('a refund', () => {
     shop.faults.adyen = null;
     await shop.sql('update shop.refunds set due_at = now()');
     await shop.runJobs();
-    expect(await till.read(mari, order)).toMatchObject({ status: 'cancelled', refunds: [{ status: 'sent' }] });
+    expect(await till.read(mari, order)).toMatchObject({
+      status: 'cancelled',
+      refunds: [{ status: 'sent' }],
+    });
 
     await till.settle();
     expect([(await till.read(mari, order)).status, till.kept(order)]).toEqual(['refunded', 0]);
   });
 
-  test.each(['refused', 'bounced'] as const)('that is %s shows up for staff, who can send it again', async (failure) => {
-    adyen.ledger.refundFailures.push(failure);
-    const { order } = await cancelledOrder();
-    await till.settle();
-    expect([await problemsOf(order), till.kept(order)]).toEqual([['refund_failed'], 2499]);
+  test.each(['refused', 'bounced'] as const)(
+    'that is %s shows up for staff, who can send it again',
+    async (failure) => {
+      adyen.ledger.refundFailures.push(failure);
+      const { order } = await cancelledOrder();
+      await till.settle();
+      expect([await problemsOf(order), till.kept(order)]).toEqual([['refund_failed'], 2499]);
 
-    await retryRefunds(shop.db, String(order.number));
-    await till.settle();
-    expect([await problemsOf(order), till.kept(order), (await till.read(mari, order)).status]).toEqual([[], 0, 'refunded']);
-  });
+      await retryRefunds(shop.db, String(order.number));
+      await till.settle();
+      expect([await problemsOf(order), till.kept(order), (await till.read(mari, order)).status]).toEqual([
+        [],
+        0,
+        'refunded',
+      ]);
+    },
+  );
 
   test('made at Adyen, and a chargeback, show up for staff', async () => {
     const order = await till.buy(mari, [copies(await shop.addBook())]);
@@ -216,10 +254,15 @@ describe('after paying', () => {
     await till.settle();
 
     const [receipt, shipped, , withdrawn, ...rest] = till.mailTo(liis);
-    expect(receipt?.text).toMatch(/Receipt \d+.*\(2 × €12.95\): €25.90\sDelivery: €4.99\sTotal: €30.89\sIncluding VAT 9%: €2.14\sIncluding VAT 24%: €0.97.*VAT number EE/s);
+    expect(receipt?.text).toMatch(
+      /Receipt \d+.*\(2 × €12.95\): €25.90\sDelivery: €4.99\sTotal: €30.89\sIncluding VAT 9%: €2.14\sIncluding VAT 24%: €0.97.*VAT number EE/s,
+    );
     expect(receipt?.html).toContain('&lt;b&gt;Tõde&lt;/b&gt; &amp; õigus');
     expect(shipped?.text).toContain('Tracking code: CE1EE');
-    expect([withdrawn?.subject, rest]).toEqual([`We have received your withdrawal (order ${order.number})`, []]);
+    expect([withdrawn?.subject, rest]).toEqual([
+      `We have received your withdrawal (order ${order.number})`,
+      [],
+    ]);
     expect(shop.standIns.expoPush.sent.filter(({ to }) => to === token)).toHaveLength(4);
   });
 
@@ -245,7 +288,9 @@ describe('after paying', () => {
 
   test('mail waits out an outage, and is given up only for an address that does not exist', async () => {
     await till.settle();
-    await shop.sql(`select shop.queue_mail(address, 'Tere', 'Tekst') from unnest($1::text[]) address`, [['a@example.com', 'b@nowhere.invalid']]);
+    await shop.sql(`select shop.queue_mail(address, 'Tere', 'Tekst') from unnest($1::text[]) address`, [
+      ['a@example.com', 'b@nowhere.invalid'],
+    ]);
     shop.faults.smtp = { kind: 'down' };
     await shop.runJobs();
     shop.faults.smtp = null;
@@ -253,6 +298,8 @@ describe('after paying', () => {
     await shop.runJobs();
 
     expect(till.mailTo({ email: 'a@example.com' })).toHaveLength(1);
-    expect(await shop.sql('select recipient, due_at from shop.mail_outbox')).toEqual([{ recipient: 'b@nowhere.invalid', due_at: null }]);
+    expect(await shop.sql('select recipient, due_at from shop.mail_outbox')).toEqual([
+      { recipient: 'b@nowhere.invalid', due_at: null },
+    ]);
   });
 });

@@ -21,10 +21,14 @@ const mari = await shop.signUp({ locale: 'en' });
 
 test('the demo’s orders add up, and can be refunded', async () => {
   expect(await checkAccounts(shop.db)).toMatchObject({ addsUp: true, shortages: [], problems: [] });
-  const [order] = await shop.sql<{ id: string }>(`select id from shop.orders where status = 'delivered' limit 1`);
+  const [order] = await shop.sql<{ id: string }>(
+    `select id from shop.orders where status = 'delivered' limit 1`,
+  );
   await refundOrder(shop.db, order!.id, { lines: null, restock: true, withDelivery: true });
   await till.settle();
-  expect(await shop.sql('select status from shop.orders where id = $1', [order!.id])).toEqual([{ status: 'refunded' }]);
+  expect(await shop.sql('select status from shop.orders where id = $1', [order!.id])).toEqual([
+    { status: 'refunded' },
+  ]);
 });
 
 test('orders lists what to pack and ships in bulk, passing over one that was just cancelled', async () => {
@@ -32,7 +36,9 @@ test('orders lists what to pack and ships in bulk, passing over one that was jus
   const orders = [];
   for (const qty of [1, 2, 3]) orders.push(await till.buy(mari, [copies(book, qty)], courier));
   const [first, cancelled, third] = orders.map(({ number }) => number);
-  expect((await shop.bookstore('orders')).stdout).toMatch(new RegExp(`${third}.*3 × ${book.isbn} Rehepapp.*Pikk 12-4, 10123 Tallinn`));
+  expect((await shop.bookstore('orders')).stdout).toMatch(
+    new RegExp(`${third}.*3 × ${book.isbn} Rehepapp.*Pikk 12-4, 10123 Tallinn`),
+  );
 
   await mari.call(cancelOrder, { params: orders[1]! });
   const file = join(shop.folder, 'parcels.csv');
@@ -73,7 +79,9 @@ test('refunds by line restock or not as told, and the month’s report nets to n
   ]);
   const rows = (await shop.bookstore('report', '--month', '2020-07')).stdout.trim().split('\n');
   const { receiptNumber } = await till.read(mari, order);
-  expect(rows[1]).toBe(`2020-07-01 00:30:00,receipt,${receiptNumber},${order.number},books,9,35.64,3.21,38.85`);
+  expect(rows[1]).toBe(
+    `2020-07-01 00:30:00,receipt,${receiptNumber},${order.number},books,9,35.64,3.21,38.85`,
+  );
   expect(rows.at(-1)).toMatch(/,credit_note,\d+,\d+,delivery,24,-4.02,-0.97,-4.99$/);
 });
 
@@ -85,8 +93,15 @@ test('check lists the later payer when a stock count leaves paid orders short', 
 
   const { code, stdout } = await shop.bookstore('check', '--json');
   expect([code, JSON.parse(stdout).shortages]).toMatchObject([0, [{ order: later.number, missingQty: 1 }]]);
-  await refundOrder(shop.db, later.id, { lines: [{ isbn: book.isbn, qty: 1 }], restock: false, withDelivery: false });
-  expect([(await checkAccounts(shop.db)).shortages, await till.stock(book)]).toEqual([[], { counted: 3, held: 0, sold: 3 }]);
+  await refundOrder(shop.db, later.id, {
+    lines: [{ isbn: book.isbn, qty: 1 }],
+    restock: false,
+    withDelivery: false,
+  });
+  expect([(await checkAccounts(shop.db)).shortages, await till.stock(book)]).toEqual([
+    [],
+    { counted: 3, held: 0, sold: 3 },
+  ]);
 });
 
 test('each of check’s rules notices its own kind of damage', async () => {
@@ -119,8 +134,12 @@ test('a pause stops new orders with a notice, and lets open payment pages finish
   const open = await till.place(mari, lines);
   await shop.bookstore('checkout', 'pause', '--en', 'Counting stock until noon.');
 
-  expect((await shop.guest.call(quoteCart, { body: { lines } })).pause).toEqual({ notice: { en: 'Counting stock until noon.' } });
-  expect(await mari.refusal(placeOrder, await till.request(mari, lines))).toMatchObject({ code: 'checkout_paused' });
+  expect((await shop.guest.call(quoteCart, { body: { lines } })).pause).toEqual({
+    notice: { en: 'Counting stock until noon.' },
+  });
+  expect(await mari.refusal(placeOrder, await till.request(mari, lines))).toMatchObject({
+    code: 'checkout_paused',
+  });
   shop.standIns.adyen.pay(open.paymentUrl);
   await till.settle();
   expect((await till.read(mari, open)).status).toBe('paid');

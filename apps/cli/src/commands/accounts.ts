@@ -32,7 +32,13 @@ function describeFindings({ rules, shortages, problems }: Findings): string {
     Title: ({ title }) => title,
     Missing: ({ missingQty }) => missingQty,
   });
-  return [...verdicts, '\nPaid orders short of stock:', short, '\nPayments that need a person:', problemsTable(problems)].join('\n');
+  return [
+    ...verdicts,
+    '\nPaid orders short of stock:',
+    short,
+    '\nPayments that need a person:',
+    problemsTable(problems),
+  ].join('\n');
 }
 
 function describeTotals({ month, totals }: MonthReport): string {
@@ -44,7 +50,8 @@ function describeTotals({ month, totals }: MonthReport): string {
       Sales: ({ salesCents }) => toDecimal(salesCents),
       Refunds: ({ refundsCents }) => toDecimal(refundsCents),
       Balance: ({ salesCents, refundsCents }) => toDecimal(salesCents + refundsCents),
-      'Of which VAT': ({ vatPercent, vatCents }) => (vatPercent === null ? 'by the store' : toDecimal(vatCents)),
+      'Of which VAT': ({ vatPercent, vatCents }) =>
+        vatPercent === null ? 'by the store' : toDecimal(vatCents),
     },
     `Nothing was sold or refunded in ${month}.`,
   );
@@ -56,11 +63,13 @@ function parseMonth(text: string): string {
 }
 
 export function addAccountsCommands(program: Command): void {
-  staffCommand(program, 'check', 'prove that orders, payments, refunds and stock add up').action(async (options) => {
-    const findings = await withShop(options, ({ db }) => checkAccounts(db));
-    print(options, findings, describeFindings);
-    if (!findings.addsUp) throw new Error('The accounts do not add up.');
-  });
+  staffCommand(program, 'check', 'prove that orders, payments, refunds and stock add up').action(
+    async (options) => {
+      const findings = await withShop(options, ({ db }) => checkAccounts(db));
+      print(options, findings, describeFindings);
+      if (!findings.addsUp) throw new Error('The accounts do not add up.');
+    },
+  );
 
   staffCommand(program, 'report', 'export a month’s receipts and credit notes as CSV, in Estonian time')
     .requiredOption('--month <month>', 'such as 2027-01', parseMonth)

@@ -2,8 +2,8 @@ import { readOrder } from '@bookstore/api/features/orders/details';
 import { MAX_LINE_QTY } from '@bookstore/domain/api/cart';
 import { orderStatuses } from '@bookstore/domain/api/orders';
 import { describeDestination } from '@bookstore/domain/destination';
+import { parseIsbn } from '@bookstore/domain/isbn';
 import { toDecimal } from '@bookstore/domain/money';
-import { readIsbn } from '@bookstore/feeds/values/isbn';
 import { advanceOrders, readParcels, type Step } from '@bookstore/staff/orders/advance';
 import { findOrder } from '@bookstore/staff/orders/find';
 import { listOrders, type ListedOrder } from '@bookstore/staff/orders/list';
@@ -35,7 +35,11 @@ function ordersTable(orders: ListedOrder[]): string {
 }
 
 function addListing(orders: Command): void {
-  const list = staffCommand(new Command().copyInheritedSettings(orders), 'list', 'list what to pack (the default)')
+  const list = staffCommand(
+    new Command().copyInheritedSettings(orders),
+    'list',
+    'list what to pack (the default)',
+  )
     .addOption(
       new Option('--status <status>', 'list other orders')
         .choices([...orderStatuses, 'withdrawn'] as const)
@@ -56,7 +60,8 @@ function addListing(orders: Command): void {
       const timeline = table(order.timeline, {
         When: ({ at }) => new Date(at),
         Step: ({ kind }) => kind,
-        Amount: ({ refundId }) => order.refunds.filter(({ id }) => id === refundId).map((refund) => toDecimal(refund.amountCents))[0],
+        Amount: ({ refundId }) =>
+          order.refunds.filter(({ id }) => id === refundId).map((refund) => toDecimal(refund.amountCents))[0],
       });
       print(options, order, () => `${ordersTable([order])}\n${timeline}`);
     });
@@ -80,13 +85,13 @@ function addStep(orders: Command, name: string, step: Step, summary: string): vo
 
 function parseLine(text: string): { isbn: string; qty?: number } {
   const [isbn = '', qty] = text.split('=');
-  return { isbn: readIsbn(isbn), qty: qty === undefined ? undefined : wholeNumber(1, MAX_LINE_QTY)(qty) };
+  return { isbn: parseIsbn(isbn) ?? isbn, qty: qty === undefined ? undefined : wholeNumber(1, MAX_LINE_QTY)(qty) };
 }
 
 function addRefunds(orders: Command): void {
   staffCommand(orders, 'refund', 'refund a whole order, or some of its copies, or its delivery fee')
     .argument('<order>', 'its number')
-    .option('--line <isbn[=qty]...>', 'only these books')
+    .option('--line <books...>', 'only these books, each as ISBN or ISBN=QTY')
     .option('--delivery', 'the delivery fee, alone or with --line')
     .option('--restock', 'put the copies back on sale')
     .option('--no-restock', 'write the copies off')
@@ -101,11 +106,20 @@ function addRefunds(orders: Command): void {
         withDelivery: options.delivery ?? isWhole,
       };
       const refund = await withShop(options, ({ db }) => refundOrder(db, name, request));
-      print(options, refund, () => `Credit note ${refund.creditNoteNumber}: ${toDecimal(refund.amountCents)} goes back through Adyen.`);
+      print(
+        options,
+        refund,
+        () =>
+          `Credit note ${refund.creditNoteNumber}: ${toDecimal(refund.amountCents)} goes back through Adyen.`,
+      );
     });
 
-  staffCommand(orders, 'problems', 'list failed refunds, chargebacks and payments that we do not know').action(
-    async (options) => print(options, await withShop(options, ({ db }) => listPaymentProblems(db)), problemsTable),
+  staffCommand(
+    orders,
+    'problems',
+    'list failed refunds, chargebacks and payments that we do not know',
+  ).action(async (options) =>
+    print(options, await withShop(options, ({ db }) => listPaymentProblems(db)), problemsTable),
   );
 
   staffCommand(orders, 'retry', 'send an order’s failed refunds again')

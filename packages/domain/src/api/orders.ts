@@ -42,6 +42,7 @@ const refundSchema = z.object({
   reason: z.enum(['cancelled', 'by_staff', 'sold_out', 'order_closed', 'paid_twice', 'wrong_amount']),
   status: z.enum(['pending', 'sent', 'succeeded', 'failed']),
   creditNoteNumber: z.int().nullable(),
+  vatCents: cents,
 });
 
 const orderSchema = z

@@ -6,7 +6,7 @@ interface PastOrder {
   id: string;
   customer_id: string;
   paid_at: Date;
-  status: 'paid' | 'ready' | 'delivered';
+  status: 'ready' | 'delivered';
   store_index: number;
   book_ids: string[];
 }
@@ -18,7 +18,7 @@ function pastOrder({ random }: Demo, customerId: string, books: DemoBook[], days
     id: random.uuid4(),
     customer_id: customerId,
     paid_at: daysFromNow(-daysAgo),
-    status: daysAgo < 0.5 ? 'paid' : daysAgo < 4 ? 'ready' : 'delivered',
+    status: daysAgo < 4 ? 'ready' : 'delivered',
     store_index: random.integer(0, 99),
     book_ids: books.map((book) => book.id),
   };
@@ -31,18 +31,21 @@ function inventOrders(demo: Demo): PastOrder[] {
     const unread = random.sample(favourites, Math.ceil(favourites.length * 0.7));
     const own: PastOrder[] = [];
     while (unread.length > 0) {
-      const daysAgo = 0.3 + HISTORY_DAYS * random.real(0, 1) ** 1.3;
+      const daysAgo = 1 + HISTORY_DAYS * random.real(0, 1) ** 1.3;
       own.push(pastOrder(demo, id, unread.splice(0, random.integer(1, 3)), daysAgo));
     }
     return own;
   });
   const english = knownBooks.filter((book) => book.language === 'en' && book.format === 'print');
-  orders.push(pastOrder(demo, accountId, english.slice(4, 6), 40), pastOrder(demo, accountId, english.slice(8, 9), 6));
+  orders.push(
+    pastOrder(demo, accountId, english.slice(4, 6), 40),
+    pastOrder(demo, accountId, english.slice(8, 9), 6),
+  );
   return orders.sort((a, b) => a.paid_at.getTime() - b.paid_at.getTime());
 }
 
 // The rows are written as they would stand by now. Going through checkout would date them all today, and
-// would send mail about each.
+// would send mail about each. All have left the warehouse, so none has a claim on the stock.
 const HISTORY = `
   insert into shop.stock_claims (book_id) select distinct unnest(book_ids) from past on conflict do nothing;
 
@@ -56,7 +59,7 @@ const HISTORY = `
     min_days, max_days, (select sum(price_cents) from shop.books where id = any (book_ids)), book_vat_percent,
     fee_cents, vat_percent, 'DEMO' || lpad(receipt::text, 12, '0'), receipt,
     paid_at - interval '2 minutes', paid_at + interval '28 minutes', paid_at,
-    case when status <> 'paid' then paid_at + interval '11 hours' end,
+    paid_at + interval '22 hours',
     case when status = 'delivered' then paid_at + interval '3 days' end
   from past
   join shop.customers on customers.id = customer_id
@@ -68,7 +71,7 @@ const HISTORY = `
   order by receipt;
 
   insert into shop.order_lines (order_id, book_id, position, isbn, title, authors, qty, unit_cents, shipped_qty)
-  select past.id, book.id, array_position(book_ids, book.id), isbn, title, authors, 1, price_cents, (status <> 'paid')::integer
+  select past.id, book.id, array_position(book_ids, book.id), isbn, title, authors, 1, price_cents, 1
   from past join shop.books book on book.id = any (book_ids);
 
   insert into shop.order_events (order_id, kind, at)
@@ -87,14 +90,6 @@ const HISTORY = `
   from shop.payments;
 
   update shop.document_counters set last_number = (select count(*) from past) where kind = 'receipt';
-
-  with unshipped as (
-    select book_id, count(*) as qty from shop.order_lines where shipped_qty = 0 group by book_id
-  ),
-  claimed as (
-    update shop.stock_claims claims set sold_qty = qty from unshipped where claims.book_id = unshipped.book_id
-  )
-  update shop.books set stock_qty = stock_qty + qty from unshipped where id = book_id;
 
   drop table past;`;
 

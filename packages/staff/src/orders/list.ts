@@ -5,7 +5,10 @@ import { sql } from 'kysely';
 /** `withdrawn` are the orders whose customer has withdrawn and is still owed a refund. */
 export type OrderFilter = OrderStatus | 'withdrawn';
 
-export type ListedOrder = Pick<Order, 'id' | 'number' | 'status' | 'isGift' | 'lines' | 'delivery' | 'totalCents'>;
+export type ListedOrder = Pick<
+  Order,
+  'id' | 'number' | 'status' | 'isGift' | 'lines' | 'delivery' | 'totalCents'
+>;
 
 /** Oldest first, which is the order to pack them in. */
 export async function listOrders(db: Database, filter: OrderFilter, limit: number): Promise<ListedOrder[]> {

@@ -45,5 +45,6 @@ export async function dismissPaymentProblem(db: Database, pspReference: string):
     .where('pspReference', '=', pspReference)
     .where('problem', 'is not', null)
     .executeTakeFirstOrThrow();
-  if (numUpdatedRows === 0n) throw new Error(`No event ${pspReference} is listed. A refund stays until it is paid.`);
+  if (numUpdatedRows === 0n)
+    throw new Error(`No event ${pspReference} is listed. A refund stays until it is paid.`);
 }

@@ -40,7 +40,13 @@ export async function retryRefunds(db: Database, name: string): Promise<number> 
   const { id, number } = await findOrder(db, name);
   const { numUpdatedRows } = await db
     .updateTable('refunds')
-    .set({ status: 'pending', attempt: sql`attempt + 1`, pspReference: null, lastError: null, dueAt: sql`now()` })
+    .set({
+      status: 'pending',
+      attempt: sql`attempt + 1`,
+      pspReference: null,
+      lastError: null,
+      dueAt: sql`now()`,
+    })
     .where('orderId', '=', id)
     .where('status', '=', 'failed')
     .executeTakeFirstOrThrow();

@@ -36,7 +36,7 @@ export function CartRow({ line: { item, book, qty, mostQty } }: { line: Reviewed
           </Text>
           {qty > 0 && <Price book={book} />}
         </Touchable>
-        <Row gap="md">
+        <Row gap="md" align="flex-start">
           <Row gap="md" wrap grow>
             {qty > 0 && (
               <Stepper

@@ -39,7 +39,7 @@ function FilledCart({ items }: { items: CartItem[] }): ReactNode {
 
   const payButton = (
     <PayButton
-      lines={toLines(accepted(lines))}
+      items={accepted(lines)}
       quote={quote}
       isQuoteStale={query.isPlaceholderData}
       choice={choice}

@@ -52,7 +52,7 @@ export function DeliverySection({ options, choice, step, onStep }: Props): React
   const { t } = i18n;
   const { method, name, phone, street, postcode, town } = choice;
   const placeKey = method === 'locker' ? 'lockerId' : 'storeId';
-  const place = usePlaces(method).data?.items.find(({ id }) => id === choice[placeKey]);
+  const place = usePlaces(method).data?.find(({ id }) => id === choice[placeKey]);
   const address = method === 'courier' && street ? `${street}, ${postcode ?? ''} ${town ?? ''}` : null;
 
   function choosePlace(id: string): void {

@@ -1,4 +1,4 @@
-import { quoteCart, type CartLine, type Quote } from '@bookstore/domain/api/cart';
+import { quoteCart, type Quote } from '@bookstore/domain/api/cart';
 import { useMutation } from '@tanstack/react-query';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
@@ -6,6 +6,8 @@ import type { ReactNode } from 'react';
 import { useOnline } from '@/api/connection';
 import { hasCode } from '@/api/error';
 import { invalidate } from '@/api/queries';
+import { setQuantity, type CartItem } from '@/features/cart/cart';
+import { toLines } from '@/features/cart/review';
 import { useI18n } from '@/i18n/use-i18n';
 import { withAccount } from '@/navigation/navigate';
 import { Button } from '@/ui/Button';
@@ -15,7 +17,8 @@ import { toDelivery, type DeliveryChoice, type DeliveryStep } from './delivery-c
 import { startPayment } from './payment';
 
 interface Props {
-  lines: CartLine[];
+  /** The part of the cart that can be bought. */
+  items: CartItem[];
   quote: Quote | undefined;
   /** The quote is for the cart as it was a tap ago. */
   isQuoteStale: boolean;
@@ -24,7 +27,7 @@ interface Props {
 }
 
 /** Asks for whatever the delivery still lacks, and then offers to pay the total that is on the screen. */
-export function PayButton({ lines, quote, isQuoteStale, choice, onStep }: Props): ReactNode {
+export function PayButton({ items, quote, isQuoteStale, choice, onStep }: Props): ReactNode {
   const { t, money } = useI18n();
   const isOnline = useOnline();
   const payment = useMutation({
@@ -38,7 +41,7 @@ export function PayButton({ lines, quote, isQuoteStale, choice, onStep }: Props)
   });
 
   const delivery = toDelivery(choice);
-  if (!isOnline || !quote || quote.pause || quote.deliveryCents === null || lines.length === 0) {
+  if (!isOnline || !quote || quote.pause || quote.deliveryCents === null || items.length === 0) {
     return (
       <Button
         disabled
@@ -51,14 +54,18 @@ export function PayButton({ lines, quote, isQuoteStale, choice, onStep }: Props)
     const missing = delivery === 'place' || choice.method === 'courier' ? choice.method : 'recipient';
     return <Button label={t(`checkout.choose.${missing}`)} onPress={() => onStep(delivery)} />;
   }
+
+  const pay = (): void => {
+    // Paying accepts the prices and quantities shown, so no copy that was cut stays behind in the cart.
+    for (const { book, qty } of items) setQuantity(book, qty);
+    withAccount(() => payment.mutate({ lines: toLines(items), delivery, expectedTotalCents: quote.totalCents }));
+  };
   return (
     <Button
       icon={Lock}
       label={t('checkout.pay', { total: money(quote.totalCents) })}
       loading={payment.isPending || isQuoteStale}
-      onPress={() =>
-        withAccount(() => payment.mutate({ lines, delivery, expectedTotalCents: quote.totalCents }))
-      }
+      onPress={pay}
     />
   );
 }

@@ -1,9 +1,9 @@
-import { distanceKm } from '@bookstore/domain/geo';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 
+import { nearestFirst, type Nearby } from '@/features/stores/queries';
 import { useI18n } from '@/i18n/use-i18n';
 import { usePosition } from '@/platform/location';
 import { space } from '@/theme/tokens';
@@ -32,7 +32,7 @@ export function PlaceSheet({ method, chosenId, onChoose, onClose }: Props): Reac
   const [typed, setTyped] = useState('');
   const places = usePlaces(method);
 
-  function list(found: Place[]): ReactNode {
+  function list(found: Nearby<Place>[]): ReactNode {
     return (
       <>
         <Column role="radiogroup" gap="sm">
@@ -41,7 +41,7 @@ export function PlaceSheet({ method, chosenId, onChoose, onClose }: Props): Reac
               key={place.id}
               title={place.name}
               detail={addressOf(place)}
-              trailing={position && distance(distanceKm(position, place))}
+              trailing={place.km !== null && distance(place.km)}
               selected={place.id === chosenId}
               onPress={() => onChoose(place.id)}
             />
@@ -83,7 +83,7 @@ export function PlaceSheet({ method, chosenId, onChoose, onClose }: Props): Reac
       <ScrollView keyboardShouldPersistTaps="handled" style={{ flex: 1 }}>
         <Inset gap="lg" style={{ paddingVertical: space.sm }}>
           <QueryView query={places}>
-            {({ items }) => list(findPlaces(items, typed, position, locale))}
+            {(all) => list(findPlaces(nearestFirst(all, position, locale), typed))}
           </QueryView>
         </Inset>
       </ScrollView>

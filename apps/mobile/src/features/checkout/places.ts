@@ -1,10 +1,9 @@
 import { listLockers, type DeliveryMethod } from '@bookstore/domain/api/delivery';
-import { listStores } from '@bookstore/domain/api/stores';
-import { distanceKm, type Position } from '@bookstore/domain/geo';
-import { intlTags, type Locale } from '@bookstore/domain/locales';
+import type { Position } from '@bookstore/domain/geo';
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import { useApiQuery } from '@/api/queries';
+import { useStores } from '@/features/stores/queries';
 
 /** A store or a parcel locker. */
 export interface Place extends Position {
@@ -15,9 +14,11 @@ export interface Place extends Position {
   county?: string;
 }
 
-export function usePlaces(method: DeliveryMethod): UseQueryResult<{ items: Place[] }> {
-  const stores = useApiQuery(listStores, {}, { persist: true, enabled: method === 'pickup' });
-  const lockers = useApiQuery(listLockers, {}, { persist: true, enabled: method === 'locker' });
+const itemsOf = ({ items }: { items: Place[] }): Place[] => items;
+
+export function usePlaces(method: DeliveryMethod): UseQueryResult<Place[]> {
+  const stores = useStores({ enabled: method === 'pickup' });
+  const lockers = useApiQuery(listLockers, {}, { persist: true, select: itemsOf, enabled: method === 'locker' });
   return method === 'locker' ? lockers : stores;
 }
 
@@ -31,21 +32,14 @@ const fold = (text: string): string =>
     .replace(/[\u0300-\u036f]/g, '')
     .toLowerCase();
 
-/** The places that have every typed word: nearest first, or else with the typed town first and then by name. */
-export function findPlaces(
-  places: Place[],
-  typed: string,
-  position: Position | null,
-  locale: Locale,
-): Place[] {
+/** The places that have every typed word. Those in the town of Narva come before those on a Narva road. */
+export function findPlaces<Found extends Place>(places: Found[], typed: string): Found[] {
   const words = fold(typed).split(/[\s,]+/);
-  const collator = new Intl.Collator(intlTags[locale]);
-  const rank = (place: Place): number =>
-    position ? distanceKm(position, place) : Number(!fold(place.town).startsWith(words[0] ?? ''));
+  const isInTown = ({ town }: Place): number => Number(words.includes(fold(town)));
   return places
     .filter((place) => {
       const text = fold(`${place.name} ${addressOf(place)} ${place.county ?? ''}`);
       return words.every((word) => text.includes(word));
     })
-    .sort((a, b) => rank(a) - rank(b) || collator.compare(a.name, b.name));
+    .sort((a, b) => isInTown(b) - isInTown(a));
 }

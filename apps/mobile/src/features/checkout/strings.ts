@@ -45,8 +45,8 @@ export const checkoutStrings = defineStrings({
     },
     invalid: {
       name: 'Enter the recipient’s name.',
-      phone: 'Enter an Estonian number, such as 5555 1234.',
-      mobile: 'Enter an Estonian mobile number, such as 5555 1234.',
+      phone: 'Enter an Estonian number, such as 5555\u00a01234.',
+      mobile: 'Enter an Estonian mobile number, such as 5555\u00a01234.',
       street: 'Enter the street and house, or the farm and village.',
       postcode: 'A postcode has five digits, such as 10123.',
       town: 'Enter the town or parish.',
@@ -138,8 +138,8 @@ export const checkoutStrings = defineStrings({
     },
     invalid: {
       name: 'Sisesta saaja nimi.',
-      phone: 'Sisesta Eesti number, näiteks 5555 1234.',
-      mobile: 'Sisesta Eesti mobiilinumber, näiteks 5555 1234.',
+      phone: 'Sisesta Eesti number, näiteks 5555\u00a01234.',
+      mobile: 'Sisesta Eesti mobiilinumber, näiteks 5555\u00a01234.',
       street: 'Sisesta tänav ja maja või talu ja küla.',
       postcode: 'Sihtnumbris on viis numbrit, näiteks 10123.',
       town: 'Sisesta linn või vald.',
@@ -231,8 +231,8 @@ export const checkoutStrings = defineStrings({
     },
     invalid: {
       name: 'Введите имя получателя.',
-      phone: 'Введите эстонский номер, например 5555 1234.',
-      mobile: 'Введите эстонский мобильный номер, например 5555 1234.',
+      phone: 'Введите эстонский номер, например 5555\u00a01234.',
+      mobile: 'Введите эстонский мобильный номер, например 5555\u00a01234.',
       street: 'Введите улицу и дом или хутор и деревню.',
       postcode: 'В индексе пять цифр, например 10123.',
       town: 'Введите город или волость.',

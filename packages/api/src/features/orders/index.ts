@@ -15,6 +15,7 @@ import { readCursor, toPage } from '../../http/cursor';
 import { Refusal } from '../../http/refusal';
 import { route } from '../../http/route';
 import { readOrder, type StoredOrder, toOrder } from './details';
+import { expireOrders } from './expire-orders';
 import { placeOrderRoute } from './place';
 
 async function takeStep(
@@ -49,12 +50,5 @@ export const orders: Feature = {
       );
     }),
   ],
-  jobs: [
-    {
-      name: 'expire-orders',
-      priority: 'money',
-      // One order a transaction, which keeps the stock locks in their fixed order.
-      step: async ({ db }) => ((await valueOf(db, sql<boolean>`shop.expire_order()`)) ? 'more' : 'done'),
-    },
-  ],
+  jobs: [expireOrders],
 };

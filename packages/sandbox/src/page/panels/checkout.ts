@@ -47,10 +47,13 @@ const printCheckout: Card = {
           ${appLink('/cart', 'Cart')}`,
     );
     const cards = Object.entries(CARD_EFFECTS).map(
-      ([card, effect]) => html`${copyable(testCards[card as keyof typeof testCards])}<span class="grow">${effect}</span>`,
+      ([card, effect]) =>
+        html`${copyable(testCards[card as keyof typeof testCards])}<span class="grow">${effect}</span>`,
     );
     return html`${rows([...bookRows, ...cards], '')}
-      <p class="muted">Expiry ${TEST_EXPIRY}, security code ${TEST_SECURITY_CODE}. The payment page can fill them in.</p>`;
+      <p class="muted">
+        Expiry ${TEST_EXPIRY}, security code ${TEST_SECURITY_CODE}. The payment page can fill them in.
+      </p>`;
   },
 };
 

@@ -27,11 +27,11 @@ const STYLE = `
 :root { color-scheme: light dark; ${variables(brand.colors.light)} }
 @media (prefers-color-scheme: dark) { :root { ${variables(brand.colors.dark)} } }
 * { box-sizing: border-box }
-body { margin: 0; background: var(--background); color: var(--text); font: 16px/1.4 Inter, system-ui, sans-serif }
+body { margin: 0; background: var(--background); color: var(--text); font: 16px/1.4 -apple-system, 'Segoe UI', Roboto, Arial, sans-serif }
 main { max-width: 440px; margin: auto; padding: 28px 20px; display: grid; gap: 20px }
 header { text-align: center }
 header p { margin: 0; color: var(--muted) }
-h1 { margin: 4px 0; font: 700 40px/1.1 Literata, Georgia, serif }
+h1 { margin: 4px 0; font: 700 40px/1.1 Georgia, serif }
 form, .panel { display: grid; gap: 16px; padding: 20px; border: 1px solid var(--line); border-radius: 16px; background: var(--surface) }
 form { grid-template-columns: 1fr 1fr }
 form > * { grid-column: span 2; min-width: 0 }

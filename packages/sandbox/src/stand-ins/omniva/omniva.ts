@@ -34,7 +34,7 @@ function locations(): Record<string, string>[] {
   const lockers = TOWNS.flatMap(([town, county, lat, lng, streets], townIndex) =>
     streets.map((street, index) => ({
       ZIP: String(96_000 + townIndex * 10 + index),
-      NAME: `${town}, ${street} pakiautomaat`,
+      NAME: `${town} ${street} pakiautomaat`,
       TYPE: '0',
       A0_NAME: 'EE',
       A1_NAME: `${county} maakond`,
