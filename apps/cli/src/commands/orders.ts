@@ -85,7 +85,10 @@ function addStep(orders: Command, name: string, step: Step, summary: string): vo
 
 function parseLine(text: string): { isbn: string; qty?: number } {
   const [isbn = '', qty] = text.split('=');
-  return { isbn: parseIsbn(isbn) ?? isbn, qty: qty === undefined ? undefined : wholeNumber(1, MAX_LINE_QTY)(qty) };
+  return {
+    isbn: parseIsbn(isbn) ?? isbn,
+    qty: qty === undefined ? undefined : wholeNumber(1, MAX_LINE_QTY)(qty),
+  };
 }
 
 function addRefunds(orders: Command): void {

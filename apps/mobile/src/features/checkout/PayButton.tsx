@@ -58,7 +58,9 @@ export function PayButton({ items, quote, isQuoteStale, choice, onStep }: Props)
   const pay = (): void => {
     // Paying accepts the prices and quantities shown, so no copy that was cut stays behind in the cart.
     for (const { book, qty } of items) setQuantity(book, qty);
-    withAccount(() => payment.mutate({ lines: toLines(items), delivery, expectedTotalCents: quote.totalCents }));
+    withAccount(() =>
+      payment.mutate({ lines: toLines(items), delivery, expectedTotalCents: quote.totalCents }),
+    );
   };
   return (
     <Button

@@ -32,7 +32,14 @@ test('an unpaid order is asked after for ten minutes, and no longer', async () =
 });
 
 test('a search for a town ignores accents, and puts the town before a road of its name', () => {
-  const place = (town: string, addressLine: string) => ({ id: town, name: '', town, addressLine, lat: 0, lng: 0 });
+  const place = (town: string, addressLine: string) => ({
+    id: town,
+    name: '',
+    town,
+    addressLine,
+    lat: 0,
+    lng: 0,
+  });
   const places = [place('Tallinn', 'Pärnu mnt 1'), place('Tartu', 'Riia 2'), place('Pärnu', 'Aida 7')];
   expect(findPlaces(places, ' parnu').map(({ town }) => town)).toEqual(['Pärnu', 'Tallinn']);
 });

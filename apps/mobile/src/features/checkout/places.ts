@@ -18,7 +18,11 @@ const itemsOf = ({ items }: { items: Place[] }): Place[] => items;
 
 export function usePlaces(method: DeliveryMethod): UseQueryResult<Place[]> {
   const stores = useStores({ enabled: method === 'pickup' });
-  const lockers = useApiQuery(listLockers, {}, { persist: true, select: itemsOf, enabled: method === 'locker' });
+  const lockers = useApiQuery(
+    listLockers,
+    {},
+    { persist: true, select: itemsOf, enabled: method === 'locker' },
+  );
   return method === 'locker' ? lockers : stores;
 }
 

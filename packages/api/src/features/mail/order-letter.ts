@@ -96,7 +96,10 @@ function story(
           refund?.creditNoteNumber && order.receiptNumber
             ? {
                 caption: words.creditNote(refund.creditNoteNumber, order.receiptNumber),
-                rows: [{ label: words.refunded, value: amount, isStrong: true }, { label: words.anyVat, value: formatMoney(refund.vatCents, locale) }],
+                rows: [
+                  { label: words.refunded, value: amount, isStrong: true },
+                  { label: words.anyVat, value: formatMoney(refund.vatCents, locale) },
+                ],
               }
             : undefined,
       };
