@@ -80,7 +80,7 @@ test('a returning customer reaches the payment page in three taps, and paying re
 
 test('the payment page hands bank apps to the system, and a refusal in the browser keeps the cart', async () => {
   const shop = serveShop();
-  const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+  const openURL = jest.spyOn(Linking, 'openURL').mockClear().mockResolvedValue(true);
   await openCart(kevade);
   await press('Pay €12.95');
 
@@ -95,6 +95,18 @@ test('the payment page hands bank apps to the system, and a refusal in the brows
   expect(await screen.findByText('The payment didn’t go through')).toBeVisible();
   await press('Back to cart');
   expect([currentScreen(), titlesInCart()]).toEqual(['Cart', ['1 Kevade']]);
+});
+
+test('a payment page that fails to load can be tried again, and a missing bank app is explained', async () => {
+  serveShop();
+  jest.spyOn(Linking, 'openURL').mockRejectedValueOnce(new Error('No activity found'));
+  await openCart(kevade);
+  await press('Pay €12.95');
+
+  fireEvent(await screen.findByTestId('webview'), 'error');
+  await press('Try again');
+  await goToInPage('bank://pay');
+  expect(await screen.findByText(/That app isn’t on this phone/)).toBeVisible();
 });
 
 test('a price that changes at the last moment is spelled out, and is paid only by another tap', async () => {
