@@ -79,7 +79,7 @@ export function parseMarkup(bytes: Buffer): Markup {
   return { source, root };
 }
 
-export function childElements(parent: Element): Element[] {
+function childElements(parent: Element): Element[] {
   return parent.children.filter((child) => 'tag' in child);
 }
 

@@ -1,13 +1,11 @@
 import { getBook } from '@bookstore/domain/api/catalogue';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { useApiQuery } from '@/api/queries';
 import { download, useTransfer } from '@/features/library/downloads';
 import { failureOf } from '@/features/library/failure';
 import { useOwnedBook } from '@/features/library/queries';
 import { useI18n } from '@/i18n/use-i18n';
-import { space } from '@/theme/tokens';
 import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
 import { Column } from '@/ui/layout';
@@ -43,7 +41,7 @@ export function SampleEnd({ bookId }: { bookId: string }): ReactNode {
   const { t } = useI18n();
   const isOwned = useOwnedBook(bookId) !== undefined;
   return (
-    <Column gap="md" style={styles.panel}>
+    <Column gap="md">
       <Column gap="xs">
         <Text preset="heading" heading={2}>
           {t('billing.sampleEnd')}
@@ -54,5 +52,3 @@ export function SampleEnd({ bookId }: { bookId: string }): ReactNode {
     </Column>
   );
 }
-
-const styles = StyleSheet.create({ panel: { paddingHorizontal: space.sm, paddingBottom: space.xs } });
