@@ -6,6 +6,7 @@ import { type AppStore, appStores } from '@bookstore/domain/ebooks';
 import { createAuthority, createRoot, signAs } from '@bookstore/sandbox/stand-ins/app-store/authority';
 import { grantBook, revokeGift, setTester, unmatchedPurchases } from '@bookstore/staff/ebooks/customers';
 import { replaceTiers } from '@bookstore/staff/ebooks/tiers';
+import { reportMonth } from '@bookstore/staff/orders/report';
 import { decodeJwt } from 'jose';
 import { afterAll, describe, expect, test } from 'vitest';
 
@@ -278,4 +279,21 @@ test('deleting the account keeps the sale and forgets the buyer', async () => {
       [key],
     ),
   ).toEqual([{ customer_id: null, price_cents: 599, refunded: true }]);
+});
+
+test('a sale is in the report of the month it was paid in, and its refund in a later one', async () => {
+  const mari = await aBuyer();
+  const { body, key, refund } = await pay('google_play', mari.intentId);
+  await mari.call(sendReceipt, { body });
+  await refund();
+  await shop.sql(
+    `update shop.store_purchases set purchased_at = '2020-03-15', refunded_at = '2020-04-15' where transaction_key = $1`,
+    [key],
+  );
+  expect((await reportMonth(shop.db, '2020-03')).totals).toMatchObject([
+    { item: 'e-books', salesCents: 599, refundsCents: 0 },
+  ]);
+  expect((await reportMonth(shop.db, '2020-04')).totals).toMatchObject([
+    { item: 'e-books', salesCents: 0, refundsCents: -599 },
+  ]);
 });
