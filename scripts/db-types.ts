@@ -6,25 +6,24 @@ import { cachedBuild } from '@bookstore/cli/source-tree/cache';
 import { packageRoot } from '@bookstore/sandbox/package-root';
 
 async function describeSchema(folder: string): Promise<void> {
-  const [{ startSandbox }, { generate, PostgresDialect }] = await Promise.all([
+  const [{ startSandbox }, { Kysely, PostgresDialect }, codegen] = await Promise.all([
     import('@bookstore/sandbox/sandbox'),
+    import('kysely'),
     import('kysely-codegen'),
   ]);
   const data = mkdtempSync(join(tmpdir(), 'bookstore-types-'));
   try {
     const sandbox = await startSandbox({ folder: data, disposable: true });
-    const dialect = new PostgresDialect({ defaultSchemas: ['shop'], domains: true });
-    const db = await dialect.introspector.connect({ connectionString: sandbox.databaseUrl, dialect });
-    await generate({
-      db,
-      dialect,
-      camelCase: true,
-      defaultSchemas: ['shop'],
-      includePattern: 'shop.*',
-      outFile: join(folder, 'schema.ts'),
-    });
-    await db.destroy();
-    await sandbox.close();
+    await codegen
+      .generate({
+        db: new Kysely({ dialect: new PostgresDialect({ pool: sandbox.pool }) }),
+        dialect: new codegen.PostgresDialect({ defaultSchemas: ['shop'], domains: true }),
+        camelCase: true,
+        defaultSchemas: ['shop'],
+        includePattern: 'shop.*',
+        outFile: join(folder, 'schema.ts'),
+      })
+      .finally(sandbox.close);
   } finally {
     rmSync(data, { recursive: true, force: true });
   }

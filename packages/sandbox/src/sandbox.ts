@@ -34,6 +34,8 @@ export interface Sandbox {
   url: string;
   databaseUrl: string;
   superuserUrl: string;
+  /** A small pool of the owner's. */
+  pool: pg.Pool;
   /** The environment that an API process needs to run here. */
   settings: SettingsRecord;
   gateway: Gateway;
@@ -123,6 +125,7 @@ async function assemble(
     url: gateway.url,
     databaseUrl,
     superuserUrl,
+    pool: db,
     settings,
     gateway,
     standIns,
