@@ -1,19 +1,8 @@
-import interCyrillic from '@fontsource/inter/files/inter-cyrillic-400-normal.woff2';
-import interBoldCyrillic from '@fontsource/inter/files/inter-cyrillic-600-normal.woff2';
-import interLatin from '@fontsource/inter/files/inter-latin-400-normal.woff2';
-import interBoldLatin from '@fontsource/inter/files/inter-latin-600-normal.woff2';
-import interExtended from '@fontsource/inter/files/inter-latin-ext-400-normal.woff2';
-import interBoldExtended from '@fontsource/inter/files/inter-latin-ext-600-normal.woff2';
-import ranges from '@fontsource/inter/unicode.json';
-import italicCyrillic from '@fontsource/literata/files/literata-cyrillic-400-italic.woff2';
-import literataCyrillic from '@fontsource/literata/files/literata-cyrillic-400-normal.woff2';
-import literataBoldCyrillic from '@fontsource/literata/files/literata-cyrillic-600-normal.woff2';
-import italicLatin from '@fontsource/literata/files/literata-latin-400-italic.woff2';
-import literataLatin from '@fontsource/literata/files/literata-latin-400-normal.woff2';
-import literataBoldLatin from '@fontsource/literata/files/literata-latin-600-normal.woff2';
-import italicExtended from '@fontsource/literata/files/literata-latin-ext-400-italic.woff2';
-import literataExtended from '@fontsource/literata/files/literata-latin-ext-400-normal.woff2';
-import literataBoldExtended from '@fontsource/literata/files/literata-latin-ext-600-normal.woff2';
+import inter from '../../assets/fonts/Inter_400Regular.woff2';
+import interBold from '../../assets/fonts/Inter_600SemiBold.woff2';
+import literata from '../../assets/fonts/Literata_400Regular.woff2';
+import literataItalic from '../../assets/fonts/Literata_400Regular_Italic.woff2';
+import literataBold from '../../assets/fonts/Literata_600SemiBold.woff2';
 
 const SANS = 'Inter, system-ui, sans-serif';
 const SERIF = 'Literata, Georgia, serif';
@@ -26,32 +15,18 @@ export const fonts = {
   serifBold: { fontFamily: SERIF, fontWeight: '600' },
 } as const;
 
-const unicodeRanges = [ranges.cyrillic, ranges['latin-ext'], ranges.latin];
-
 const faces = [
-  { family: 'Inter', weight: '400', files: [interCyrillic, interExtended, interLatin] },
-  { family: 'Inter', weight: '600', files: [interBoldCyrillic, interBoldExtended, interBoldLatin] },
-  { family: 'Literata', weight: '400', files: [literataCyrillic, literataExtended, literataLatin] },
-  {
-    family: 'Literata',
-    weight: '400',
-    style: 'italic',
-    files: [italicCyrillic, italicExtended, italicLatin],
-  },
-  {
-    family: 'Literata',
-    weight: '600',
-    files: [literataBoldCyrillic, literataBoldExtended, literataBoldLatin],
-  },
+  { family: 'Inter', weight: '400', file: inter },
+  { family: 'Inter', weight: '600', file: interBold },
+  { family: 'Literata', weight: '400', file: literata },
+  { family: 'Literata', weight: '400', style: 'italic', file: literataItalic },
+  { family: 'Literata', weight: '600', file: literataBold },
 ];
 
-/** Only declares the faces: the browser fetches an alphabet when a page first shows it. */
+/** Only declares the faces: the browser fetches each when a page first shows it. `scripts/fonts.ts` makes the files. */
 export function loadFonts(): Promise<void> {
-  for (const { family, files, ...look } of faces) {
-    files.forEach((file, index) => {
-      const descriptors = { ...look, display: 'swap', unicodeRange: unicodeRanges[index] } as const;
-      document.fonts.add(new FontFace(family, `url("${file}")`, descriptors));
-    });
+  for (const { family, file, ...look } of faces) {
+    document.fonts.add(new FontFace(family, `url("${file}")`, { ...look, display: 'swap' }));
   }
   return Promise.resolve();
 }
