@@ -1,8 +1,9 @@
 import type { Locale } from '@bookstore/domain/locales';
-import { render, screen, waitFor } from '@testing-library/react-native';
+import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { App } from '@/App';
+import { Backgrounds } from '@/Backgrounds';
 import { localeChoice } from '@/i18n/i18n';
 import { navigationRef } from '@/navigation/navigate';
 
@@ -23,6 +24,8 @@ export async function renderApp({ path = '/', signedIn = false, locale }: Option
 
   render(<App />);
   await waitFor(() => expect(navigationRef.isReady()).toBe(true));
+await waitFor(() => screen.UNSAFE_getByType(Backgrounds));
+await act(async () => {});
   return screen;
 }
 
