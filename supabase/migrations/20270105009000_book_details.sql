@@ -15,6 +15,7 @@ begin
           from shop.listed_books listed join shop.offers on offers.id = listed.offer_id
           where listed.id = book
         ) as offer,
+        case when more.format = 'ebook' then shop.ebook_offer(book) end as ebook,
         shop.cards_of(array(
           select id from shop.books
           where work_id = more.work_id and id <> book and not hidden

@@ -4,6 +4,7 @@ import { ageBands, formats } from '../books';
 import { genres } from '../genres';
 import { endpoint } from './endpoint';
 import { cents, id, idParams, instant, staffText } from './fields';
+import { ebookOfferSchema } from './library';
 import { reviewSchema } from './reviews';
 
 /** One edition in one format, as every list shows it. */
@@ -48,6 +49,7 @@ export const bookDetailsSchema = bookSchema
     ratingCount: z.int(),
     starCounts: z.array(z.int()).describe('How many reviews gave one star, two stars, and so on.'),
     offer: z.object({ id, endsAt: instant, appOnly: z.boolean() }).nullable(),
+    ebook: ebookOfferSchema.nullable().describe('Null unless this is an e-book with a file.'),
     editions: z.array(bookSchema).describe('The other formats and editions of the same work.'),
     shelves: z.array(id).describe('The stores that have it on the shelf.'),
     articles: z.array(articleLinkSchema).describe('What the editors have written about the work.'),
