@@ -104,3 +104,32 @@ test('a wish list is kept offline, narrowed to a store, and shared with a friend
   await expect(friend.getByText('This page has ended, moved or never existed.')).toBeVisible();
   await friend.close();
 });
+
+test('the sandbox page plays the editor, and shows the push of a customer who has only a browser', async ({
+  page,
+  shop,
+}) => {
+  const [customer, book] = [
+    await shop.signUp({ locale: 'en' }),
+    await shop.addBook({ title: 'Liivakast', stockQty: 5 }),
+  ];
+  await customer.call(addWish, { params: { bookId: book.id } });
+  await shop.sql(`insert into shop.reviews (book_id, stars, text) values ($1, 4, 'Waits for an editor')`, [
+    book.id,
+  ]);
+  const row = (text: RegExp) => page.getByRole('listitem').filter({ hasText: text });
+
+  await page.goto('/sandbox');
+  await row(/Liivakast, €10/)
+    .getByRole('button', { name: 'Lower the price' })
+    .click();
+  await expect(row(/Price dropped to €8\.00\s*Liivakast/)).toBeVisible();
+  await row(/Liivakast, 5 left/)
+    .getByRole('button', { name: 'Set to 2' })
+    .click();
+  await expect(row(/Only 2 left\s*Liivakast/)).toBeVisible();
+  await row(/Waits for an editor/)
+    .getByRole('button', { name: 'Publish' })
+    .click();
+  await expect(page.getByText('The review is published.')).toBeVisible();
+});

@@ -76,6 +76,8 @@ begin
 end
 $$;
 
+create index customers_wanting_offers on shop.customers (id) where notify_offers;
+
 create function shop.tell_of_offer(event shop.alert_events, customer_ids uuid[]) returns void
 language plpgsql set search_path = '' as $$
 begin

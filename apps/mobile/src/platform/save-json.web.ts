@@ -9,4 +9,4 @@ export function saveJson(name: string, value: unknown): Promise<void> {
 }
 
 /** The browser keeps no copy of ours. */
-export function forgetSavedJson(): void {}
+export function forgetSavedJson(_name: string): void {}

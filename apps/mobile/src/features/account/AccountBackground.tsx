@@ -6,10 +6,11 @@ import { z } from 'zod';
 
 import { api } from '@/api/client';
 import { useI18n } from '@/i18n/use-i18n';
-import { forgetSavedJson } from '@/platform/save-json';
 import { useAccount } from '@/session/account';
 import { useSignOutHook } from '@/session/sign-out';
 import { stored, useStored } from '@/storage/stored';
+
+import { forgetMyData } from './my-data';
 
 const sentLocale = stored({
   scope: 'account',
@@ -34,6 +35,6 @@ export function AccountBackground(): ReactNode {
       return profile.locale;
     },
   });
-  useSignOutHook({ wipe: forgetSavedJson });
+  useSignOutHook({ wipe: forgetMyData });
   return null;
 }

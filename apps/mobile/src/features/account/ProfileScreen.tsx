@@ -1,4 +1,4 @@
-import { displayName, exportMyData } from '@bookstore/domain/api/account';
+import { displayName } from '@bookstore/domain/api/account';
 import { useMutation } from '@tanstack/react-query';
 import Download from 'lucide-react-native/icons/download';
 import KeyRound from 'lucide-react-native/icons/key-round';
@@ -6,11 +6,9 @@ import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
 import { z } from 'zod';
 
-import { api } from '@/api/client';
 import { BlockedAuthors } from '@/features/reviews/BlockedAuthors';
 import { useI18n } from '@/i18n/use-i18n';
 import { open } from '@/navigation/navigate';
-import { saveJson } from '@/platform/save-json';
 import { Button } from '@/ui/Button';
 import { useZodForm } from '@/ui/form';
 import { Column } from '@/ui/layout';
@@ -21,6 +19,7 @@ import { Sheet } from '@/ui/Sheet';
 import { toast, toastError } from '@/ui/toast';
 
 import { ChangePasswordForm } from './ChangePasswordForm';
+import { downloadMyData } from './my-data';
 import { useProfile, useProfileChange } from './profile';
 import { RowGroup } from './RowGroup';
 import { NameField } from './sign-in/fields';
@@ -47,7 +46,7 @@ export function ProfileScreen(): ReactNode {
   const [isChangingPassword, setChangingPassword] = useState(false);
   const closeSheet = (): void => setChangingPassword(false);
   const download = useMutation({
-    mutationFn: async () => saveJson('my-data.json', await api(exportMyData)),
+    mutationFn: downloadMyData,
     onError: toastError,
   });
 

@@ -1,4 +1,4 @@
-import { getProfile, updateProfile } from '@bookstore/domain/api/account';
+import { exportMyData, getProfile, updateProfile } from '@bookstore/domain/api/account';
 import { sendFeedback } from '@bookstore/domain/api/feedback';
 import { answerAlert } from '@test/alerts';
 import { json, refuse, serve, serveRaw } from '@test/fake-api';
@@ -6,13 +6,21 @@ import { aProfile } from '@test/profile';
 import { currentScreen, renderApp } from '@test/render-app';
 import { ACCOUNT, aSession } from '@test/session';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { File } from 'expo-file-system';
 import { setItemAsync } from 'expo-secure-store';
+import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 import { currentAccount } from '@/session/account';
 
 const press = async (name: string | RegExp) => fireEvent.press(await screen.findByRole('button', { name }));
 const type = async (label: string, text: string) =>
   fireEvent.changeText(await screen.findByLabelText(label), text);
+
+function isOn(label: string) {
+  const { props } = screen.getByLabelText(label);
+  return Platform.OS === 'ios' ? props.value : props.on;
+}
 
 async function submitSignIn(answer: () => Response) {
   serveRaw('POST', '/auth/v1/token', answer);
@@ -61,11 +69,25 @@ test('a toggle that the shop refuses goes back, with a message', async () => {
   serve(updateProfile, () => refuse('internal_error'));
   await renderApp({ path: '/account', signedIn: true });
   await screen.findByText('Mari');
-  expect(screen.getByLabelText('Wish list alerts')).toBeChecked();
+  expect(isOn('Wish list alerts')).toBe(true);
   fireEvent(screen.getByLabelText('New offers'), 'valueChange', true);
 
   await screen.findByText('Something went wrong on our side. Try again.');
-  await waitFor(() => expect(screen.getByLabelText('New offers')).not.toBeChecked());
+  await waitFor(() => expect(isOn('New offers')).toBe(false));
+});
+
+test('my data goes to the share sheet as a file, which signing out removes', async () => {
+  serve(exportMyData, () => ({ exportedAt: '2026-05-01T10:00:00Z', data: { customers: [ACCOUNT] } }));
+  await renderApp({ path: '/account/profile', signedIn: true });
+  await press(/^Download my data/);
+  await waitFor(() => expect(shareAsync).toHaveBeenCalled());
+  const file = new File(jest.mocked(shareAsync).mock.lastCall![0]);
+  expect(Buffer.from(file.open().readBytes(file.size)).toString()).toContain(ACCOUNT.email);
+
+  fireEvent.press(screen.getByRole('tab', { name: 'Account' }));
+  await press('Sign out');
+  await answerAlert('Sign out');
+  await waitFor(() => expect(file.exists).toBe(false));
 });
 
 test('a guest who wants a reply gives an address, and loses no text to a failure or a stray tap', async () => {

@@ -3,6 +3,7 @@ import type { ReplyOf } from '@bookstore/domain/api/endpoint';
 import { getWishlist, type Wish, type WishTerms } from '@bookstore/domain/api/wishlist';
 import type { UseQueryResult } from '@tanstack/react-query';
 
+import { isOnline } from '@/api/connection';
 import { apiQuery, useApiQuery } from '@/api/queries';
 import { queryClient } from '@/api/query-client';
 import { askForPushes } from '@/features/alerts/push-permission';
@@ -37,13 +38,15 @@ export function useWishes(): Wish[] | undefined {
 /** Adds a book, or changes the terms on which it is wished. */
 export function saveWish(book: Book, terms: Partial<WishTerms> = {}): void {
   const saved = queryClient.getQueryData(apiQuery(getWishlist, {}).queryKey)?.items;
-  const wish = wishFor(book.id, saved, outbox.get()) ?? {
-    addedAt: new Date().toISOString(),
-    addedPriceCents: book.priceCents,
-    alertBelowCents: null,
-    wantsRestock: false,
-  };
-  queueChange({ wish: { ...wish, ...terms, book }, isRemoved: false, terms });
+  const known = wishFor(book.id, saved, outbox.get());
+  const added = { addedAt: new Date().toISOString(), addedPriceCents: book.priceCents };
+  const wish = known ?? { ...added, alertBelowCents: null, wantsRestock: false };
+  queueChange({
+    wish: { ...wish, ...terms, book },
+    isRemoved: false,
+    // By the time that an offline heart reaches the shop, the price may be another.
+    terms: known || isOnline() ? terms : { ...added, ...terms },
+  });
   void askForPushes();
 }
 
