@@ -1,4 +1,5 @@
 import type { DeliveryOption } from '@bookstore/domain/api/cart';
+import { describeDestination } from '@bookstore/domain/destination';
 import Gift from 'lucide-react-native/icons/gift';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import UserRound from 'lucide-react-native/icons/user-round';
@@ -16,7 +17,7 @@ import { Text } from '@/ui/Text';
 import { Toggle } from '@/ui/Toggle';
 
 import { choose, needsRecipient, setGift, type DeliveryChoice, type DeliveryStep } from './delivery-choice';
-import { addressOf, usePlaces } from './places';
+import { usePlaces } from './places';
 import { PlaceSheet } from './PlaceSheet';
 import { RecipientSheet } from './RecipientSheet';
 
@@ -53,7 +54,7 @@ export function DeliverySection({ options, choice, step, onStep }: Props): React
   const { method, name, phone, street, postcode, town } = choice;
   const placeKey = method === 'locker' ? 'lockerId' : 'storeId';
   const place = usePlaces(method).data?.find(({ id }) => id === choice[placeKey]);
-  const address = method === 'courier' && street ? `${street}, ${postcode ?? ''} ${town ?? ''}` : null;
+  const address = method === 'courier' && describeDestination({ addressLine: street, postcode, town });
 
   function choosePlace(id: string): void {
     choose({ [placeKey]: id });
@@ -83,7 +84,7 @@ export function DeliverySection({ options, choice, step, onStep }: Props): React
             <ListRow
               icon={MapPin}
               title={place?.name ?? t(`checkout.where.${method}`)}
-              detail={place ? addressOf(place) : t('checkout.notChosen')}
+              detail={place ? describeDestination(place) : t('checkout.notChosen')}
               onPress={() => onStep('place')}
             />
             <Divider />

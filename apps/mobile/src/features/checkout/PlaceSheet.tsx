@@ -1,3 +1,4 @@
+import { describeDestination } from '@bookstore/domain/destination';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactNode } from 'react';
@@ -15,7 +16,7 @@ import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
 import { TextField } from '@/ui/TextField';
 
-import { addressOf, findPlaces, usePlaces, type Place } from './places';
+import { findPlaces, usePlaces, type Place } from './places';
 
 const MOST_SHOWN = 40;
 
@@ -40,7 +41,7 @@ export function PlaceSheet({ method, chosenId, onChoose, onClose }: Props): Reac
             <OptionCard
               key={place.id}
               title={place.name}
-              detail={addressOf(place)}
+              detail={describeDestination(place)}
               trailing={place.km !== null && distance(place.km)}
               selected={place.id === chosenId}
               onPress={() => onChoose(place.id)}

@@ -1,4 +1,5 @@
 import { listLockers, type DeliveryMethod } from '@bookstore/domain/api/delivery';
+import { describeDestination } from '@bookstore/domain/destination';
 import type { Position } from '@bookstore/domain/geo';
 import type { UseQueryResult } from '@tanstack/react-query';
 
@@ -26,10 +27,6 @@ export function usePlaces(method: DeliveryMethod): UseQueryResult<Place[]> {
   return method === 'locker' ? lockers : stores;
 }
 
-export function addressOf({ addressLine, town }: Place): string {
-  return [addressLine, town].filter(Boolean).join(', ');
-}
-
 const fold = (text: string): string =>
   text
     .normalize('NFD')
@@ -42,7 +39,7 @@ export function findPlaces<Found extends Place>(places: Found[], typed: string):
   const isInTown = ({ town }: Place): number => Number(words.includes(fold(town)));
   return places
     .filter((place) => {
-      const text = fold(`${place.name} ${addressOf(place)} ${place.county ?? ''}`);
+      const text = fold(`${place.name} ${describeDestination(place)} ${place.county ?? ''}`);
       return words.every((word) => text.includes(word));
     })
     .sort((a, b) => isInTown(b) - isInTown(a));
