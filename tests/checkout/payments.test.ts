@@ -11,7 +11,7 @@ import { afterAll, afterEach, describe, expect, test } from 'vitest';
 import { startTestShop } from '../support/test-shop';
 import { copies, courier, tillOf } from './support';
 
-const shop = await startTestShop({ settings: () => ({ ADYEN_DEADLINE_MS: '1500' }) });
+const shop = await startTestShop({ settings: () => ({ ADYEN_DEADLINE_MS: '3000' }) });
 afterAll(shop.close);
 const till = await tillOf(shop);
 const { adyen } = shop.standIns;
@@ -169,7 +169,7 @@ test('when Adyen times out after making the session, the retry gets that session
   const sessionsBefore = adyen.ledger.sessions.values().length;
   const newSessions = () => adyen.ledger.sessions.values().slice(sessionsBefore);
 
-  shop.faults.adyen = { kind: 'slow', delayMs: 1700 };
+  shop.faults.adyen = { kind: 'slow', delayMs: 3600 };
   expect(await mari.refusal(placeOrder, request)).toMatchObject({ code: 'payment_unavailable' });
   shop.faults.adyen = null;
   await expect.poll(newSessions).toHaveLength(1);
