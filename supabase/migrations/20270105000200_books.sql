@@ -92,10 +92,8 @@ begin
 end
 $$;
 
-create trigger lock_catalogue_first
-before insert or update of
-  title, authors, format, language, series, subjects, popularity, price_cents, old_price_cents, hidden
-on shop.books for each statement execute function shop.lock_catalogue_first();
+create trigger lock_catalogue_first before insert or update on shop.books
+for each statement execute function shop.lock_catalogue_first();
 
 -- Reviews are pooled by work, and their triggers keep these counts.
 create table shop.work_ratings (
