@@ -19,12 +19,12 @@ async function swipe(page: Page, fromX: number, toX: number): Promise<void> {
 const letters = (text: string): string => text.replace(/<[^>]+>|\s/g, '');
 
 for (const [name, css] of Object.entries({
-  'left to right': '',
+  'in boxes that cannot break': 'div { display: inline-block } section { overflow: auto; max-height: 50em }',
   'right to left': 'body { direction: rtl }',
   vertical: 'html { -epub-writing-mode: vertical-rl }',
 })) {
   test(`pages show every letter once, forwards and backwards: ${name}`, async ({ page }) => {
-    const body = paragraphs(40);
+    const body = `<div>${paragraphs(10)}</div><section>${paragraphs(14)}</section>`;
     const reader = await read(page, { chapters: [{ body, head: `<style>${css}</style>` }] });
     const forwards = [await reader.words()];
     while (!(await reader.location()).atBookEnd)

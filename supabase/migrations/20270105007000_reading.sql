@@ -60,7 +60,7 @@ declare
 begin
   insert into shop.reading_positions as stored (customer_id, book_id, device_id, cfi, progress, updated_at)
   select distinct on ("bookId", "deviceId")
-    auth.uid(), "bookId", "deviceId", cfi, progress, least("updatedAt", now())
+    auth.uid(), "bookId", "deviceId", cfi, progress, least("updatedAt", date_trunc('milliseconds', now()))
   from jsonb_to_recordset(sent)
     as place ("bookId" uuid, "deviceId" uuid, cfi text, progress double precision, "updatedAt" timestamptz)
   where exists (select from shop.ebook_files where book_id = "bookId")

@@ -27,7 +27,9 @@ const host: TestHost = (window.host = {
   longestMessage: 0,
 
   nextEvent: (type) =>
-    new Promise((resolve) => arrivals.addEventListener(type, () => resolve(host.events.at(-1)!), { once: true })),
+    new Promise((resolve) =>
+      arrivals.addEventListener(type, () => resolve(host.events.at(-1)!), { once: true }),
+    ),
 
   async open(html, opening) {
     const file = document.querySelector('input')!.files![0]!;
@@ -53,7 +55,8 @@ const host: TestHost = (window.host = {
         arrivals.dispatchEvent(new Event(event.type));
       },
     });
-    window.onmessage = (event) => event.source === frame.contentWindow && host.connection?.receive(event.data);
+    window.onmessage = (event) =>
+      event.source === frame.contentWindow && host.connection?.receive(event.data);
     document.querySelector('main')!.replaceChildren(frame);
     await shown;
   },

@@ -1,5 +1,5 @@
 import NativeSlider from '@react-native-community/slider';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { useTheme } from '@/theme/theme';
 import { TARGET } from '@/theme/tokens';
@@ -8,15 +8,21 @@ import type { SliderProps } from './slider-props';
 
 export function Slider({ label, value, valueText, inverted, onSlide, onRelease }: SliderProps): ReactNode {
   const { colors } = useTheme();
+  // A new `value` moves the native thumb, which would fight the finger that is dragging it.
+  const [grabbedAt, setGrabbedAt] = useState<number | null>(null);
   return (
     <NativeSlider
       accessibilityLabel={label}
       accessibilityValue={{ text: valueText }}
-      value={value}
+      value={grabbedAt ?? value}
       inverted={inverted}
       tapToSeek
       onValueChange={onSlide}
-      onSlidingComplete={onRelease}
+      onSlidingStart={setGrabbedAt}
+      onSlidingComplete={(released) => {
+        setGrabbedAt(null);
+        onRelease(released);
+      }}
       minimumTrackTintColor={colors.accent}
       maximumTrackTintColor={colors.outline}
       thumbTintColor={colors.accent}

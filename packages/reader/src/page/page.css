@@ -41,10 +41,7 @@ iframe {
 }
 
 .zoom img {
-  display: block;
-  width: 100%;
-  height: 100%;
-  object-fit: contain;
+  background: white;
 }
 
 .zoom-close {

@@ -13,7 +13,13 @@ export class Zoom {
   }
 
   showPicture(url: string, description: string): void {
-    this.open(Object.assign(new Image(), { src: url, alt: description }), 1);
+    const picture = Object.assign(new Image(), { src: url, alt: description });
+    picture.addEventListener('load', () => {
+      picture.style.width = `min(100vw, ${(100 * picture.naturalWidth) / picture.naturalHeight}vh)`;
+    });
+    const mount = Object.assign(document.createElement('div'), { className: 'spread' });
+    mount.append(picture);
+    this.open(mount, 1);
   }
 
   magnify(spread: HTMLElement): void {

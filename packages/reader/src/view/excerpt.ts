@@ -114,5 +114,10 @@ export function buildExcerpt(
   const body = target.createElement('body');
   copier.attributes(section.document.body, body);
   fill(section.document.body, body);
+  const isWhole = span.start === 0 && span.end === section.length;
+  body.toggleAttribute(
+    'data-picture',
+    isWhole && runs.length === 1 && runs.every(({ node }) => isElement(node)),
+  );
   return { body, runs };
 }

@@ -9,6 +9,18 @@ const LETTER_WIDTH = 0.5;
 const BRACKET = /^\s*[()[\]{}|]\s*$/;
 const SMALLEST_SCALE = 0.45;
 
+/** An inline block cannot break across pages, so one that is taller than a page would lose its end. */
+function freeTallBlocks(frame: Frame, box: PageBox): void {
+  const tall = Array.from(
+    frame.document.querySelectorAll<HTMLElement>('div, section, blockquote, p, table, ul, ol'),
+  )
+    .filter((element) => (box.vertical ? element.offsetWidth : element.offsetHeight) > box.block)
+    .map((element) => ({ element, display: frame.window.getComputedStyle(element).display }));
+  for (const { element, display } of tall) {
+    if (display.startsWith('inline-')) element.style.display = display.replace('inline-', '');
+  }
+}
+
 /** Shrinks formulas and tables that are wider than a line, which would otherwise run into the next page. */
 function fitWideContent(frame: Frame, box: PageBox): void {
   if (box.vertical) return;
@@ -79,6 +91,7 @@ export class Typesetter {
     const isPlain = this.writing.mode === 'horizontal-tb' && this.writing.direction === 'ltr';
     frame.setStyle(typography(settings, isPlain ? null : this.writing, browserHyphenates));
     await frame.settle();
+    freeTallBlocks(frame, this.box);
     fitWideContent(frame, this.box);
     stretchBrackets(frame);
   }

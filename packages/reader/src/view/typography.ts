@@ -124,8 +124,12 @@ export function typography(settings: Settings, writing: Writing | null, browserH
     }
     img { vertical-align: middle; }
     img[width][height] { height: auto; }
-    div, section, figure, table, p, blockquote { ${important('max-inline-size: 100%;')} }
+    div, section, article, aside, main, figure, table, p, pre, blockquote {
+      ${important('max-inline-size: 100%; max-block-size: none; overflow: visible;')}
+    }
     [data-skipped], [data-continued]::before { ${important('display: none;')} }
+    body[data-picture] { ${important(`block-size: ${box.block}px; align-content: center; text-align: center;`)} }
+    body[data-picture] :not(svg *) { ${important('margin-block: 0; padding-block: 0;')} }
     [data-opens] { ${important('break-before: auto;')} }
     [data-opens=page] { ${important('margin-block-start: 0;')} }
     [data-continued] { ${important('padding-block-start: 0; border-block-start: 0;')} }

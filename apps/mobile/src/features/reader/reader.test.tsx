@@ -1,5 +1,6 @@
 import { syncReading, type Mark, type Position } from '@bookstore/domain/api/reading';
 import type { FromPage, Location, ToPage } from '@bookstore/reader/messages';
+import Slider from '@react-native-community/slider';
 import { anId } from '@test/books';
 import { answerAlert } from '@test/alerts';
 import { anEbook, disk, relaunch, serveLibrary } from '@test/ebook-shop';
@@ -7,7 +8,7 @@ import { serve, setOffline } from '@test/fake-api';
 import { renderApp } from '@test/render-app';
 import { aSession, signInEarlier } from '@test/session';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Linking } from 'react-native';
 
 import { copies } from '@/features/library/copies';
 
@@ -17,11 +18,6 @@ import { placeToOpen, receivePositions, stampPosition } from './sync/positions';
 import { hasUnsentReading, sync } from './sync/sync';
 
 const { webViewHandle } = require('react-native-webview') as typeof WebViewMock;
-const mockOpenUrl = jest.fn(async (_url: string) => true);
-jest.mock('expo-linking', () => ({
-  ...jest.requireActual('expo-linking'),
-  openURL: (url: string) => mockOpenUrl(url),
-}));
 
 // A zip with one stored entry, "a", that holds "tere".
 const ZIP = Buffer.from(
@@ -90,10 +86,11 @@ test('the WebView gets entries by name, goes nowhere else, and asks before a lin
   expect(props.onShouldStartLoadWithRequest({ url: props.source.baseUrl })).toBe(true);
   expect(props.onShouldStartLoadWithRequest({ url: 'https://example.org/' })).toBe(false);
 
+  jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
   await pageSays({ type: 'link', url: 'https://example.org/' });
-  expect(mockOpenUrl).not.toHaveBeenCalled();
+  expect(Linking.openURL).not.toHaveBeenCalled();
   await answerAlert('Open');
-  expect(mockOpenUrl).toHaveBeenCalledWith('https://example.org/');
+  expect(Linking.openURL).toHaveBeenCalledWith('https://example.org/');
 });
 
 test('the page survives a killed WebView, and an offline start with an expired token', async () => {
@@ -139,6 +136,20 @@ test('a guest’s place in a sample carries on in the account and the bought boo
   await relaunch(path);
   expect(await startPage()).toMatchObject({ cfi: cfiAt(50) });
   await waitFor(() => expect(calls[0]?.body.positions).toMatchObject([{ cfi: cfiAt(50), progress: 0.05 }]));
+});
+
+test('the slider previews while it is dragged, and jumps when it is let go', async () => {
+  await openBook();
+  await pageSays({ type: 'location', cause: 'layout', location: locationAt(10) });
+  const slider = () => screen.UNSAFE_getByType(Slider);
+  act(() => slider().props.onSlidingStart(0.1));
+  act(() => slider().props.onValueChange(0.45));
+  expect(screen.getByText('45%')).toBeTruthy();
+  expect(slider().props.value).toBe(0.1);
+  expect(sentToPage().map(({ type }) => type)).not.toContain('go');
+
+  act(() => slider().props.onSlidingComplete(0.45));
+  expect(sentToPage().at(-1)).toEqual({ type: 'go', target: { progress: 0.45 } });
 });
 
 test('a screen reader gets unbroken, scrolling text', async () => {

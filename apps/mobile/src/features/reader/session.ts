@@ -11,13 +11,13 @@ import type {
   SearchHit,
   Target,
 } from '@bookstore/reader/messages';
-import { openURL } from 'expo-linking';
 import { createContext, use } from 'react';
 import { createStore, useStore, type StoreApi } from 'zustand';
 
 import type { OpenBook } from '@/features/library/open-book';
 import { currentI18n } from '@/i18n/use-i18n';
 import { confirm } from '@/platform/confirm';
+import { openExternally } from '@/platform/external-link';
 import { toast } from '@/ui/toast';
 
 import { recordPace } from './pace';
@@ -61,7 +61,7 @@ export interface Session {
 async function offerLink(url: string): Promise<void> {
   const { t } = currentI18n();
   if (await confirm({ title: t('reader.link.title'), message: url, confirmLabel: t('reader.link.open') })) {
-    await openURL(url).catch(() => toast(t('reader.link.failed')));
+    openExternally(url);
   }
 }
 

@@ -21,7 +21,6 @@ export const readerStrings = defineStrings({
     link: {
       title: 'Open this link outside the book?',
       open: 'Open',
-      failed: 'No app here can open that link.',
     },
     footnote: {
       title: 'Footnote',
@@ -115,7 +114,6 @@ export const readerStrings = defineStrings({
     link: {
       title: 'Kas avada see link väljaspool raamatut?',
       open: 'Ava',
-      failed: 'Ükski rakendus ei saa seda linki avada.',
     },
     footnote: {
       title: 'Märkus',
@@ -209,7 +207,6 @@ export const readerStrings = defineStrings({
     link: {
       title: 'Открыть эту ссылку вне книги?',
       open: 'Открыть',
-      failed: 'Нет приложения, чтобы открыть эту ссылку.',
     },
     footnote: {
       title: 'Примечание',

@@ -1,7 +1,7 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import { useEffect, useState, type ReactNode } from 'react';
+import { memo, useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { useI18n } from '@/i18n/use-i18n';
@@ -20,11 +20,44 @@ import { chapterAt, percent } from '../wording';
 const CAPTION_HEIGHT = 20;
 const MAX_CAPTION_SCALE = 1.4;
 
+// The buttons are memoised because the bar around them changes at every page turn.
+const TurnButton = memo(function TurnButton({ side }: { side: 'left' | 'right' }): ReactNode {
+  const { t } = useI18n();
+  const { send } = useSession();
+  const step = (side === 'left') === useReader((state) => state.rightToLeft) ? 1 : -1;
+  return (
+    <IconButton
+      icon={side === 'left' ? ChevronLeft : ChevronRight}
+      color="muted"
+      label={t(step === 1 ? 'reader.nextPage' : 'reader.previousPage')}
+      onPress={() => send({ type: 'turn', step })}
+    />
+  );
+});
+
+const WayBack = memo(function WayBack(): ReactNode {
+  const { t } = useI18n();
+  const { goBack } = useSession();
+  const left = useReader((state) => state.trail.at(-1));
+  if (!left) return null;
+  const label = percent(left.progress);
+  return (
+    <Button
+      variant="quiet"
+      compact
+      icon={Undo2}
+      label={label}
+      aria-label={t('reader.backTo', { percent: label })}
+      onPress={goBack}
+    />
+  );
+});
+
 /** Progress and time left, and with the controls, the slider. Its height is fixed, so the page never moves. */
 export function BottomBar(): ReactNode {
   const { t } = useI18n();
-  const { book, send, go, goBack } = useSession();
-  const { location, contents, rightToLeft, showsControls, trail } = useReader((state) => state);
+  const { book, go } = useSession();
+  const { location, contents, rightToLeft, showsControls } = useReader((state) => state);
   const isSpoken = useScreenReader();
   const { fontScale } = useWindowDimensions();
   const [aim, setAim] = useState<number | null>(null);
@@ -33,7 +66,6 @@ export function BottomBar(): ReactNode {
   const bar = [styles.bar, { height: TARGET + CAPTION_HEIGHT * Math.min(fontScale, MAX_CAPTION_SCALE) }];
   if (!location) return <Column style={bar} />;
 
-  const left = trail.at(-1);
   const progress = aim ?? location.progress;
   const minutes = minutesToRead(location.charactersLeftInChapter);
   const timeLeft =
@@ -42,32 +74,11 @@ export function BottomBar(): ReactNode {
       : t('reader.hoursLeft', { hours: Math.floor(minutes / 60), minutes: minutes % 60 });
   const remark = aim === null ? location.layout === 'reflowable' && timeLeft : chapterAt(contents, aim);
 
-  const turnButton = (side: 'left' | 'right'): ReactNode => {
-    const step = (side === 'left') === rightToLeft ? 1 : -1;
-    return (
-      <IconButton
-        icon={side === 'left' ? ChevronLeft : ChevronRight}
-        color="muted"
-        label={t(step === 1 ? 'reader.nextPage' : 'reader.previousPage')}
-        onPress={() => send({ type: 'turn', step })}
-      />
-    );
-  };
-
   return (
     <Column justify="flex-end" style={bar}>
       <Row justify="space-between">
-        {turnButton('left')}
-        {left && (
-          <Button
-            variant="quiet"
-            compact
-            icon={Undo2}
-            label={percent(left.progress)}
-            aria-label={t('reader.backTo', { percent: percent(left.progress) })}
-            onPress={goBack}
-          />
-        )}
+        <TurnButton side="left" />
+        <WayBack />
         {(showsControls || isSpoken) && (
           <Slider
             label={t('reader.position')}
@@ -78,7 +89,7 @@ export function BottomBar(): ReactNode {
             onRelease={(value) => go({ progress: value })}
           />
         )}
-        {turnButton('right')}
+        <TurnButton side="right" />
       </Row>
       <Row justify="space-between" gap="lg" style={styles.captions}>
         <Text preset="caption" color="muted" maxFontSizeMultiplier={MAX_CAPTION_SCALE} style={styles.percent}>

@@ -1,10 +1,12 @@
 import { positionSchema, type Position } from '@bookstore/domain/api/reading';
 import { compareCfi } from '@bookstore/reader/cfi';
+import { useIsFocused } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
+import { useSyncExternalStore } from 'react';
 import { z } from 'zod';
 
 import { useAccount, currentAccount } from '@/session/account';
-import { stored, useStored, type Stored } from '@/storage/stored';
+import { stored, type Stored } from '@/storage/stored';
 
 const schema = z.array(
   positionSchema.extend({ unsent: z.boolean().optional(), declined: z.boolean().optional() }),
@@ -26,7 +28,7 @@ const positions = (): Stored<SavedPosition[]> => (currentAccount() ? accountPosi
 const stampOf = (position: Position): number => Date.parse(position.updatedAt);
 const isSameRow = (a: Position, b: Position): boolean => a.bookId === b.bookId && a.deviceId === b.deviceId;
 
-export const isOwn = (position: Position): boolean => position.deviceId === savedDeviceId.get();
+const isOwn = (position: Position): boolean => position.deviceId === savedDeviceId.get();
 
 export const latestFirst = (a: Position, b: Position): number => stampOf(b) - stampOf(a);
 
@@ -34,8 +36,12 @@ function withRow(rows: SavedPosition[], row: SavedPosition): SavedPosition[] {
   return [...rows.filter((other) => !isSameRow(other, row)), row];
 }
 
+const ignoreChanges = (): (() => void) => () => undefined;
+
+/** A covered screen catches up when it is shown again, so that Library is not redrawn at every page turn. */
 export function usePositions(): SavedPosition[] {
-  return useStored(useAccount() ? accountPositions : guestPositions);
+  const { subscribe, get } = useAccount() ? accountPositions : guestPositions;
+  return useSyncExternalStore(useIsFocused() ? subscribe : ignoreChanges, get);
 }
 
 /** Only for the reader's own page turns and jumps. */
