@@ -19,8 +19,10 @@ afterAll(shop.close);
 
 const SERVE = ['serve', '--port', '0', '--no-web', '--no-jobs'];
 
-async function serve(env?: Record<string, string>) {
-  const server = await startBookstore([...SERVE, '--data', shop.folder], { env });
+async function serve(settings?: Record<string, string>) {
+  shop.share({ ...shop.settings, ...settings });
+  const server = await startBookstore([...SERVE, '--data', shop.folder]);
+  shop.share(shop.settings);
   onTestFinished(async () => void (await server.stop('SIGKILL')));
   return { ...server, guest: createCaller(server.url + API_PATH, shop.databaseUrl) };
 }

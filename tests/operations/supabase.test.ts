@@ -1,4 +1,4 @@
-import { readFileSync } from 'node:fs';
+import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { writeSupabaseProject } from '@bookstore/cli/site/bundle';
@@ -100,4 +100,25 @@ test("the schedule calls the function's jobs with the secret from Vault", async 
       headers: expect.objectContaining({ Authorization: 'Bearer opensesame' }),
     },
   ]);
+});
+
+// Roles belong to the whole server, so this comes last.
+test("on a plain Postgres, migrate makes the roles and sets the catalogue's password from a settings file", async () => {
+  const url = await newProject('plain', 'grant usage on schema auth to postgres with grant option');
+  for (const role of ['anon', 'authenticated', 'shop_catalogue'])
+    await query(shop.superuserUrl, `alter role ${role} rename to former_${role}`);
+
+  const catalogueUrl = Object.assign(new URL(url), {
+    username: 'shop_catalogue',
+    password: "it's p@ss/word",
+  }).href;
+  const file = join(shop.folder, 'shop.env');
+  writeFileSync(file, `DATABASE_URL="${url}"\nCATALOGUE_DATABASE_URL="${catalogueUrl}"\n`);
+  expect(await runBookstore(['--settings', file, 'migrate'])).toMatchObject({ code: 0, stderr: '' });
+
+  expect(await query(catalogueUrl, 'select title from shop.books')).toEqual([]);
+  await expect(query(catalogueUrl, 'select email from shop.customers')).rejects.toThrow('permission denied');
+  await expect(
+    query(url, 'set role authenticated; select auth.uid(), email from shop.customers'),
+  ).resolves.toBeUndefined();
 });

@@ -28,16 +28,13 @@ const distance = createServer((client) => {
 const port = await listen(distance);
 const distant = (url = '') => Object.assign(new URL(url), { port }).href;
 
-const server = await startBookstore(
-  ['serve', '--port', '0', '--no-web', '--no-jobs', '--data', shop.folder],
-  {
-    env: {
-      DATABASE_POOL_SIZE: '2',
-      DATABASE_URL: distant(shop.databaseUrl),
-      CATALOGUE_DATABASE_URL: distant(shop.settings.CATALOGUE_DATABASE_URL),
-    },
-  },
-);
+shop.share({
+  ...shop.settings,
+  DATABASE_POOL_SIZE: '2',
+  DATABASE_URL: distant(shop.databaseUrl),
+  CATALOGUE_DATABASE_URL: distant(shop.settings.CATALOGUE_DATABASE_URL),
+});
+const server = await startBookstore(['serve', '--port', '0', '--no-web', '--no-jobs', '--data', shop.folder]);
 afterAll(() => server.stop());
 
 test('at five times its capacity a server sheds browsing, and every checkout and webhook completes', async () => {

@@ -23,7 +23,7 @@ export function staffCommand(parent: Command, name: string, summary: string): Co
     .command(name)
     .description(summary)
     .option('--data <dir>', "a sandbox's data folder, running or stopped (otherwise DATABASE_URL)")
-    .option('--json', 'print the result as JSON') as unknown as Command<[], StaffOptions>;
+    .option('--json', 'print the result as JSON');
 }
 
 interface Target {

@@ -94,6 +94,7 @@ async function assemble(
     ...vendorSettings(Object.values(standIns), options.env),
     SANDBOX: 'true',
     DATABASE_URL: databaseUrl,
+    DATABASE_CA: '',
     CATALOGUE_DATABASE_URL: urlFor('shop_catalogue'),
     PUBLIC_URL: gateway.url,
     SUPABASE_URL: gateway.url,

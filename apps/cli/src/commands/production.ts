@@ -53,7 +53,7 @@ export function addProductionCommands(program: Command): void {
     .action(async ({ data, ...options }) => {
       const { serve } = await import('../host/serve');
       const sandbox = data === undefined ? undefined : await runningSandbox(resolve(data));
-      await serve({ ...sandbox, ...process.env }, { ...options, allowSandbox: Boolean(sandbox) });
+      await serve({ ...process.env, ...sandbox }, { ...options, allowSandbox: Boolean(sandbox) });
     });
 
   program

@@ -1,5 +1,6 @@
 import { resolve } from 'node:path';
 
+import type { StandIn } from '@bookstore/sandbox/stand-ins/stand-in';
 import { renderUnicodeCompact } from 'uqr';
 
 import { webAppFolder } from '../installation';
@@ -64,6 +65,10 @@ export async function start({ data, port, empty, dev, lan }: StartOptions): Prom
 
     const stopped = untilStopped();
     if (phones) console.log(directionsFor(phones, shop.api.settings.SUPABASE_PUBLISHABLE_KEY));
+    for (const [name, { settings }] of Object.entries<StandIn>(shop.standIns)) {
+      const isReplaced = Object.keys(settings).some((variable) => !(variable in shop.settings));
+      if (isReplaced) console.log(`The environment has settings for ${name}, so the real service is used.`);
+    }
     console.log(`Ready: ${shop.url}`);
     console.log(`Test cards, barcodes and the editor's buttons: ${shop.url}/sandbox`);
     await stopped;

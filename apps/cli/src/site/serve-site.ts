@@ -19,6 +19,13 @@ export function serveWebApp(gateway: Gateway, settings: SiteSettings, root: stri
 
   const app = new Hono()
     .use(async (c, next) => {
+      // To a browser `localhost` is another site than the address that a sandbox gives out.
+      const { hostname, pathname, search } = new URL(c.req.url);
+      if (settings.SANDBOX && hostname === 'localhost')
+        return c.redirect(settings.PUBLIC_URL + pathname + search);
+      return next();
+    })
+    .use(async (c, next) => {
       await next();
       for (const [name, value] of headers) c.header(name, value);
       c.header('Cache-Control', c.res.ok && isImmutable(c.req.path) ? CACHE_FOR_EVER : 'no-cache');

@@ -1,5 +1,16 @@
 import { createHash } from 'node:crypto';
-import { chmodSync, existsSync, mkdirSync, mkdtempSync, readdirSync, readFileSync, renameSync, rmSync, statSync, utimesSync } from 'node:fs';
+import {
+  chmodSync,
+  existsSync,
+  mkdirSync,
+  mkdtempSync,
+  readdirSync,
+  readFileSync,
+  renameSync,
+  rmSync,
+  statSync,
+  utimesSync,
+} from 'node:fs';
 import { join } from 'node:path';
 
 import { packageRoot } from '@bookstore/sandbox/package-root';
@@ -20,7 +31,8 @@ function filesUnder(path: string): string[] {
 
 function fingerprint(sources: string[], variant: string): string {
   const hash = createHash('sha1').update(variant);
-  for (const file of sources.flatMap(filesUnder)) hash.update(file).update(readFileSync(join(packageRoot, file)));
+  for (const file of sources.flatMap(filesUnder))
+    hash.update(file).update(readFileSync(join(packageRoot, file)));
   return hash.digest('hex').slice(0, 16);
 }
 

@@ -31,7 +31,8 @@ function programFolder(): string {
  */
 export function launcherFor(cluster: string): Launch {
   const folder = programFolder();
-  if (process.getuid?.() !== 0) return (program, args, options) => spawn(join(folder, program), args, options);
+  if (process.getuid?.() !== 0)
+    return (program, args, options) => spawn(join(folder, program), args, options);
 
   if (spawnSync('unshare', [...AS_ORDINARY_USER, 'true']).status === 0) {
     execFileSync('chown', ['-R', '0:0', cluster]);

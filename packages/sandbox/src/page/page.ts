@@ -4,6 +4,7 @@ import { html } from 'hono/html';
 import { secureHeaders } from 'hono/secure-headers';
 import { z } from 'zod';
 
+import { LOOPBACK } from '../net/listen';
 import { layout } from './layout';
 import { offlineCookie } from './offline';
 import type { Card, Html, PanelContext } from './panel';
@@ -38,13 +39,18 @@ export function sandboxPage(shopUrl: string, context: PanelContext): Hono {
   const page = new Hono().basePath('/sandbox');
   // It acts as staff with no sign-in, so neither another site nor a name that points here may use it.
   page.use(async (c, next) =>
-    ['127.0.0.1', 'localhost'].includes(new URL(c.req.url).hostname) ? next() : c.text('Forbidden', 403),
+    new URL(c.req.url).hostname === LOOPBACK ? next() : c.redirect(`${shopUrl}/sandbox`),
   );
-  page.use(csrf(), secureHeaders({ strictTransportSecurity: false, contentSecurityPolicy: { scriptSrc: ["'self'"] } }));
+  page.use(
+    csrf(),
+    secureHeaders({ strictTransportSecurity: false, contentSecurityPolicy: { scriptSrc: ["'self'"] } }),
+  );
 
   page.get('/', (c) => c.html(layout(cards, offlineCookie(shopUrl))));
   page.get('/script.js', (c) => c.body(script, 200, { 'content-type': 'text/javascript' }));
-  page.get('/cards', async (c) => c.json((await Promise.all(cards.map((card) => draw(card, context)))).map(String)));
+  page.get('/cards', async (c) =>
+    c.json((await Promise.all(cards.map((card) => draw(card, context)))).map(String)),
+  );
   page.post('/actions/:name', async (c) => {
     const action = actions.get(c.req.param('name'));
     if (!action) return c.notFound();

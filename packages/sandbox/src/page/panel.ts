@@ -31,11 +31,18 @@ export interface Panel {
 }
 
 /** A button that runs the action of that name with `values`, and with whatever `inputs` ask for. */
-export function button(action: string, label: string, values: Record<string, string | number> = {}, inputs?: Html): Html {
+export function button(
+  action: string,
+  label: string,
+  values: Record<string, string | number> = {},
+  inputs?: Html,
+): Html {
   const hidden = Object.entries(values).map(
     ([name, value]) => html`<input type="hidden" name="${name}" value="${value}" />`,
   );
-  return html`<form method="post" action="/sandbox/actions/${action}">${hidden}${inputs}<button>${label}</button></form>`;
+  return html`<form method="post" action="/sandbox/actions/${action}">
+    ${hidden}${inputs}<button>${label}</button>
+  </form>`;
 }
 
 /** Opens a screen in the phone beside the cards. */
@@ -50,5 +57,7 @@ export function copyable(text: string): Html {
 
 export function rows(items: (string | Html)[], whenEmpty: string): Html {
   if (items.length === 0) return html`<p class="muted">${whenEmpty}</p>`;
-  return html`<ul class="rows">${items.map((item) => html`<li>${item}</li>`)}</ul>`;
+  return html`<ul class="rows">
+    ${items.map((item) => html`<li>${item}</li>`)}
+  </ul>`;
 }

@@ -28,7 +28,12 @@ const health: Route = {
 };
 
 const metrics = signedRoute(
-  { method: 'GET', path: '/metrics', summary: 'Metrics in the Prometheus text format', problems: ['bad_signature'] },
+  {
+    method: 'GET',
+    path: '/metrics',
+    summary: 'Metrics in the Prometheus text format',
+    problems: ['bad_signature'],
+  },
   async (context, shop) => {
     await requireSecret(context, shop.settings.METRICS_TOKEN);
     const headers = { 'content-type': shop.metrics.contentType, 'cache-control': 'no-store' };
@@ -41,7 +46,10 @@ const forgetRateWindows: Job = {
   priority: 'upkeep',
   everySeconds: 600,
   async step({ db }) {
-    await db.deleteFrom('rateWindows').where('endsAt', '<', sql<Date>`now()`).execute();
+    await db
+      .deleteFrom('rateWindows')
+      .where('endsAt', '<', sql<Date>`now()`)
+      .execute();
     return 'done';
   },
 };
