@@ -7,7 +7,7 @@ import mobile from './apps/mobile/eslint.rules.mjs';
 const untyped = [
   '**/*.test.*',
   '**/*.{js,mjs,cjs}',
-  '*.config.ts',
+  '**/*.config.ts',
   '{e2e,tests}/**',
   '{apps,packages}/*/test/**',
 ];

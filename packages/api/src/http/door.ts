@@ -1,6 +1,6 @@
 import { VendorError } from '@bookstore/vendors/vendor';
 import { compare, validate } from 'compare-versions';
-import type { Context } from 'hono';
+import type { Context, Env } from 'hono';
 import { bodyLimit } from 'hono/body-limit';
 
 import { isOutage } from '../database/outage';
@@ -32,7 +32,7 @@ const countStream = bodyLimit({ maxSize: MAX_BODY_BYTES, onError: refuseAsTooLar
 /** A declared length is judged without opening the body, which is quicker and leaves the connection usable. */
 async function limitBody(context: Context): Promise<void> {
   const length = context.req.header('content-length');
-  if (length === undefined) await countStream(context, () => Promise.resolve());
+  if (length === undefined) await countStream(context as Context<Env, string>, () => Promise.resolve());
   else if (Number(length) > MAX_BODY_BYTES) refuseAsTooLarge();
 }
 

@@ -1,5 +1,5 @@
 import type { Endpoint, InputOf } from '@bookstore/domain/api/endpoint';
-import type { HonoRequest } from 'hono';
+import type { Context } from 'hono';
 import type { z } from 'zod';
 
 import { Refusal } from './refusal';
@@ -18,7 +18,7 @@ export function validated<Value>(part: string, schema: z.ZodType<Value>, value: 
   });
 }
 
-export async function jsonBody(request: HonoRequest): Promise<unknown> {
+export async function jsonBody(request: Context['req']): Promise<unknown> {
   const body = await request.text();
   try {
     return JSON.parse(body);
@@ -27,7 +27,10 @@ export async function jsonBody(request: HonoRequest): Promise<unknown> {
   }
 }
 
-export async function readInput<E extends Endpoint>(endpoint: E, request: HonoRequest): Promise<InputOf<E>> {
+export async function readInput<E extends Endpoint>(
+  endpoint: E,
+  request: Context['req'],
+): Promise<InputOf<E>> {
   return {
     params: endpoint.params && validated('params', endpoint.params, request.param()),
     query: endpoint.query && validated('query', endpoint.query, request.query()),

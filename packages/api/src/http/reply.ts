@@ -1,12 +1,12 @@
 import { createHash } from 'node:crypto';
 
-import type { HonoRequest } from 'hono';
+import type { Context } from 'hono';
 
 const JSON_TYPE = 'application/json';
 /** A CDN may answer for a few seconds; phones and browsers ask each time, with the ETag. */
 const SHARED_CACHE = 'public, max-age=0, s-maxage=5';
 
-export function publicReply(value: unknown, request: HonoRequest): Response {
+export function publicReply(value: unknown, request: Context['req']): Response {
   const body = JSON.stringify(value);
   // Hono's etag middleware re-reads the body as a stream, which costs more than most of our queries.
   const etag = `"${createHash('sha1').update(body).digest('base64url')}"`;
