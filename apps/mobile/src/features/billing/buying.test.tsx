@@ -19,6 +19,11 @@ import { Platform } from 'react-native';
 import { checkConnection } from '@/api/connection';
 import { open } from '@/navigation/navigate';
 
+// A killed app's requests must stay dead, and not wake up at their deadline.
+jest.mock('@/api/deadline', () => ({
+  withDeadline: (work: (signal: AbortSignal) => unknown) => work(new AbortController().signal),
+}));
+
 const TIER = 'ebook_0599';
 const [kevade, suvi] = [anEbook(1, 'Kevade'), anEbook(2, 'Suvi')];
 const KEVADE = `/books/${kevade.id}`;

@@ -1,5 +1,6 @@
 import { sendReceipt } from '@bookstore/domain/api/billing';
 import { getLibrary } from '@bookstore/domain/api/library';
+import { listPurchases } from '@bookstore/domain/api/wishlist';
 
 import { api } from '@/api/client';
 import { hasCode } from '@/api/error';
@@ -49,6 +50,7 @@ async function verifyAndFinish(purchase: StoreReceipt): Promise<Delivery> {
   // This fails when the server has consumed the purchase first. Otherwise the store offers it again.
   await purchase.finish().catch(() => undefined);
   if (delivery === 'granted') {
+    void invalidate(listPurchases);
     await invalidate(getLibrary);
     toast(currentI18n().t('billing.granted'));
   }

@@ -1,8 +1,6 @@
 import { InvalidReceipt } from '@bookstore/vendors/store-purchase';
-import type { Context } from 'hono';
 import { z } from 'zod';
 
-import { jsonBody } from '../../http/input';
 import { Refusal } from '../../http/refusal';
 import { privateReply } from '../../http/reply';
 import { signedRoute } from '../../http/route';
@@ -19,8 +17,9 @@ export const notificationRoute = signedRoute(
     body,
     problems: ['bad_signature'],
   },
-  async (context: Context, { db, vendors }) => {
-    const signedPayload = body.safeParse(await jsonBody(context.req)).data?.signedPayload ?? '';
+  async (context, { db, vendors }) => {
+    const sent = await context.req.json<unknown>().catch(() => null);
+    const signedPayload = body.safeParse(sent).data?.signedPayload ?? '';
     const purchase = await vendors.appStore.verifyNotification(signedPayload).catch((cause: unknown) => {
       throw cause instanceof InvalidReceipt ? new Refusal('bad_signature') : cause;
     });
