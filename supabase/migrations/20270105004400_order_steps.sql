@@ -152,17 +152,19 @@ return subject.withdrawn_at is null
 
 grant execute on function shop.last_day_to_withdraw, shop.can_withdraw to authenticated;
 
+create function shop.lock_own_order(order_id uuid) returns shop.orders
+language sql
+return shop.lock_order((select id from shop.orders where id = order_id and customer_id = auth.uid()));
+
 -- The customer's own two steps. Each may be repeated, and returns a refusal's code or null.
 create function shop.cancel_order(order_id uuid) returns text
 language plpgsql security definer set search_path = '' as $$
 declare
-  own shop.orders;
+  own constant shop.orders := shop.lock_own_order(order_id);
 begin
-  if not exists (select from shop.orders where id = order_id and customer_id = auth.uid()) then
+  if own.id is null then
     return 'not_found';
-  end if;
-  own := shop.lock_order(order_id);
-  if own.shipped_at is not null then
+  elsif own.shipped_at is not null then
     return 'too_late';
   end if;
   update shop.orders set status = 'cancelled' where id = own.id and status in ('created', 'failed', 'paid');
@@ -173,13 +175,11 @@ $$;
 create function shop.withdraw_from_order(order_id uuid) returns text
 language plpgsql security definer set search_path = '' as $$
 declare
-  own shop.orders;
+  own constant shop.orders := shop.lock_own_order(order_id);
 begin
-  if not exists (select from shop.orders where id = order_id and customer_id = auth.uid()) then
+  if own.id is null then
     return 'not_found';
-  end if;
-  own := shop.lock_order(order_id);
-  if shop.can_withdraw(own) then
+  elsif shop.can_withdraw(own) then
     update shop.orders set withdrawn_at = now() where id = own.id;
     insert into shop.order_events (order_id, kind, is_announced) values (own.id, 'withdrawn', true);
   elsif own.withdrawn_at is null then

@@ -53,7 +53,7 @@ export async function startPayment(purchase: Purchase): Promise<void> {
   continuePayment(order);
 }
 
-export function isAwaitingPayment(order: Order): boolean {
+function isAwaitingPayment(order: Order): boolean {
   return order.status === 'created' || order.status === 'failed';
 }
 
