@@ -8,7 +8,7 @@ export interface Palette {
 
 const FOREST = { ground: '#2F4A3C', ink: '#F4EBD7', motif: '#A9BF98', backdrop: '#DCE3D9' };
 
-export const palettes: Palette[] = [
+const palettes: Palette[] = [
   FOREST,
   { ground: '#DBA440', ink: '#241C12', motif: '#F6E7C1', backdrop: '#F1E4C6' },
   { ground: '#302A27', ink: '#F4EBD7', motif: '#C8553D', backdrop: '#E4DCD2' },
