@@ -168,16 +168,28 @@ describe('offers', () => {
   test('a planned offer alerts when it begins, also for a heart made in between', async () => {
     const [book, calledOff] = [await shop.addBook({ priceCents: 2000 }), await shop.addBook()];
     const wisher = await addWisher(shop, [calledOff]);
-    const offerId = await addOffer([book, calledOff], 50, '3 seconds');
+    const offerId = await addOffer([book, calledOff], 50, '1 day');
     await wisher.call(addWish, { params: { bookId: book.id } });
     await shop.sql('delete from shop.offer_books where offer_id = $1 and book_id = $2', [
       offerId,
       calledOff.id,
     ]);
 
-    await expect
-      .poll(() => shop.runJobs().then(wisher.inbox), { timeout: 15_000, interval: 300 })
-      .toEqual(['discount 1000']);
+    await shop.runJobs();
+    expect(await wisher.inbox()).toEqual([]);
+
+    // A day passes for these two books.
+    const ids = [[book.id, calledOff.id]];
+    await shop.sql(
+      `update shop.price_periods set starts_at = starts_at - interval '1 day', ends_at = ends_at - interval '1 day' where book_id = any ($1)`,
+      ids,
+    );
+    await shop.sql(
+      `update shop.alert_events set due_at = due_at - interval '1 day' where subject_id = any ($1)`,
+      ids,
+    );
+    await shop.runJobs();
+    expect(await wisher.inbox()).toEqual(['discount 1000']);
   });
 });
 
