@@ -2,6 +2,7 @@ import type { BookDetails } from '@bookstore/domain/api/catalogue';
 import type { ReactNode } from 'react';
 
 import { useI18n } from '@/i18n/use-i18n';
+import { space } from '@/theme/tokens';
 import { Column, Row } from '@/ui/layout';
 import { ProgressBar } from '@/ui/ProgressBar';
 import { Stars } from '@/ui/Stars';
@@ -35,7 +36,7 @@ export function RatingSummary({
           const label = `${t('common.stars', { count: stars })}: ${t('reviews.count', { count })}`;
           return (
             <Row key={stars} gap="sm">
-              <Text preset="caption" color="muted" aria-hidden style={{ fontVariant: ['tabular-nums'] }}>
+              <Text preset="caption" color="muted" aria-hidden align="center" style={{ minWidth: space.md }}>
                 {stars}
               </Text>
               <Column grow>
