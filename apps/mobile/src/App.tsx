@@ -26,7 +26,7 @@ void SplashScreen.preventAutoHideAsync();
 function Shop(): ReactNode {
   // The first screen is drawn before the work behind it starts.
   const [isDrawn, setDrawn] = useState(false);
-useEffect(() => startTransition(() => setDrawn(true)), []);
+  useEffect(() => startTransition(() => setDrawn(true)), []);
   useEffect(watchConnection, []);
   return (
     <>

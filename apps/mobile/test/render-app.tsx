@@ -24,8 +24,8 @@ export async function renderApp({ path = '/', signedIn = false, locale }: Option
 
   render(<App />);
   await waitFor(() => expect(navigationRef.isReady()).toBe(true));
-await waitFor(() => screen.UNSAFE_getByType(Backgrounds));
-await act(async () => {});
+  await waitFor(() => screen.UNSAFE_getByType(Backgrounds));
+  await act(async () => {});
   return screen;
 }
 

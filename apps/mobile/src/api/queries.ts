@@ -1,7 +1,8 @@
 import type { Endpoint, ReplyOf, RequestOf } from '@bookstore/domain/api/endpoint';
 import type { Page } from '@bookstore/domain/api/fields';
 import { NavigationContext } from '@react-navigation/native';
-import { hashKey,
+import {
+  hashKey,
   useInfiniteQuery,
   useQuery,
   type DataTag,
@@ -106,7 +107,7 @@ export function useApiQuery<E extends Readable, Data = ReplyOf<E>>(
   const mayAsk = useMayAsk(endpoint);
   const queryKey = keyOf(endpoint, input);
   useRefetchOnReturn(queryKey, options.refetchOnWindowFocus !== false);
-return useQuery<ReplyOf<E>, Error, Data>({
+  return useQuery<ReplyOf<E>, Error, Data>({
     ...options,
     ...(persist && persistence<ReplyOf<E>>(endpoint, queryKey, () => endpoint.reply)),
     queryKey,

@@ -17,9 +17,15 @@ import { secureStore } from './secure-store';
 jest.mock('expo-font');
 
 test('the build’s settings place the API and the shared links, and a missing one stops the start', async () => {
-  Object.assign(process.env, { EXPO_PUBLIC_API_URL: 'https://api.shop.example/v1/', EXPO_PUBLIC_WEB_URL: 'https://shop.example' });
+  Object.assign(process.env, {
+    EXPO_PUBLIC_API_URL: 'https://api.shop.example/v1/',
+    EXPO_PUBLIC_WEB_URL: 'https://shop.example',
+  });
   await loadConfig();
-  expect([apiUrl('/home'), webLink('/sale')]).toEqual(['https://api.shop.example/v1/home', 'https://shop.example/sale']);
+  expect([apiUrl('/home'), webLink('/sale')]).toEqual([
+    'https://api.shop.example/v1/home',
+    'https://shop.example/sale',
+  ]);
 
   for (const name of ['API_URL', 'WEB_URL', 'PUBLISHABLE_KEY']) delete process.env[`EXPO_PUBLIC_${name}`];
   await expect(loadConfig()).rejects.toThrow('publishableKey');
@@ -39,7 +45,11 @@ test('only the confirming button answers yes', async () => {
 test('every font that text names is loaded', async () => {
   await loadFonts();
   const loaded = Object.keys(jest.mocked(Font.loadAsync).mock.lastCall![0]);
-  expect(loaded.sort()).toEqual(Object.values(fonts).map(({ fontFamily }) => fontFamily).sort());
+  expect(loaded.sort()).toEqual(
+    Object.values(fonts)
+      .map(({ fontFamily }) => fontFamily)
+      .sort(),
+  );
 });
 
 test('the session never moves to another phone in a backup', async () => {

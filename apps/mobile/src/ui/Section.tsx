@@ -20,16 +20,19 @@ interface Props {
 export function Section({ title, overline, onPress, action, children }: Props): ReactNode {
   const head = (
     <Column gap="xs">
-        {!!overline && (
-          <Text preset="overline" color="accent">
-            {overline}
-          </Text>
-        )}
-        <Row gap="sm">
-<Text preset="heading" heading={2} style={{ flex: 1 }}>{title}</Text>
-      {action}
-      {onPress && <Icon icon={ChevronRight} color="muted" />}
-    </Row></Column>
+      {!!overline && (
+        <Text preset="overline" color="accent">
+          {overline}
+        </Text>
+      )}
+      <Row gap="sm">
+        <Text preset="heading" heading={2} style={{ flex: 1 }}>
+          {title}
+        </Text>
+        {action}
+        {onPress && <Icon icon={ChevronRight} color="muted" />}
+      </Row>
+    </Column>
   );
 
   return (

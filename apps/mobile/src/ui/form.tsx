@@ -40,7 +40,7 @@ export function FormField<Input extends FieldValues, Output>({
     <TextField
       {...props}
       ref={field.ref}
-      value={(field.value as string | null | undefined) ?? ''}
+      value={field.value ?? ''}
       onChangeText={field.onChange}
       onBlur={field.onBlur}
       error={error && (error.type === 'server' ? error.message : invalid)}

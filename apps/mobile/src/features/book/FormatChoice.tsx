@@ -38,7 +38,8 @@ export function FormatChoice({ book, details, isLoading }: Props): ReactNode {
         {formats.map((format) => {
           const isChosen = format === book.format;
           const edition = isChosen ? book : other;
-          if (!edition) return isLoading && <View key={format} style={[styles.card, styles[format], styles.pending]} />;
+          if (!edition)
+            return isLoading && <View key={format} style={[styles.card, styles[format], styles.pending]} />;
           return (
             <Touchable
               key={format}
@@ -77,7 +78,8 @@ export function FormatChoice({ book, details, isLoading }: Props): ReactNode {
 
 const useStyles = makeStyles(({ colors }) => ({
   card: {
-    minWidth: 128, flexBasis: 0,
+    minWidth: 128,
+    flexBasis: 0,
     gap: space.xxs,
     padding: space.md,
     borderRadius: radius.md,
@@ -85,6 +87,8 @@ const useStyles = makeStyles(({ colors }) => ({
     borderColor: colors.line,
     backgroundColor: colors.surface,
   },
-  print: { flexGrow: 3 }, ebook: { flexGrow: 2 }, chosen: { borderColor: colors.accent },
+  print: { flexGrow: 3 },
+  ebook: { flexGrow: 2 },
+  chosen: { borderColor: colors.accent },
   pending: { borderColor: colors.sunken, backgroundColor: colors.sunken },
 }));

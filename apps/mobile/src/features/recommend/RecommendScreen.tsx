@@ -56,7 +56,7 @@ export function RecommendScreen(): ReactNode {
     ageBand,
   };
   // A heart given from this list must not reshuffle it under the reader.
-const query = useApiQuery(recommend, { query: wishes }, { refetchOnWindowFocus: false });
+  const query = useApiQuery(recommend, { query: wishes }, { refetchOnWindowFocus: false });
   const items = query.data?.items ?? [];
 
   const close = (): void => setSheet(undefined);

@@ -18,7 +18,11 @@ import { shakeEnabled, showNewDeals, useShakeSeed } from './shake';
 export function ShakeScreen(): ReactNode {
   const { t } = useI18n();
   const seed = useShakeSeed();
-  const query = useApiQuery(shakeDeals, { query: { ...useLanguagesQuery(), seed } }, { refetchOnWindowFocus: false });
+  const query = useApiQuery(
+    shakeDeals,
+    { query: { ...useLanguagesQuery(), seed } },
+    { refetchOnWindowFocus: false },
+  );
   const hint = useStored(shakeEnabled) && (
     <Text preset="caption" color="muted">
       {t('shake.hint')}
