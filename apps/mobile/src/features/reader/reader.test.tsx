@@ -135,7 +135,11 @@ test('a guest’s place in a sample carries on in the account and the bought boo
   await signInEarlier();
   await relaunch(path);
   expect(await startPage()).toMatchObject({ cfi: cfiAt(50) });
-  await waitFor(() => expect(calls[0]?.body.positions).toMatchObject([{ cfi: cfiAt(50), progress: 0.05 }]));
+  await waitFor(() =>
+    expect(calls.flatMap(({ body }) => body.positions).slice(0, 1)).toMatchObject([
+      { cfi: cfiAt(50), progress: 0.05 },
+    ]),
+  );
 });
 
 test('the slider previews while it is dragged, and jumps when it is let go', async () => {

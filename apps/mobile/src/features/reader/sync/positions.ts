@@ -59,8 +59,8 @@ export function stampPosition(bookId: string, cfi: string, progress: number): vo
  * that jump is offered instead. `left` is this device's page, when the book opens before it.
  */
 export function placeToOpen(bookId: string): { at: Position | undefined; left?: Position } {
-  const rows = positions()
-    .get()
+  // A link can open a book before the guest's positions have moved into the account.
+  const rows = [...accountPositions.get(), ...guestPositions.get()]
     .filter((row) => row.bookId === bookId)
     .sort(latestFirst);
   const [latest, own] = [rows[0], rows.find(isOwn)];
