@@ -65,6 +65,7 @@ export function routeRules(has: Belongings): Record<string, Rule> {
     'POST /webhooks/adyen': ['signed', { body: { live: 'false', notificationItems: [] } }],
     'POST /webhooks/app-store': ['signed', { body: { signedPayload: 'a.b.c' } }],
     'GET /metrics': ['signed'],
+    ...(process.env.API_HOST === 'edge' && { 'POST /jobs/run': ['signed'], 'POST /jobs/turn': ['signed'] }),
 
     'GET /account': ['own'],
     'GET /account/data': ['own'],
