@@ -52,6 +52,24 @@ begin
 end
 $$;
 
+-- The most that may be struck out beside an offer's price. Its reduction began when the price last came
+-- down to this level, so it resumes after a deeper one. A book that never cost more has nothing to strike out.
+create function shop.offer_ceiling_cents(book uuid, charged integer, plain integer) returns integer
+language plpgsql stable set search_path = '' as $$
+declare
+  began constant timestamptz := (
+    select max(ends_at) from shop.price_periods
+    where book_id = book and (price_cents > charged or plain_cents > plain)
+  );
+begin
+  return least(
+    coalesce(shop.lowest_cents_before(book, began), 0),
+    -- A plain price that was raised since must not bring back a dearer past.
+    (select min(plain_cents) from shop.price_periods where book_id = book and starts_at >= began and plain_cents < plain)
+  );
+end
+$$;
+
 -- Writes each book's next period, the one that starts where its last one ends.
 create function shop.append_price_periods(book_ids uuid[]) returns void
 language plpgsql set search_path = '' set jit = off as $$
@@ -106,17 +124,8 @@ begin
   cross join lateral (
     select shop.sellable_cents(
       case
-        -- An offer's reduction began when the price last came down to this level, so it resumes after a
-        -- deeper one. A book that never cost more has no such moment, and nothing to strike out.
         when charged.cents < plain.cents then least(
-          greatest(book.old_price_cents, book.price_cents),
-          coalesce(
-            shop.lowest_cents_before(book.id, (
-              select max(ends_at) from shop.price_periods
-              where book_id = book.id and (price_cents > charged.cents or plain_cents > plain.cents)
-            )),
-            0
-          )
+          greatest(book.old_price_cents, book.price_cents), shop.offer_ceiling_cents(book.id, charged.cents, plain.cents)
         )
         when plain.is_marked_down then least(book.old_price_cents, reduction.ceiling_cents)
       end,
@@ -124,34 +133,6 @@ begin
     )
     offset 0
   ) struck (cents);
-end
-$$;
-
--- Ends the books' current periods now and writes what follows, future offers included.
-create function shop.reprice(book_ids uuid[]) returns void
-language plpgsql set search_path = '' set jit = off as $$
-declare
-  moment timestamptz;
-begin
-  if cardinality(book_ids) = 0 then
-    return;
-  end if;
-
-  -- Read the clock under the lock: a transaction's start can be earlier than a period already written.
-  perform shop.lock_catalogue();
-  moment := clock_timestamp();
-
-  delete from shop.price_periods where book_id = any (book_ids) and not is_over and starts_at >= moment;
-  update shop.price_periods set ends_at = moment
-  where book_id = any (book_ids) and not is_over and ends_at > moment;
-
-  while cardinality(book_ids) > 0 loop
-    perform shop.append_price_periods(book_ids);
-    book_ids := array(
-      select book_id from shop.price_periods where book_id = any (book_ids) and not is_over
-      group by book_id having max(ends_at) < 'infinity'
-    );
-  end loop;
 end
 $$;
 

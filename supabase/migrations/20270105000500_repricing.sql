@@ -1,3 +1,35 @@
+-- Ends the books' current periods now and writes what follows, future offers included.
+create function shop.reprice(book_ids uuid[]) returns void
+language plpgsql set search_path = '' set jit = off as $$
+declare
+  moment timestamptz;
+begin
+  if cardinality(book_ids) = 0 then
+    return;
+  end if;
+
+  -- Read the clock under the lock: a transaction's start can be earlier than a period already written.
+  perform shop.lock_catalogue();
+  -- One moment for the whole transaction. No customer saw its steps, so they must not count as prices charged.
+  moment := coalesce(
+    nullif(current_setting('shop.repriced_at', true), ''),
+    set_config('shop.repriced_at', to_json(clock_timestamp()) #>> '{}', true)
+  );
+
+  delete from shop.price_periods where book_id = any (book_ids) and not is_over and starts_at >= moment;
+  update shop.price_periods set ends_at = moment
+  where book_id = any (book_ids) and not is_over and ends_at > moment;
+
+  while cardinality(book_ids) > 0 loop
+    perform shop.append_price_periods(book_ids);
+    book_ids := array(
+      select book_id from shop.price_periods where book_id = any (book_ids) and not is_over
+      group by book_id having max(ends_at) < 'infinity'
+    );
+  end loop;
+end
+$$;
+
 -- Whoever edits a book, an offer or a tier, the price periods follow.
 create function shop.reprice_edited_books() returns trigger
 language plpgsql security definer set search_path = '' as $$
@@ -46,6 +78,8 @@ begin
     perform shop.reprice(array(select distinct book_id from added));
   elsif tg_op = 'DELETE' then
     perform shop.reprice(array(select distinct book_id from removed));
+  elsif tg_op = 'TRUNCATE' then
+    perform shop.reprice(array(select distinct book_id from shop.price_periods where not is_over and offer_id is not null));
   else
     perform shop.reprice(array(select book_id from added union select book_id from removed));
   end if;
@@ -61,6 +95,9 @@ referencing old table as removed for each statement execute function shop.repric
 
 create trigger reprice_moved after update on shop.offer_books
 referencing old table as removed new table as added for each statement execute function shop.reprice_offer_books();
+
+create trigger reprice_emptied after truncate on shop.offer_books
+for each statement execute function shop.reprice_offer_books();
 
 -- At commit, so that a table being replaced is never seen half done. Later rows' calls find nothing to do.
 create function shop.reprice_ebooks_once() returns trigger

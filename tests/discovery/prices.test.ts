@@ -2,6 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import { afterAll, describe, expect, test } from 'vitest';
 
+import { nextIsbn } from '../support/books';
 import { startTestShop } from '../support/test-shop';
 import { priceDesk } from './prices';
 
@@ -111,6 +112,17 @@ describe('an offer', () => {
     expect(await shown(book)).toEqual([1500, 2000, 25]);
   });
 
+  test('gains nothing from a price raised under it, however dear the book was long ago', async () => {
+    const [cheapSince, dearBefore] = [await bookAt(4000), await bookAt(2000)];
+    await setPrice(cheapSince, 1000);
+    await passDays(365);
+    await addOffer([cheapSince, dearBefore], 50);
+    await setPrice(cheapSince, 3000);
+    await setPrice(dearBefore, 3000);
+    expect(await shown(cheapSince)).toEqual([1500, null, null]);
+    expect(await shown(dearBefore)).toEqual([1500, 2000, 25]);
+  });
+
   test('starts and ends by the clock, with no job', async () => {
     const book = await bookAt(1000);
     const offer = await addOffer([book], 50, 1, 2);
@@ -124,10 +136,13 @@ describe('an offer', () => {
   });
 });
 
+const addTiers = () =>
+  shop.sql(`insert into shop.price_tiers values (299, 'a'), (599, 'b'), (999, 'c') on conflict do nothing`);
+
 test('an e-book goes to the dearest tier not above its price, or to the cheapest', async () => {
   const ebook = (cents, oldPriceCents?) => bookAt(cents, { format: 'ebook', oldPriceCents });
   const [between, cheap, sameTier] = [await ebook(750, 1200), await ebook(100), await ebook(600, 900)];
-  await shop.sql(`insert into shop.price_tiers values (299, 'a'), (599, 'b'), (999, 'c')`);
+  await addTiers();
   expect(await shown(between)).toEqual([599, null, null]);
   expect(await shown(cheap)).toEqual([299, null, null]);
   expect(await shown(sameTier)).toEqual([599, null, null]);
@@ -138,6 +153,16 @@ test('an e-book goes to the dearest tier not above its price, or to the cheapest
   expect(await shown(offered)).toEqual([599, 999, 40]);
 });
 
+test('a book under an offer follows the tiers only while it is an e-book', async () => {
+  await addTiers();
+  const book = await bookAt(1200);
+  await addOffer([book], 40);
+  await shop.sql(`update shop.books set format = 'ebook' where id = $1`, [book]);
+  expect(await shown(book)).toEqual([599, null, null]);
+  await shop.sql(`update shop.books set format = 'print' where id = $1`, [book]);
+  expect((await shown(book))[0]).toBe(720);
+});
+
 test('an edit that began before another and ends after it leaves no gap in the history', async () => {
   const book = await bookAt(2000);
   await shop.db.transaction().execute(async (slow) => {
@@ -146,4 +171,61 @@ test('an edit that began before another and ends after it leaves no gap in the h
     await slow.updateTable('books').set({ priceCents: 1000 }).where('id', '=', book).execute();
   });
   expect(await shown(book)).toEqual([1000, 1500, 33]);
+});
+
+describe('a back office', () => {
+  test('that rewrites an offer’s books in one transaction keeps their reduction', async () => {
+    const [kept, dropped] = [await bookAt(2000), await bookAt(2000)];
+    const offer = await addOffer([kept, dropped], 25);
+    await shop.sql(`
+      delete from shop.offer_books where offer_id = '${offer}';
+      insert into shop.offer_books values ('${offer}', '${kept}');
+    `);
+    expect([await shown(kept), await shown(dropped)]).toEqual([
+      [1500, 2000, 25],
+      [2000, null, null],
+    ]);
+  });
+
+  test('that corrects a price before it commits never charged the wrong one', async () => {
+    const book = await bookAt(2000);
+    await shop.sql(`
+      update shop.books set price_cents = 150 where id = '${book}';
+      update shop.books set price_cents = 1500, old_price_cents = 2000 where id = '${book}';
+    `);
+    expect(await shown(book)).toEqual([1500, 2000, 25]);
+  });
+
+  test('may add and change books in one upsert', async () => {
+    const [cut, same] = [await shop.addBook({ priceCents: 2000 }), await shop.addBook({ priceCents: 900 })];
+    const rows = await shop.sql<{ id: string }>(
+      `insert into shop.books (isbn, title, price_cents, old_price_cents)
+       values ($1, 'Cut', 1000, 2500), ($2, 'Same', 900, null), ($3, 'New', 1000, 2500)
+       on conflict (isbn) do update set price_cents = excluded.price_cents, old_price_cents = excluded.old_price_cents
+       returning id`,
+      [cut.isbn, same.isbn, nextIsbn()],
+    );
+    expect(await Promise.all(rows.map(({ id }) => shown(id)))).toEqual([
+      [1000, 2000, 50],
+      [900, null, null],
+      [1000, 2500, 60],
+    ]);
+  });
+
+  test('that edits prices and offers from several connections at once gets all of them', async () => {
+    const books = await Promise.all([1, 2, 3, 4].map(() => bookAt(2000)));
+    await Promise.all([
+      ...books.map((book) => setPrice(book, 3000)),
+      addOffer(books, 50),
+      addOffer(books.toReversed(), 10, 1, 2),
+    ]);
+    for (const book of books) expect(await shown(book)).toEqual([1500, 2000, 25]);
+  });
+
+  test('that truncates the offers ends them', async () => {
+    const book = await bookAt(2000);
+    await addOffer([book], 50);
+    await shop.sql('truncate shop.offer_books');
+    expect(await shown(book)).toEqual([2000, null, null]);
+  });
 });
