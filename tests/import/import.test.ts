@@ -290,6 +290,19 @@ describe('the command', () => {
     expect(await fingerprint()).toEqual(written);
   });
 
+  it('exports stores’ stock as a file that puts it back', async () => {
+    const { isbn } = await shop.addBook();
+    await load(['isbn,store,stock', `${isbn},tartu,2`, `${isbn},narva,1`]);
+    const { stdout } = await shop.bookstore('export', '--stores', '--excel');
+    await load(['isbn,store,stock', `${isbn},tartu,9`]);
+
+    expect((await load([stdout])).counts).toMatchObject({ changed: 1, invalid: 0 });
+    expect(await shelves(isbn)).toEqual([
+      { code: 'narva', qty: 1 },
+      { code: 'tartu', qty: 2 },
+    ]);
+  });
+
   it('fails with the bad rows, then imports, edits, lists and undoes', async () => {
     const { isbn } = await shop.addBook({ oldPriceCents: 1500 });
     const path = file('ISBN;Laoseis', `${isbn};4`, '9,78995E+12;1');

@@ -2,6 +2,8 @@ import { createReadStream } from 'node:fs';
 import { stat } from 'node:fs/promises';
 import { buffer } from 'node:stream/consumers';
 
+import { getEncoding } from 'encoding-sniffer/sniffer';
+
 import { FeedError } from './problems';
 
 export interface ReadOptions {
@@ -19,7 +21,8 @@ export interface Source extends ReadOptions {
   encoding: string;
 }
 
-const BYTE_ORDER_MARKS = { efbbbf: 'utf-8', fffe: 'utf-16le', feff: 'utf-16be' };
+/** Room for an XML declaration. Further in, HTML inside a cell could name an encoding that is not the file's. */
+const DECLARATION_BYTES = 80;
 const ZIP = '504b0304';
 const OLD_OFFICE = 'd0cf11e0';
 
@@ -43,17 +46,18 @@ export async function openSource(path: string, options: ReadOptions = {}): Promi
     throw new FeedError('This is an old .xls file, or one with a password. Save it as .xlsx or CSV UTF-8.');
   }
 
-  const marked = Object.entries(BYTE_ORDER_MARKS).find(([mark]) => magic.startsWith(mark))?.[1];
-  const start = decoderFor(marked ?? options.encoding ?? 'utf-8', false).decode(head, { stream: true });
-  // A declaration that reads without a UTF-16 mark is wrong to say UTF-16, as some exporters do.
-  const declared = /^\s*<\?xml[^>]*encoding=["'](?!utf-16)([\w-]+)/i.exec(start)?.[1];
+  const encoding = getEncoding(head, {
+    userEncoding: options.encoding && decoderFor(options.encoding, false).encoding,
+    defaultEncoding: 'utf-8',
+    maxBytes: DECLARATION_BYTES,
+  });
+  const start = decoderFor(encoding, false).decode(head, { stream: true });
   const kind = magic === ZIP ? 'xlsx' : start.trimStart().startsWith('<') ? 'xml' : 'text';
   if (kind !== 'xlsx' && start.includes('\0')) {
     throw new FeedError(
       'This is not a CSV, xlsx or ONIX file. If it is UTF-16 text with no byte-order mark, add --encoding utf-16le.',
     );
   }
-  const encoding = marked ?? options.encoding ?? declared ?? 'utf-8';
   return { ...options, path, size: stats.size, kind, encoding };
 }
 

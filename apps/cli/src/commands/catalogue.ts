@@ -13,7 +13,8 @@ import { addImportCommands } from './import';
 const EXPORT_HELP = `
 Examples:
   bookstore export > catalogue.csv
-  bookstore export --excel > catalogue.csv`;
+  bookstore export --excel > catalogue.csv
+  bookstore export --stores > shelves.csv`;
 
 const SET_HELP = `
 Examples:
@@ -27,13 +28,13 @@ function addExportCommand(program: Command): void {
     .addOption(
       new Option('--excel', 'for Excel in Estonian or Russian: semicolons, decimal commas').conflicts('json'),
     )
+    .option('--stores', 'write each store’s stock instead: isbn, store, stock')
     .addHelpText('after', EXPORT_HELP)
     .action(async (options) => {
-      const { exportCatalogue } = await import('@bookstore/staff/catalogue/export');
+      const { exportCatalogue, exportStoreStock } = await import('@bookstore/staff/catalogue/export');
       const form = options.json ? 'json' : options.excel ? 'excel' : 'standard';
-      await withShop(options, ({ db }) =>
-        pipeline(exportCatalogue(db, form), process.stdout, { end: false }),
-      );
+      const write = options.stores ? exportStoreStock : exportCatalogue;
+      await withShop(options, ({ db }) => pipeline(write(db, form), process.stdout, { end: false }));
     });
 }
 

@@ -91,7 +91,7 @@ export function addImportCommands(program: Command): void {
     .option('--encoding <name>', 'the code page of a file that is not Unicode, such as windows-1257')
     .option(
       '--market <country>',
-      'take the euro prices that ONIX gives for this country (default: EE)',
+      'where ONIX has no euro price for Estonia, take this country’s, such as FI',
       parseCountry,
     )
     .addHelpText('after', HELP)

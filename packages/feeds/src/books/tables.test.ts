@@ -75,6 +75,13 @@ describe('a table as people save it', () => {
     ]);
   });
 
+  it('takes no encoding from a web page that was pasted into a cell', async () => {
+    const pasted = '<html><head><meta charset=windows-1251></head>Tõde';
+    expect(await recordsIn(`isbn;title;description\n9788072037179;Tõde;${pasted}\n`)).toMatchObject([
+      { fields: { title: 'Tõde' } },
+    ]);
+  });
+
   it('reads a workbook’s dates, times and percentages as they are shown', async () => {
     const cells = '<c s="1"><v>46392</v></c><c s="1"><v>0.4375</v></c><c s="3"><v>0.3</v></c>';
     const column = (name: string) => ({ headers: [name] as const, read: String });

@@ -1,6 +1,6 @@
 import { toDecimal } from '@bookstore/domain/money';
 
-import { toCsv } from '../table/write';
+import { toCsv, type Cell } from '../table/write';
 import { writeList } from '../values/text';
 import { bookFields, columnName } from './columns';
 import type { BookFields } from './record';
@@ -19,9 +19,23 @@ export function fieldText(field: keyof BookFields, value: FieldValue | undefined
   return typeof value === 'number' && field.endsWith('Cents') ? toDecimal(value) : String(value);
 }
 
-export function csvHeader(dialect: Dialect): string {
-  const names = [['isbn', ...bookFields.map(columnName)]];
-  return dialect === 'excel' ? `\ufeff${toCsv(names, ';')}` : toCsv(names);
+export interface StoreStock {
+  isbn: string;
+  store: string;
+  stock: number;
+}
+
+function tableText(rows: Cell[][], dialect: Dialect): string {
+  return toCsv(rows, dialect === 'excel' ? ';' : ',');
+}
+
+function headerText(names: string[], dialect: Dialect): string {
+  return (dialect === 'excel' ? '\ufeff' : '') + tableText([names], dialect);
+}
+
+/** A hyphen keeps Excel from rounding the ISBN. */
+function isbnText(isbn: string, dialect: Dialect): string {
+  return dialect === 'excel' ? `${isbn.slice(0, 3)}-${isbn.slice(3)}` : isbn;
 }
 
 function excelText(field: keyof BookFields, value: FieldValue | undefined): string {
@@ -31,12 +45,25 @@ function excelText(field: keyof BookFields, value: FieldValue | undefined): stri
   return field === 'ageBand' ? text.replace('-', '…') : text;
 }
 
+export function csvHeader(dialect: Dialect): string {
+  return headerText(['isbn', ...bookFields.map(columnName)], dialect);
+}
+
 export function csvRows(books: WrittenBook[], dialect: Dialect): string {
   const write = dialect === 'excel' ? excelText : fieldText;
   const rows = books.map((book) => [
-    // A hyphen keeps Excel from rounding the ISBN.
-    dialect === 'excel' ? `${book.isbn.slice(0, 3)}-${book.isbn.slice(3)}` : book.isbn,
-    ...bookFields.map((field) => write(field, book[field])),
+    isbnText(book.isbn, dialect),
+    // Most cells are empty, and null spares them the checks that text gets.
+    ...bookFields.map((field) => write(field, book[field]) || null),
   ]);
-  return toCsv(rows, dialect === 'excel' ? ';' : ',');
+  return tableText(rows, dialect);
+}
+
+export function stockHeader(dialect: Dialect): string {
+  return headerText(['isbn', 'store', 'stock'], dialect);
+}
+
+export function stockRows(counts: StoreStock[], dialect: Dialect): string {
+  const rows = counts.map(({ isbn, store, stock }) => [isbnText(isbn, dialect), store, stock]);
+  return tableText(rows, dialect);
 }

@@ -110,7 +110,7 @@ describe('the price', () => {
 
   it.each([
     [[price('9', { currency: 'GBP' })], 'no price in euros'],
-    [[price('9', { more: only('FI') })], 'other countries'],
+    [[price('9', { more: only('FR DE') })], 'other countries; add --market DE'],
     [[price('5', { type: '05' })], 'no retail price'],
     [[price('5'), price('6')], 'several different'],
     [[price('0.00')], 'zero'],
@@ -122,9 +122,13 @@ describe('the price', () => {
     });
   });
 
-  it('is another country’s when staff choose that market', async () => {
-    const xml = message(product(ISBN, '03', described('Kevade'), supplied(price('9', { more: only('FI') }))));
-    expect(await recordsIn(xml, { market: 'FI' })).toMatchObject([{ fields: { priceCents: 900 } }]);
+  it('is another country’s when staff name that market, unless Estonia has its own', async () => {
+    const [finnish, estonian] = [price('9', { more: only('FI') }), price('8', { more: only('EE') })];
+    const offered = (...prices: string[]) => product(ISBN, '03', described('Kevade'), supplied(...prices));
+    const xml = message(offered(finnish), offered(finnish, estonian), offered(estonian));
+    expect(await recordsIn(xml, { market: 'FI' })).toMatchObject(
+      [900, 800, 800].map((priceCents) => ({ fields: { priceCents } })),
+    );
   });
 });
 

@@ -7,7 +7,7 @@ import { OnixElement } from './tags';
 import { HOME_COUNTRY } from './territory';
 
 export interface OnixOptions {
-  /** The country whose euro prices are taken, when not Estonia's. */
+  /** The country whose euro price is taken for a product that has none for Estonia. */
   market?: string;
   /** Added to a price that is given without tax. */
   vatPercent: number;

@@ -1,8 +1,8 @@
 import { withCode, type OnixElement } from './tags';
-import { OUTSIDE, territoryFit } from './territory';
+import { HOME_COUNTRY, OUTSIDE, territoryFit } from './territory';
 
 export interface Market {
-  /** The country whose prices and supply are taken. */
+  /** The country whose price and supply are taken when a product has no price for Estonia. */
   country: string;
   now: Date;
   vatPercent: number;
@@ -23,6 +23,10 @@ const WITH_TAX = ['04', '42', '02'];
 const WITHOUT_TAX = ['03', '41', '01'];
 /** A promotion comes before the consumer price. Other qualifiers are for libraries, schools and clubs. */
 const PUBLIC_QUALIFIERS = ['08', '05', '00'];
+
+const PRICED_ELSEWHERE = 'its euro price is for other countries';
+/** The markets to suggest for such a record, the nearest first. */
+const EURO_MARKETS = ['FI', 'LV', 'LT', 'DE', 'AT', 'NL', 'FR', 'IE', 'IT', 'ES'];
 
 const NOT_YET_OR_OUT = /^(?:09|1[0-2]|3[0-4]|NP|NY|TU|TP|RP|RU|UR)$/;
 const GONE = /^(?:01|4[0-9]|5[0-2]|AB|OP|OI|OR|WS|RM)$/;
@@ -55,7 +59,7 @@ function choosePrice(everywhere: OnixElement[], here: OnixElement[], market: Mar
   if (!everywhere.some(isInEuros)) return { missing: 'no price in euros' };
 
   const local = here.filter((price) => isInEuros(price) && territoryFit(price, market.country) !== OUTSIDE);
-  if (local.length === 0) return { missing: 'its euro price is for other countries (see --market)' };
+  if (local.length === 0) return { missing: PRICED_ELSEWHERE };
 
   const now = market.now.getTime();
   const ranked = local
@@ -87,7 +91,7 @@ function choosePrice(everywhere: OnixElement[], here: OnixElement[], market: Mar
   return isDisputed ? { missing: 'several different euro prices hold at once' } : best;
 }
 
-export function readSupply(product: OnixElement, market: Market): Supply {
+function supplyIn(product: OnixElement, market: Market): Supply {
   const reaches = (element: OnixElement) => territoryFit(element, market.country) !== OUTSIDE;
   const supplies = [product, ...product.all('ProductSupply')];
   const details = supplies
@@ -117,4 +121,17 @@ export function readSupply(product: OnixElement, market: Market): Supply {
     stockQty: isCounted ? counts.reduce((sum, count) => sum + Math.max(0, Number(count)), 0) : undefined,
     isWithdrawn: codes.length > 0 && codes.every((code) => GONE.test(code)),
   };
+}
+
+/** Another country's price is taken only when staff have named that market, and never over Estonia's own. */
+export function readSupply(product: OnixElement, market: Market): Supply {
+  const supplyFor = (country: string) => supplyIn(product, { ...market, country });
+  const home = supplyFor(HOME_COUNTRY);
+  if ('amount' in home.price || home.price.missing !== PRICED_ELSEWHERE) return home;
+
+  const named = supplyFor(market.country);
+  if ('amount' in named.price) return named;
+  const suggested = EURO_MARKETS.find((country) => 'amount' in supplyFor(country).price);
+  const mend = suggested ? `add --market ${suggested} to take it` : 'name one with --market';
+  return { ...home, price: { missing: `${PRICED_ELSEWHERE}; ${mend}` } };
 }

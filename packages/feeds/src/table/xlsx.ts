@@ -1,3 +1,5 @@
+// A workbook is read straight from its zip and XML, with yauzl and saxes. SheetJS and read-excel-file give a
+// whole sheet at once, and exceljs's streaming reader fails on some orders of the zip's entries (exceljs#3064).
 import { posix } from 'node:path';
 
 import type { Source } from '../source';

@@ -1,31 +1,60 @@
 import type { Database } from '@bookstore/api/database/database';
 import { bookFields } from '@bookstore/feeds/books/columns';
-import { csvHeader, csvRows, type Dialect, type WrittenBook } from '@bookstore/feeds/books/write';
+import {
+  csvHeader,
+  csvRows,
+  stockHeader,
+  stockRows,
+  type Dialect,
+  type StoreStock,
+  type WrittenBook,
+} from '@bookstore/feeds/books/write';
+import { sql, type Expression } from 'kysely';
 
-const BATCH_BOOKS = 2000;
+const BATCH_ROWS = 2000;
 
-async function* booksInBatches(db: Database): AsyncGenerator<WrittenBook[]> {
-  const snapshot = await db.startTransaction().setIsolationLevel('repeatable read').execute();
-  const all = snapshot
-    .selectFrom('books')
-    .select(['isbn', ...bookFields])
-    .orderBy('isbn');
+/** CSV, or a line of JSON a row. */
+type Form = Dialect | 'json';
+
+/** A query's rows as they stood at one moment. */
+async function* inBatches<Row>(db: Database, query: Expression<Row>): AsyncGenerator<Row[]> {
+  const snapshot = await db.startTransaction().execute();
+  const fetchBatch = async () =>
+    (await sql<Row>`fetch ${sql.lit(BATCH_ROWS)} from exported`.execute(snapshot)).rows;
   try {
-    let after: string | undefined = '';
-    while (after !== undefined) {
-      const books: WrittenBook[] = await all.where('isbn', '>', after).limit(BATCH_BOOKS).execute();
-      yield books;
-      after = books[BATCH_BOOKS - 1]?.isbn;
-    }
+    await sql`declare exported no scroll cursor for ${query}`.execute(snapshot);
+    for (let rows = await fetchBatch(); rows.length > 0; rows = await fetchBatch()) yield rows;
   } finally {
     await snapshot.rollback().execute();
   }
 }
 
-/** The whole catalogue as it stood at one moment, hidden books included: CSV, or a line of JSON a book. */
-export async function* exportCatalogue(db: Database, form: Dialect | 'json'): AsyncGenerator<string> {
+const jsonLines = (rows: object[]): string => rows.map((row) => `${JSON.stringify(row)}\n`).join('');
+
+/** The whole catalogue, hidden books included. */
+export async function* exportCatalogue(db: Database, form: Form): AsyncGenerator<string> {
+  const query = db
+    .selectFrom('books')
+    .select(['isbn', ...bookFields])
+    .orderBy('isbn');
   if (form !== 'json') yield csvHeader(form);
-  for await (const books of booksInBatches(db)) {
-    yield form === 'json' ? books.map((book) => `${JSON.stringify(book)}\n`).join('') : csvRows(books, form);
+  for await (const books of inBatches<WrittenBook>(db, query)) {
+    yield form === 'json' ? jsonLines(books) : csvRows(books, form);
+  }
+}
+
+/** What each open store has on its shelves. */
+export async function* exportStoreStock(db: Database, form: Form): AsyncGenerator<string> {
+  const query = db
+    .selectFrom('storeStock')
+    .innerJoin('books', 'books.id', 'bookId')
+    .innerJoin('stores', 'stores.id', 'storeId')
+    .select(['isbn', 'code as store', 'qty as stock'])
+    .where('stores.hidden', '=', false)
+    .orderBy('isbn')
+    .orderBy('code');
+  if (form !== 'json') yield stockHeader(form);
+  for await (const counts of inBatches<StoreStock>(db, query)) {
+    yield form === 'json' ? jsonLines(counts) : stockRows(counts, form);
   }
 }
