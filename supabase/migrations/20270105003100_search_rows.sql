@@ -52,7 +52,7 @@ begin
         string_to_array(concat_ws(
           ' ', folded.title, array_to_string(folded.authors, ' '), folded.series,
           -- Folding joins l'Espagne into one word; the noun alone must find it too.
-          shop.fold(substring(concat(book.title, ' ', book.authors[1]) from '\m[dlDLO][''’](\w{1,40})')),
+          shop.fold(substring(concat(book.title, ' ', book.authors[1]) from '\m[dlDLO][''’](\w+)')::varchar(40)),
           '#format:' || book.format, '#language:' || book.language,
           '#genre:' || nullif(array_to_string(book.genres, ' #genre:'), ''),
           shop.page_term('series', folded.series)

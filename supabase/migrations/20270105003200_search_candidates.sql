@@ -1,5 +1,5 @@
 -- Lets a narrow price range lead a search, when it leaves fewer books than the words do.
-create index price_periods_by_price on shop.price_periods (price_cents) where not is_over;
+create index price_periods_by_price on shop.price_periods (price_cents) include (book_id) where not is_over;
 
 -- The filters that change from minute to minute, and so are checked against the book itself.
 create type shop.sale_filter as (min_cents integer, max_cents integer, in_stock boolean);
@@ -87,6 +87,7 @@ declare
   priced uuid[];
   matching uuid[];
   kept uuid[];
+  is_common boolean;
   is_cut boolean := false;
 begin
   gathered := shop.first_passing(array(
@@ -116,6 +117,9 @@ begin
       continue;
     end if;
 
+    is_common := sizes[reading] > 5 * scan;
+    kept := '{}';
+
     if reading = 1 and beginning <> '' and sizes[1] > keep then
       titled := shop.first_passing(array(
         select begun.book_id from (
@@ -128,7 +132,7 @@ begin
         cross join lateral (select terms from shop.search_rows where book_id = begun.book_id limit 1) found
         where terms @@ facets
         limit wanted
-      ), sale, keep / 2);
+      ), sale, case when is_common then keep else keep / 2 end);
       gathered := gathered || titled;
     end if;
 
@@ -138,29 +142,29 @@ begin
         select book_id from (select book_id, terms from shop.search_rows order by popularity desc limit scan) top
         where terms @@ tests[reading] limit wanted
       ), sale, keep);
-      -- Ids are random, so walking by id samples the rest, for less than the index would cost.
-      if sizes[reading] > 20 * scan and cardinality(kept || titled) < keep / 2 then
-        kept := kept || shop.first_passing(array(
-          select book_id from (select book_id, terms from shop.search_rows order by book_id limit 4 * scan) sample
-          where terms @@ tests[reading] limit wanted
-        ), sale, keep / 2);
-      end if;
-      gathered := gathered || kept;
-      if cardinality(kept) >= keep or (sizes[reading] > 20 * scan and cardinality(kept || titled) >= keep / 2) then
-        is_cut := true;
-        continue;
-      end if;
     end if;
 
-    matching := array(
-      select book_id from (
-        select book_id, popularity from shop.search_rows
-        where terms @@ probes[reading] and (terms @@ tests[reading]) is true limit scan
-      ) found
-      order by popularity desc, book_id
-    );
-    kept := shop.first_passing(matching, sale, keep);
-    is_cut := is_cut or cardinality(matching) = scan or cardinality(kept) = keep;
+    -- Ids are random, so walking by id samples the rest, for less than the index would cost.
+    if sizes[reading] > 50 * scan and cardinality(kept || titled) < keep then
+      kept := kept || shop.first_passing(array(
+        select book_id from (select book_id, terms from shop.search_rows order by book_id limit 4 * scan) sample
+        where terms @@ tests[reading] and book_id <> all (kept) limit wanted
+      ), sale, keep - cardinality(kept));
+    end if;
+
+    if cardinality(kept) = keep or (is_common and cardinality(kept || titled) >= keep) then
+      is_cut := true;
+    else
+      matching := array(
+        select book_id from (
+          select book_id, popularity from shop.search_rows
+          where terms @@ probes[reading] and (terms @@ tests[reading]) is true and book_id <> all (kept) limit scan
+        ) found
+        order by popularity desc, book_id
+      );
+      kept := kept || shop.first_passing(matching, sale, keep - cardinality(kept));
+      is_cut := is_cut or cardinality(matching) = scan or cardinality(kept) = keep;
+    end if;
     gathered := gathered || kept;
   end loop;
 

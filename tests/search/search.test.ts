@@ -146,6 +146,7 @@ test('filters narrow the results, and an empty list says when they are the cause
 
 test('tells the spelling that it used, and offers one that is too far to assume', async () => {
   expect(await search('kuritoo ja karsitus')).toMatchObject({ correction: 'kuritöö ja karistus' });
+  expect(await search('keisri hull raamat')).toMatchObject({ correction: 'keisri hull' });
   expect(await search('karamazzoff')).toMatchObject({ items: [], correction: 'karamazov' });
 });
 

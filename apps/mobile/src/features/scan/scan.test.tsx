@@ -7,7 +7,7 @@ import { currentScreen, renderApp } from '@test/render-app';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Camera } from 'expo-camera';
 import { impactAsync } from 'expo-haptics';
-import { Linking } from 'react-native';
+import { AppState, Linking } from 'react-native';
 
 import { goBack, navigationRef } from '@/navigation/navigate';
 
@@ -88,6 +88,16 @@ test('with the camera denied there is a way to Settings, and a failed look-up ca
   fireEvent.press(screen.getByText('Try again'));
   await screen.findByText('Not sold here');
   expect(screen.getByRole('button', { name: 'Add to cart' })).toBeDisabled();
+});
+
+test('the camera starts when it has been allowed in Settings', async () => {
+  jest.mocked(Camera.requestCameraPermissionsAsync).mockResolvedValueOnce({ granted: false } as never);
+  await renderApp({ path: '/scan' });
+  await screen.findByText('No access to the camera');
+
+  const [, onChange] = jest.mocked(AppState.addEventListener).mock.calls.at(-1)!;
+  await act(async () => onChange('active'));
+  await screen.findByTestId('camera');
 });
 
 test('offline, a book seen before opens and any other needs a connection', async () => {

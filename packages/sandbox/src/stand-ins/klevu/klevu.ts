@@ -6,7 +6,7 @@ import { type Account, keys } from './records';
 import { searchReply } from './search';
 
 export interface KlevuStandIn extends StandIn, Account {
-  /** The settings that turn Klevu on. A sandbox leaves them out, because Postgres is the default engine. */
+  /** The settings that turn Klevu on. Postgres is the default, so a sandbox uses them only when asked. */
   settingsToUse: Record<string, string>;
   /** The indexing calls taken, such as `PUT /batch`. */
   calls: string[];
@@ -25,15 +25,17 @@ export function startKlevu(context: StandInContext): KlevuStandIn {
     return 'take';
   }
 
-  return {
-    ...account,
-    settings: {},
-    settingsToUse: {
+  const settingsToUse = {
       KLEVU_SEARCH_URL: `${context.url}/cs/v2/search`,
       KLEVU_INDEXING_URL: `${context.url}/v2`,
       KLEVU_API_KEY: keys.api,
       KLEVU_REST_KEY: keys.rest,
-    },
+    };
+
+  return {
+    ...account,
+    settings: process.env.SANDBOX_KLEVU === 'on' ? settingsToUse : {},
+    settingsToUse,
     routes: new Hono()
       .post('/cs/v2/search', async (c) => c.json(searchReply(account, await c.req.json())))
       .route('/v2', indexingRoutes(account, onCall)),

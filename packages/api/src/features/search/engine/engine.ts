@@ -32,8 +32,8 @@ export const NOTHING: Found = {
 const EVERY_ROW = 2 ** 30;
 /** Each adds its books after those of the one before, so that pages never repeat or skip a book. */
 const DEPTHS: Depth[] = [
-  { scan: 600, keep: 40 },
-  { scan: 5000, keep: 60 },
+  { scan: 600, keep: 30 },
+  { scan: 3000, keep: 80 },
   { scan: 50_000, keep: 300 },
   { scan: EVERY_ROW, keep: 2000 },
 ];
@@ -43,6 +43,8 @@ const SORTED_DEPTHS: Depth[] = [
   { scan: EVERY_ROW, keep: 500 },
 ];
 const ENOUGH_TO_SORT = 100;
+/** Enough to tell whether anything matches. */
+const GLANCE: Depth[] = [{ scan: 600, keep: 2 }];
 
 const orders: Record<Exclude<SearchSort, 'relevance'>, (a: Candidate, b: Candidate) => number> = {
   popular: (a, b) => b.popularity - a.popularity,
@@ -91,10 +93,11 @@ async function matchesOf(
   { query, plan: firstPlan, facetCounts, isLenient }: Attempt,
   { filters, sort }: Pick<Search, 'filters' | 'sort'>,
   wanted: number,
+  depths = sort === 'relevance' ? DEPTHS : SORTED_DEPTHS,
 ): Promise<Match[]> {
   const works = new Map<string, Match>();
   let plan = firstPlan;
-  for (const depth of sort === 'relevance' ? DEPTHS : SORTED_DEPTHS) {
+  for (const depth of depths) {
     const { candidates, isCut } = await gatherCandidates(db, plan, filters, facetCounts, depth);
     let matches = rank(candidates, plan.terms, query);
     if (sort !== 'relevance') {
@@ -132,7 +135,7 @@ export async function searchPostgres(db: Database, search: Search): Promise<Foun
     const matches = await matchesOf(db, attempt, search, end + 1);
     const [best] = matches;
     if (best) {
-      const isRespelled = attempt.query !== search.query || isCorrected(best, attempt.plan.terms);
+      const isRespelled = attempt.query !== search.query || !isComplete(best) || isCorrected(best, attempt.plan.terms);
       return {
         items: matches.slice(search.offset, end).map(({ book }) => book.hit),
         hasMore: matches.length > end,
@@ -142,7 +145,7 @@ export async function searchPostgres(db: Database, search: Search): Promise<Foun
       };
     }
     // Loosening the query would pass off other books as the ones that the filters hide.
-    if (isFiltered && (await matchesOf(db, attempt, UNFILTERED, 1)).length > 0) {
+    if (isFiltered && (await matchesOf(db, attempt, UNFILTERED, 1, GLANCE)).length > 0) {
       return { ...NOTHING, isFilteredOut: true };
     }
   }
