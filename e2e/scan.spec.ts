@@ -79,3 +79,8 @@ test('acceptance check 4: with the camera denied, an ISBN is entered by hand', a
   await page.getByRole('button', { name: 'Try again' }).click();
   await expect(page.getByRole('heading', { name: 'Tide of Lanterns' })).toBeVisible();
 });
+
+test('the sandbox page draws the barcodes for these checks', async ({ page }) => {
+  await page.goto('/sandbox');
+  await expect(page.locator('figure svg')).toHaveCount(2);
+});

@@ -239,6 +239,9 @@ describe('among thousands of matches', () => {
       { inStock: 'true' },
     ];
     for (const filter of filters) expect(await titles('lugu', filter)).toEqual(['Väike lugu']);
+
+    await add('Suur lugupidamine', 'Keegi', { language: 'lv' });
+    expect(await titles('lugu', { language: 'lv' })).toEqual(['Suur lugupidamine']);
   });
 
   test('the most popular come first, and pages never repeat a book', async () => {

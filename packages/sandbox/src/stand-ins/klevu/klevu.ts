@@ -26,11 +26,11 @@ export function startKlevu(context: StandInContext): KlevuStandIn {
   }
 
   const settingsToUse = {
-      KLEVU_SEARCH_URL: `${context.url}/cs/v2/search`,
-      KLEVU_INDEXING_URL: `${context.url}/v2`,
-      KLEVU_API_KEY: keys.api,
-      KLEVU_REST_KEY: keys.rest,
-    };
+    KLEVU_SEARCH_URL: `${context.url}/cs/v2/search`,
+    KLEVU_INDEXING_URL: `${context.url}/v2`,
+    KLEVU_API_KEY: keys.api,
+    KLEVU_REST_KEY: keys.rest,
+  };
 
   return {
     ...account,

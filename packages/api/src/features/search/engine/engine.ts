@@ -135,7 +135,8 @@ export async function searchPostgres(db: Database, search: Search): Promise<Foun
     const matches = await matchesOf(db, attempt, search, end + 1);
     const [best] = matches;
     if (best) {
-      const isRespelled = attempt.query !== search.query || !isComplete(best) || isCorrected(best, attempt.plan.terms);
+      const isRespelled =
+        attempt.query !== search.query || !isComplete(best) || isCorrected(best, attempt.plan.terms);
       return {
         items: matches.slice(search.offset, end).map(({ book }) => book.hit),
         hasMore: matches.length > end,

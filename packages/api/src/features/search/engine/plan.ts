@@ -5,8 +5,6 @@ import type { Term } from './terms';
 /** Something that every book found must have, as a `tsquery`. */
 export interface Condition {
   query: string;
-  /** What to ask the index for, when that is less. */
-  probe?: string;
   books: number;
 }
 
@@ -23,7 +21,6 @@ const ALL_FORMATS = ['#format:print', '#format:ebook'];
 /** Reading an index entry costs about this fraction of fetching a row to test it. */
 const PROBE_RATIO = 30;
 const FEW_BOOKS = 50;
-const COMMON_WORD_BOOKS = 5000;
 const MOST_HEADINGS = 12;
 
 function quoted(word: string): string {
@@ -36,10 +33,7 @@ export function allOf(conditions: Condition[]): string {
 
 export function conditionOf({ typed, variants, isUnfinished, books }: Term): Condition {
   const words = variants.map(({ word }) => quoted(word));
-  const query = [...words, ...(isUnfinished ? [`${quoted(typed)}:*`] : [])].join('|');
-  // The index cannot skip through a word's completions, and few who type "the" mean "theatre".
-  const isCommonWord = variants.some((variant) => variant.word === typed && variant.books >= COMMON_WORD_BOOKS);
-  return { query, probe: isCommonWord ? words.join('|') : query, books };
+  return { query: [...words, ...(isUnfinished ? [`${quoted(typed)}:*`] : [])].join('|'), books };
 }
 
 /** The facets that a book must have: one from each list. */
@@ -62,8 +56,7 @@ export function facetCondition(facets: string[], counts: Record<string, number>)
 export function probeOf(conditions: Condition[]): Condition {
   const fewest = Math.min(...conditions.map(({ books }) => books));
   const limit = fewest <= FEW_BOOKS ? FEW_BOOKS : fewest * PROBE_RATIO;
-  const chosen = conditions.filter(({ books }) => books <= limit);
-  return { query: allOf(chosen.map((one) => ({ ...one, query: one.probe ?? one.query }))), books: fewest };
+  return { query: allOf(conditions.filter(({ books }) => books <= limit)), books: fewest };
 }
 
 /** The likeliest whole titles that the terms spell. */

@@ -107,7 +107,7 @@ function matchOf(book: Candidate, terms: Term[], spelling: Spelling): Match {
   const fit = Math.max(
     isWhole && !isPartOfTitle ? WEIGHT.wholeTitle : 0,
     inOrder ? WEIGHT.titleBeginning : 0,
-    author && isLastWhole ? WEIGHT.author : 0,
+    author && isLastWhole && terms.some(({ typed }) => typed.length > 1) ? WEIGHT.author : 0,
     author ? WEIGHT.titleBeginning / 2 : 0,
     isSeries ? WEIGHT.series : 0,
     namesAnAuthor && covered > 0 ? WEIGHT.surnameAndTitle : 0,

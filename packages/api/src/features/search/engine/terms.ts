@@ -59,6 +59,8 @@ function soundCost(entry: WordEntry, [word, , sound]: KnownWord, isLast: boolean
   // Russian has one spelling, so мой is never мои; and short Latin words sound alike by chance.
   if (!isOtherAlphabet && (isCyrillic(word) || entry.word.length < 5)) return Infinity;
 
+  // A letter or two of a Russian word is not yet a foreign name.
+  if (isCyrillic(entry.word) && isLast && entry.word.length < 3) return Infinity;
   // A Latin spelling is about as long as the Russian one, or longer.
   if (isCyrillic(entry.word) && word.length < entry.word.length - 2) return Infinity;
 

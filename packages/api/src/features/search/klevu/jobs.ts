@@ -32,9 +32,9 @@ async function send({ db, settings }: Shop, index: KlevuIndex, books: Batch['boo
     .insertInto('klevuRecords')
     .values([...put, ...updated].map(({ id, textHash, offer }) => ({ bookId: id, textHash, offer })))
     .onConflict((conflict) =>
-      conflict.column('bookId').doUpdateSet(({ ref }) => ({
-        textHash: ref('excluded.textHash'),
-        offer: ref('excluded.offer'),
+      conflict.column('bookId').doUpdateSet((row) => ({
+        textHash: row.ref('excluded.textHash'),
+        offer: row.ref('excluded.offer'),
       })),
     )
     .execute();
