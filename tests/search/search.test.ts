@@ -141,7 +141,7 @@ test('filters narrow the results, and an empty list says when they are the cause
   expect(await titles('dostoevsky', { language: 'et' })).toEqual(['Kuritöö ja karistus']);
   expect(await titles('', { genre: 'humour' })).toEqual(['Rehepapp']);
   expect(await search('keisri hull', { language: 'ru' })).toMatchObject({ items: [], isFilteredOut: true });
-  expect(await search('qqqq', { language: 'ru' })).toMatchObject({ items: [], isFilteredOut: false });
+  expect(await search('zvxbnf', { language: 'ru' })).toMatchObject({ items: [], isFilteredOut: false });
 });
 
 test('tells the spelling that it used, and offers one that is too far to assume', async () => {
