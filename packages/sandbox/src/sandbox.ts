@@ -116,6 +116,10 @@ async function assemble(
     const { objects } = standIns.storage;
     await seedShop({ ...options.demo, databaseUrl, objects, settings: { ...options.env, ...settings } });
   }
+  if (!data.isNew && options.demo) {
+    const { renewDemo } = await import('./demo/renew');
+    await renewDemo(databaseUrl);
+  }
   if (data.isNew) data.markComplete();
 
   const db = new pg.Pool({ connectionString: databaseUrl, max: 2 }).on('error', () => undefined);
