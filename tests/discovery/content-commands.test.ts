@@ -28,11 +28,22 @@ async function json(...args) {
 
 test('files with one name become one article, and a bad file stops them all', async () => {
   const [first, second] = [await shop.addBook(), await shop.addBook()];
-  const estonian = file('talv.et.md', `\ufeff---\r\ntitle: 1984\r\nbooks: ${second.isbn}, ${first.isbn}\r\n---\r\n**Tere**\r\n`);
-  const english = file('talv.en.md', '---\ntitle: Winter\nkind: review\npublish: 01.07.2020 9:30\n---\nHello');
+  const estonian = file(
+    'talv.et.md',
+    `\ufeff---\r\ntitle: 1984\r\nbooks: ${second.isbn}, ${first.isbn}\r\n---\r\n**Tere**\r\n`,
+  );
+  const english = file(
+    'talv.en.md',
+    '---\nTitle: Winter\nimage:\nbooks:\nkind: review\npublish: 01.07.2020 9:30\n---\nHello',
+  );
   const unknown = nextIsbn();
 
-  const refused = await shop.bookstore('news', 'publish', estonian, file('bad.md', `---\ntitle: X\nbooks: ${unknown}\n---\nX`));
+  const refused = await shop.bookstore(
+    'news',
+    'publish',
+    estonian,
+    file('bad.md', `---\ntitle: X\nbooks: ${unknown}\n---\nX`),
+  );
   expect(refused.stderr).toContain(`bad.md: Not in the catalogue: ${unknown}`);
   expect((await guest.call(listNews, { query: {} })).items).toEqual([]);
 
@@ -52,7 +63,11 @@ test('files with one name become one article, and a bad file stops them all', as
 
 test('a list is published in the file’s order', async () => {
   const [first, second] = [await shop.addBook(), await shop.addBook()];
-  await json('lists', 'publish', file('best.ru.md', `---\ntitle: Лучшее\nbooks:\n  - ${second.isbn}\n  - ${first.isbn}\n---\n`));
+  await json(
+    'lists',
+    'publish',
+    file('best.ru.md', `---\ntitle: Лучшее\nbooks:\n  - ${second.isbn}\n  - ${first.isbn}\n---\n`),
+  );
   expect((await guest.call(getDiscover, { query: {} })).lists).toMatchObject([
     { title: { ru: 'Лучшее' }, description: null, books: [{ id: second.id }, { id: first.id }] },
   ]);
@@ -63,7 +78,9 @@ test('an offer is previewed with the percentages that customers get, then made, 
   const raised = await shop.addBook({ priceCents: 1600, publisher: 'Sõnavara', popularity: 1 });
   await shop.addBook({ publisher: 'Teine' });
   await shop.sql('update shop.books set price_cents = 2000 where id = $1', [raised.id]);
-  const create = 'offers create kevad --percent 30 --until 2999-01-01 --publisher sonavara --et Kevad'.split(' ');
+  const create = 'offers create kevad --percent 30 --until 2999-01-01 --publisher sonavara --et Kevad'.split(
+    ' ',
+  );
   const priceOf = async ({ id }) => (await guest.call(getBook, { params: { id } })).priceCents;
 
   const preview = await json(...create, '--preview');
@@ -88,12 +105,16 @@ test('an offer takes its books from a file, narrowed by genre', async () => {
   const other = await shop.addBook({ subjects: ['poetry'] });
   await shop.addBook({ subjects: ['crime'] });
   const path = file('offer.csv', `Pealkiri;ISBN\nA;${other.isbn}\nB;${crime.isbn}\n`);
-  const args = 'offers create later --percent 50 --from 2998-01-01 --until 2998-01-02 --genre crime --en Later'.split(' ');
+  const args =
+    'offers create later --percent 50 --from 2998-01-01 --until 2998-01-02 --genre crime --en Later'.split(
+      ' ',
+    );
   expect(await json(...args, '--file', path)).toMatchObject([{ isbn: crime.isbn, priceCents: 500 }]);
 });
 
 test('stores come from a spreadsheet, with a holiday of their own', async () => {
-  const rows = 'Kood;Nimi;Linn;Aadress;Lat;Lng;Mon;Tue;Wed;Thu;Fri;Sat;Sun\nelva;Elva;Elva;Kesk 1;58,22;26,42;9.30–18;-;-;-;-;10-14;suletud';
+  const rows =
+    'Kood;Nimi;Linn;Aadress;Lat;Lng;Mon;Tue;Wed;Thu;Fri;Sat;Sun\nelva;Elva;Elva;Kesk 1;58,22;26,42;9.30–18;-;-;-;-;10-14;suletud';
   await json('stores', 'load', file('stores.csv', rows));
   const date = new Date(Date.now() + 3 * 86_400_000).toISOString().slice(0, 10);
   await json('stores', 'holiday', date, 'closed', 'elva');
@@ -104,4 +125,18 @@ test('stores come from a spreadsheet, with a holiday of their own', async () => 
     { day: 1, open: '09:30', close: '18:00' },
     { day: 6, open: '10:00', close: '14:00' },
   ]);
+});
+
+test('a store’s code may be typed in any case, and its position not the wrong way round', async () => {
+  const tartuAt = (position) =>
+    file(
+      'tartu.csv',
+      `Kood;Nimi;Linn;Aadress;Lat;Lng;E;T;K;N;R;L;P\nTARTU;Uus;Tartu;Küüni 1;${position};10-18;-;-;-;-;-;-`,
+    );
+  expect(await shop.bookstore('stores', 'load', tartuAt('26,72;58,38'))).toMatchObject({
+    code: 1,
+    stderr: expect.stringContaining('Line 2: the latitude and the longitude'),
+  });
+  const stores = await json('stores', 'load', tartuAt('58,38;26,72'));
+  expect(stores.filter(({ code }) => /tartu/i.test(code))).toMatchObject([{ code: 'tartu', name: 'Uus' }]);
 });

@@ -100,6 +100,22 @@ describe('a table', () => {
     expect(await book(isbn)).toMatchObject({ stockQty: 40 });
   });
 
+  it('puts no e-book on a store’s shelf', async () => {
+    const [known, isbn] = [(await shop.addBook({ format: 'ebook' })).isbn, nextIsbn()];
+    await load([
+      'isbn,title,price,format,store,stock',
+      `${known},,,,tartu,2`,
+      `${isbn},Suvi,5,ebook,tartu,2`,
+    ]);
+    expect([await shelves(known), await shelves(isbn)]).toEqual([[], []]);
+  });
+
+  it('says when the 30-day rule keeps an old price from customers', async () => {
+    const [cut, uncut] = [await shop.addBook({ priceCents: 2000 }), await shop.addBook({ priceCents: 1500 })];
+    const { notes } = await load(['isbn,price,old_price', `${cut.isbn},15,20`, `${uncut.isbn},15,20`]);
+    expect(notes).toEqual([expect.stringContaining(`or none, for ${uncut.isbn}:`)]);
+  });
+
   it('is applied whole or not at all, unless told to skip its bad rows', async () => {
     const [sound, twice, other] = [await shop.addBook(), await shop.addBook(), await shop.addBook()];
     const lines = [

@@ -67,6 +67,13 @@ function readFrontMatter(yaml: string): unknown {
   }
 }
 
+/** A field's name may have capitals, and one that a template left empty says nothing. */
+function givenFields(heading: unknown): unknown {
+  if (typeof heading !== 'object' || heading === null) return heading;
+  const given = Object.entries(heading).filter(([, value]) => value !== '');
+  return Object.fromEntries(given.map(([name, value]) => [name.toLowerCase(), value]));
+}
+
 async function readDocument<Fields extends { language?: Locale }>(
   path: string,
   fields: z.ZodType<Fields>,
@@ -79,7 +86,7 @@ async function readDocument<Fields extends { language?: Locale }>(
   const [, heading, body = ''] = FRONT_MATTER.exec(tidy(await collect(readText(source)))) ?? [];
   if (heading === undefined)
     throw new FeedError('The file must start with "---", "title: …" and "---", a line each.');
-  const result = fields.safeParse(readFrontMatter(heading));
+  const result = fields.safeParse(givenFields(readFrontMatter(heading)));
   if (!result.success) {
     throw new FeedError(
       result.error.issues

@@ -16,13 +16,13 @@ const columns = {
   phone: { read: readLine, headers: ['phone', 'telefon', 'телефон'] as const },
   lat: required((text) => readDecimal(text, -90, 90), 'lat', 'latitude', 'laiuskraad', 'широта'),
   lng: required((text) => readDecimal(text, -180, 180), 'lng', 'lon', 'longitude', 'pikkuskraad', 'долгота'),
-  mon: day('mon', 'monday', 'esmaspäev', 'понедельник', 'пн'),
-  tue: day('tue', 'tuesday', 'teisipäev', 'вторник', 'вт'),
-  wed: day('wed', 'wednesday', 'kolmapäev', 'среда', 'ср'),
-  thu: day('thu', 'thursday', 'neljapäev', 'четверг', 'чт'),
-  fri: day('fri', 'friday', 'reede', 'пятница', 'пт'),
-  sat: day('sat', 'saturday', 'laupäev', 'суббота', 'сб'),
-  sun: day('sun', 'sunday', 'pühapäev', 'воскресенье', 'вс'),
+  mon: day('mon', 'monday', 'esmaspäev', 'e', 'понедельник', 'пн'),
+  tue: day('tue', 'tuesday', 'teisipäev', 't', 'вторник', 'вт'),
+  wed: day('wed', 'wednesday', 'kolmapäev', 'k', 'среда', 'ср'),
+  thu: day('thu', 'thursday', 'neljapäev', 'n', 'четверг', 'чт'),
+  fri: day('fri', 'friday', 'reede', 'r', 'пятница', 'пт'),
+  sat: day('sat', 'saturday', 'laupäev', 'l', 'суббота', 'сб'),
+  sun: day('sun', 'sunday', 'pühapäev', 'p', 'воскресенье', 'вс'),
 };
 
 export interface StoreRecord {
@@ -37,13 +37,17 @@ export interface StoreRecord {
   week: (Hours | null)[];
 }
 
+const isInEstonia = (lat: number, lng: number) => lat > 57 && lat < 60 && lng > 21 && lng < 29;
+
 export async function readStores(path: string, encoding?: string): Promise<StoreRecord[]> {
   const rows = await readTable(path, columns, { encoding });
   const codes = new Set<string>();
   return rows.map(({ line, mon, tue, wed, thu, fri, sat, sun, ...store }) => {
-    if (codes.has(store.code))
+    if (isInEstonia(store.lng, store.lat))
+      throw new FeedError(`Line ${line}: the latitude and the longitude have changed places.`);
+    if (codes.has(store.code.toLowerCase()))
       throw new FeedError(`Line ${line}: the code ${quoted(store.code)} is there twice.`);
-    codes.add(store.code);
+    codes.add(store.code.toLowerCase());
     return { ...store, week: [mon, tue, wed, thu, fri, sat, sun] };
   });
 }

@@ -9,7 +9,7 @@ import { sql } from 'kysely';
 import { apply } from './apply';
 import { findHazards } from './guards';
 import { plan, type PlanOptions } from './plan';
-import { summarise, type ImportKind, type ImportReport } from './report';
+import { oldPriceNotes, summarise, type ImportKind, type ImportReport } from './report';
 import { createStaging, stage } from './staging';
 import { validate } from './validate';
 
@@ -52,7 +52,8 @@ export async function settle(
   if (options.dryRun) return { outcome: 'dry_run', ...report };
 
   options.onProgress?.('writing');
-  return { outcome: 'applied', ...report, id: await apply(db, kind, source, summary) };
+  const id = await apply(db, kind, source, summary);
+  return { outcome: 'applied', ...report, id, notes: await oldPriceNotes(db) };
 }
 
 /** Imports a CSV, TSV, xlsx or ONIX file in one transaction. */
@@ -78,7 +79,7 @@ export async function importFile(
   if (report.outcome === 'applied' && report.counts.added >= STALE_STATISTICS_BOOKS) {
     await sql`analyze (skip_locked) shop.books, shop.price_periods`.execute(db);
   }
-  return { ...report, notes: feed.notes };
+  return { ...report, notes: [...feed.notes, ...report.notes] };
 }
 
 /** Changes one book, with the same guards and log as a file. */

@@ -90,7 +90,8 @@ export async function plan(db: Database, options: PlanOptions): Promise<void> {
     left join shop.books book on book.isbn = counted.isbn
     left join planned new_book on new_book.isbn = counted.isbn and new_book.before is null
     left join shop.store_stock shelf on shelf.book_id = book.id and shelf.store_id = store.id
-    where store_qty <> coalesce(shelf.qty, 0);
+    where store_qty <> coalesce(shelf.qty, 0)
+      and coalesce(new_book.after ->> 'format', book.format::text, 'print') = 'print';
 
     analyze planned (isbn, book_id, store_code, before)
   `.execute(db);

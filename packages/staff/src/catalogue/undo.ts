@@ -108,7 +108,7 @@ export function undoImport(
         .where('id', '=', undone.id)
         .execute();
     }
-    const notes = [`This undoes import ${undone.id} (${undone.source}).`];
+    const notes = [`This undoes import ${undone.id} (${undone.source}).`, ...report.notes];
     if (changedAgain > 0)
       notes.push(`Values that were changed again since, and stay as they are: ${changedAgain}.`);
     return { ...report, hazards: [], notes };

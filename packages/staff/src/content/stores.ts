@@ -3,10 +3,13 @@ import type { StoreRecord } from '@bookstore/feeds/content/stores';
 import type { Hours } from '@bookstore/feeds/content/values';
 import { sql } from 'kysely';
 
-/** Adds or rewrites these stores, matched by code, and leaves the others alone. */
+/** Adds or rewrites these stores, matched by code in any letter case, and leaves the others alone. */
 export async function loadStores(db: Database, stores: StoreRecord[]): Promise<void> {
   await db.transaction().execute(async (transaction) => {
-    for (const { week, ...store } of stores) {
+    const known = await transaction.selectFrom('stores').select('code').execute();
+    const spellings = new Map(known.map(({ code }) => [code.toLowerCase(), code]));
+    for (const { week, ...given } of stores) {
+      const store = { ...given, code: spellings.get(given.code.toLowerCase()) ?? given.code };
       const { id: storeId } = await transaction
         .insertInto('stores')
         .values(store)
