@@ -48,6 +48,7 @@ export function siteFiles(settings: SiteSettings): Record<string, unknown> {
       apiUrl: apiOrigin === SUPABASE_URL ? undefined : apiOrigin + API_PATH,
       mapboxToken: settings.MAPBOX_TOKEN,
       sandbox: settings.SANDBOX,
+      storeUrl: settings.SANDBOX ? '/sandbox/vendors/appStore' : undefined,
     },
     '/.well-known/apple-app-site-association': {
       applinks: {
