@@ -7,7 +7,9 @@ import { idParams, pageOf, pageQuery, staffText } from './fields';
 export const newsCardSchema = articleLinkSchema
   .extend({
     imageUrl: z.string().nullable(),
-    books: z.array(bookSchema).describe('In a feed, the first three. Their covers stand in for a missing image.'),
+    books: z
+      .array(bookSchema)
+      .describe('In a feed, the first three. Their covers stand in for a missing image.'),
   })
   .meta({ id: 'NewsCard' });
 

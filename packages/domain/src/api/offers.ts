@@ -8,7 +8,9 @@ export const offerSchema = z
   .object({
     id,
     title: staffText,
-    percentOff: z.int().describe('Off the plain price. Each book carries the percentage that may be shown for it.'),
+    percentOff: z
+      .int()
+      .describe('Off the plain price. Each book carries the percentage that may be shown for it.'),
     endsAt: instant,
     appOnly: z.boolean(),
   })

@@ -35,7 +35,7 @@ export async function seedInventedBooks(
   const { random } = press;
   const shares = { ebook: 0.016, discounted: 0.0115 };
   let written = Promise.resolve();
-  for (let done = 0; done < works; ) {
+  for (let done = 0; done < works;) {
     const rows: object[] = [];
     while (rows.length < BATCH && done < works) {
       for (const draft of inventDrafts(random)) {

@@ -24,7 +24,12 @@ function pickFavourites(random: Random, shelf: DemoBook[]): DemoBook[] {
 }
 
 /** Invented customers. They have no password, so nobody can sign in as one. */
-export async function seedReaders(db: pg.Client, random: Random, books: DemoBook[], count: number): Promise<DemoReader[]> {
+export async function seedReaders(
+  db: pg.Client,
+  random: Random,
+  books: DemoBook[],
+  count: number,
+): Promise<DemoReader[]> {
   const readers = Array.from({ length: count }, () => {
     const locale = random.pick(LOCALE_MIX);
     const shelf = books.filter((book) => book.language === locale && book.format === 'print');

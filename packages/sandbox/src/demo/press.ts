@@ -47,7 +47,9 @@ export class Press {
     };
 
     const edition = (format: Format, listCents: number, stock: number | null): object => {
-      const percentOff = random.bool(shares.discounted) ? random.integer(isKnown ? 7 : 2, isKnown ? 12 : 9) * 5 : 0;
+      const percentOff = random.bool(shares.discounted)
+        ? random.integer(isKnown ? 7 : 2, isKnown ? 12 : 9) * 5
+        : 0;
       return {
         ...shared,
         id: random.uuid4(),
@@ -61,12 +63,15 @@ export class Press {
     };
 
     const print = edition('print', euros * 100 + random.pick([50, 90, 95]), this.#stock(isKnown));
-    return random.bool(shares.ebook) ? [print, edition('ebook', Math.floor(euros * 0.55) * 100 + 99, null)] : [print];
+    return random.bool(shares.ebook)
+      ? [print, edition('ebook', Math.floor(euros * 0.55) * 100 + 99, null)]
+      : [print];
   }
 
   #stock(isKnown: boolean): number {
     const { random } = this;
-    return isKnown ? random.integer(12, 80) : random.pick([0, random.integer(1, 3), 5, random.integer(4, 12), random.integer(4, 40)]);
+    return isKnown
+      ? random.integer(12, 80)
+      : random.pick([0, random.integer(1, 3), 5, random.integer(4, 12), random.integer(4, 40)]);
   }
 }
-

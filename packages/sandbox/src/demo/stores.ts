@@ -3,7 +3,15 @@ import type pg from 'pg';
 import { insertRows } from './demo';
 
 // The towns and streets are real; the stores and their phone numbers are not.
-const STORES: [code: string, name: string, town: string, street: string, lat: number, lng: number, closes: string][] = [
+const STORES: [
+  code: string,
+  name: string,
+  town: string,
+  street: string,
+  lat: number,
+  lng: number,
+  closes: string,
+][] = [
   ['tallinn-vanalinn', 'Tallinn Vanalinn', 'Tallinn', 'Pikk 21', 59.4389, 24.7458, '21:00'],
   ['tallinn-kalamaja', 'Tallinn Kalamaja', 'Tallinn', 'Kopli 14', 59.4432, 24.7311, '20:00'],
   ['tallinn-lasnamae', 'Tallinn Lasnamäe', 'Tallinn', 'Pae 70', 59.4361, 24.8189, '21:00'],

@@ -8,7 +8,17 @@ import { vocabularies } from './vocabularies';
 import type { Vocabulary } from './vocabulary';
 
 const LANGUAGE_MIX: Locale[] = ['et', 'et', 'et', 'en', 'en', 'en', 'en', 'en', 'ru', 'ru'];
-const GENRE_MIX: Genre[] = [...genres, 'fiction', 'fiction', 'fiction', 'crime', 'crime', 'children', 'children', 'romance'];
+const GENRE_MIX: Genre[] = [
+  ...genres,
+  'fiction',
+  'fiction',
+  'fiction',
+  'crime',
+  'crime',
+  'children',
+  'children',
+  'romance',
+];
 
 function fill(random: Random, patterns: string[], words: Vocabulary['words']): string {
   return random
