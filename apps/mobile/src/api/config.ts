@@ -14,6 +14,8 @@ const configSchema = z.object({
   mapboxToken: z.string().optional(),
   /** The shop runs on stand-ins. */
   sandbox: z.boolean().default(false),
+  /** What a browser buys e-books from, since it has no app store. Only a shop on stand-ins has one. */
+  storeUrl: z.string().optional(),
 });
 
 type Config = z.output<typeof configSchema>;
