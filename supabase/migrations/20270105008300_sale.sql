@@ -64,7 +64,11 @@ begin
         (select book_id from shop.discounts_at(statement_timestamp(), null, languages)
           where book_id < start order by book_id)
       ) circle
-      where (select stock_qty is distinct from 0 from shop.listed_books where id = book_id)
+      -- An e-book is in stock once it has its file.
+      where coalesce(
+        (select stock_qty > 0 from shop.listed_books where id = circle.book_id),
+        (select true from shop.ebook_files file where file.book_id = circle.book_id)
+      )
       limit 30
     ) drawn
     order by md5(seed || book_id) limit 10

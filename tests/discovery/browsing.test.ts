@@ -81,6 +81,18 @@ test('a shake draws ten discounted books in stock, and each seed draws anew', as
   expect(new Set(draws.map((draw) => idsOf(draw).join())).size).toBe(draws.length);
 });
 
+test('a shake offers an e-book only once it has its file', async () => {
+  const discounted = { format: 'ebook', language: 'fi', priceCents: 500, oldPriceCents: 2000 } as const;
+  const [attached] = [await shop.addBook(discounted), await shop.addBook(discounted)];
+  await shop.sql(
+    `insert into shop.ebook_files
+     select (jsonb_populate_record(file, jsonb_build_object('book_id', $1::text))).* from shop.ebook_files file limit 1`,
+    [attached.id],
+  );
+  const { items } = await guest.call(shakeDeals, { query: { seed: 'a', languages: 'fi' } });
+  expect(idsOf(items)).toEqual([attached.id]);
+});
+
 describe('Home', () => {
   test('has the running offers, new releases and the start of the feed', async () => {
     const home = await guest.call(getHome, { query: { languages: 'ru' } });
