@@ -72,11 +72,15 @@ describe('the Sale', () => {
 test('a shake draws ten discounted books in stock, and each seed draws anew', async () => {
   await shop.sql(`update shop.books set stock_qty = 0 where format = 'print' and isbn like '%5'`);
   const draws = await Promise.all(
-    [...'abcdefgh'].map(async (seed) => (await guest.call(shakeDeals, { query: { seed, languages: 'et,en' } })).items),
+    [...'abcdefgh'].map(
+      async (seed) => (await guest.call(shakeDeals, { query: { seed, languages: 'et,en' } })).items,
+    ),
   );
   for (const draw of draws) {
     expect(new Set(idsOf(draw)).size).toBe(10);
-    expect(draw.filter((book) => !book.oldPriceCents || book.stockQty === 0 || book.language === 'ru')).toEqual([]);
+    expect(
+      draw.filter((book) => !book.oldPriceCents || book.stockQty === 0 || book.language === 'ru'),
+    ).toEqual([]);
   }
   expect(new Set(draws.map((draw) => idsOf(draw).join())).size).toBe(draws.length);
 });
@@ -96,7 +100,10 @@ test('a shake offers an e-book only once it has its file', async () => {
 describe('Home', () => {
   test('has the running offers, new releases and the start of the feed', async () => {
     const home = await guest.call(getHome, { query: { languages: 'ru' } });
-    expect(home.offers.map((offer) => offer.title.en)).toEqual(['Estonian classics', 'Crime for long evenings']);
+    expect(home.offers.map((offer) => offer.title.en)).toEqual([
+      'Estonian classics',
+      'Crime for long evenings',
+    ]);
     expect(home.offers[0]!.books[0]).toMatchObject({ title: 'Tõde ja õigus I', discountPercent: 30 });
     expect(new Set(home.newReleases.map((book) => book.language))).toEqual(new Set(['ru']));
 
@@ -137,7 +144,11 @@ test('a list keeps the editor’s order and leaves out a hidden book', async () 
   const { lists } = await guest.call(getDiscover, { query: {} });
   const params = { id: lists[0]!.id };
   const before = await guest.call(getList, { params });
-  expect(before.books.slice(0, 3).map((book) => book.title)).toEqual(['Rehepapp', 'Tõde ja õigus I', 'Kevade']);
+  expect(before.books.slice(0, 3).map((book) => book.title)).toEqual([
+    'Rehepapp',
+    'Tõde ja õigus I',
+    'Kevade',
+  ]);
 
   const hidden = before.books[0]!.id;
   await shop.sql('update shop.books set hidden = true where id = $1', [hidden]);
@@ -159,13 +170,21 @@ test('a genre and the new releases show each work once', async () => {
   await shop.addBook({ title: 'UUSI!', year, language: 'fi', format: 'ebook' });
   await shop.addBook({ year: year - 2, language: 'fi' });
   await shop.addBook({ year: year + 1, language: 'fi' });
-  expect(idsOf(await allPages(listNewReleases, { query: { languages: 'fi' } }))).toEqual([onlyDigital.id, printed.id]);
+  expect(idsOf(await allPages(listNewReleases, { query: { languages: 'fi' } }))).toEqual([
+    onlyDigital.id,
+    printed.id,
+  ]);
 });
 
 test('a book names the open stores that have it on the shelf', async () => {
   const [stocked, bare, closed] = idsOf((await guest.call(listStores)).items);
   const book = await shop.addBook();
-  await shop.sql('insert into shop.store_stock values ($1, $2, 2), ($1, $3, 0), ($1, $4, 1)', [book.id, stocked, bare, closed]);
+  await shop.sql('insert into shop.store_stock values ($1, $2, 2), ($1, $3, 0), ($1, $4, 1)', [
+    book.id,
+    stocked,
+    bare,
+    closed,
+  ]);
   await shop.sql('update shop.stores set hidden = true where id = $1', [closed]);
   expect((await guest.call(getBook, { params: { id: book.id } })).shelves).toEqual([stocked]);
   expect(idsOf((await guest.call(listStores)).items)).not.toContain(closed);
@@ -174,9 +193,13 @@ test('a book names the open stores that have it on the shelf', async () => {
 test('books with one title, first author and language are one work, unless they have no author', async () => {
   const workOf = async (book) => (await shop.addBook(book)).workId;
   const first = await workOf({ title: 'Öö ja päev', authors: ['Jüri Ööbik'] });
-  expect(await workOf({ title: 'ÖÖ JA PÄEV.', authors: ['Juri Oobik', 'Tõlkija'], format: 'ebook' })).toBe(first);
+  expect(await workOf({ title: 'ÖÖ JA PÄEV.', authors: ['Juri Oobik', 'Tõlkija'], format: 'ebook' })).toBe(
+    first,
+  );
   expect(await workOf({ title: 'Öö ja päev', authors: ['Jüri Ööbik'], language: 'en' })).not.toBe(first);
-  expect(await workOf({ title: 'Luule', authors: [] })).not.toBe(await workOf({ title: 'Luule', authors: [] }));
+  expect(await workOf({ title: 'Luule', authors: [] })).not.toBe(
+    await workOf({ title: 'Luule', authors: [] }),
+  );
   expect(await workOf({ title: 'Üks', work: 'W1' })).toBe(await workOf({ title: 'One', work: 'W1' }));
 });
 

@@ -115,7 +115,9 @@ test('list, search, detail, cart and charged prices agree after any history of e
     const quote = await guest.call(quoteCart, { body: { lines, delivery } });
     expect(mine((await guest.call(getList, { params: { id: list.id } })).books)).toEqual(detail);
     expect(mine((await guest.call(searchBooks, { query: { q: isbn } })).items)).toEqual(detail);
-    expect(mine((await guest.call(listSale, { query: { limit: 100 } })).items)).toEqual(detail[2] ? detail : undefined);
+    expect(mine((await guest.call(listSale, { query: { limit: 100 } })).items)).toEqual(
+      detail[2] ? detail : undefined,
+    );
     expect(priceOf(quote.lines[0].book)).toEqual(detail);
 
     const body = { key: randomUUID(), lines, delivery, expectedTotalCents: quote.totalCents };

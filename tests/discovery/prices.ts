@@ -6,7 +6,11 @@ import type { TestShop } from '../support/test-shop';
 export function priceDesk(shop: TestShop) {
   return {
     setPrice: (bookId: string, cents: number, oldCents: number | null = null) =>
-      shop.sql('update shop.books set price_cents = $2, old_price_cents = $3 where id = $1', [bookId, cents, oldCents]),
+      shop.sql('update shop.books set price_cents = $2, old_price_cents = $3 where id = $1', [
+        bookId,
+        cents,
+        oldCents,
+      ]),
 
     /** Runs from and to a number of days from now. */
     async addOffer(bookIds: string[], percent: number, fromDay = 0, toDay = 7): Promise<string> {

@@ -17,13 +17,17 @@ const wish = (customerId, ...books) =>
   ]);
 
 async function addFans(count, ...books) {
-  const fans = await shop.sql('insert into auth.users (id) select gen_random_uuid() from generate_series(1, $1) returning id', [count]);
+  const fans = await shop.sql(
+    'insert into auth.users (id) select gen_random_uuid() from generate_series(1, $1) returning id',
+    [count],
+  );
   for (const fan of fans) await wish(fan.id, ...books);
   return fans;
 }
 
 const learn = () => shop.runJobs('learn-neighbours');
-const alsoBought = async ({ id }) => (await shop.guest.call(getBook, { params: { id } })).alsoBought.map((book) => book.id);
+const alsoBought = async ({ id }) =>
+  (await shop.guest.call(getBook, { params: { id } })).alsoBought.map((book) => book.id);
 const picksOf = async (caller, query = {}) =>
   (await caller.call(recommend, { query })).items.map(({ book, reason }) => ({ id: book.id, ...reason }));
 
@@ -69,7 +73,10 @@ test('"for me" follows the series, fellow readers and the author, and "for a fri
   const me = await shop.signUp();
   await wish(me.id, first);
   const ownedEbook = await add({ work: 'owned', format: 'ebook' });
-  await shop.sql('insert into shop.entitlements (customer_id, book_id) values ($1, $2)', [me.id, ownedEbook.id]);
+  await shop.sql('insert into shop.entitlements (customer_id, book_id) values ($1, $2)', [
+    me.id,
+    ownedEbook.id,
+  ]);
 
   const mine = await picksOf(me);
   expect(mine.slice(0, 4)).toEqual([
@@ -85,7 +92,8 @@ test('"for me" follows the series, fellow readers and the author, and "for a fri
 });
 
 test('genres, the age band and languages narrow the list, and one author never fills it', async () => {
-  for (let index = 0; index < 8; index++) await add({ authors: ['Viljakas'], subjects: ['crime'], popularity: 50 });
+  for (let index = 0; index < 8; index++)
+    await add({ authors: ['Viljakas'], subjects: ['crime'], popularity: 50 });
   const rival = await add({ subjects: ['crime'], language: 'ru' });
   const toddler = await add({ subjects: ['children'], ageBand: '0-5' });
   const anyChild = await add({ subjects: ['children'] });

@@ -22,5 +22,6 @@ test.each(['01/02/2027', '2027-02-30', '2027-01-31 25:00', '2027-01-31 24:30', '
 test('hours are read as people write them', () => {
   expect(readHours('9 – 21.30')).toEqual({ opens: '09:00', closes: '21:30' });
   expect(readHours('Suletud')).toBeNull();
-  for (const text of ['10', '18-10', '10-12-14', 'all day']) expect(() => readHours(text)).toThrow(ValueError);
+  for (const text of ['10', '18-10', '10-12-14', 'all day'])
+    expect(() => readHours(text)).toThrow(ValueError);
 });

@@ -15,7 +15,9 @@ export const home: Feature = {
       const { offers, releases, cards } = await db
         .selectNoFrom([
           sql<Home['offers']>`shop.home_offers()`.as('offers'),
-          sql<ShelfPage>`shop.new_releases_page(${query.languages ?? null}, null, ${NEW_RELEASES})`.as('releases'),
+          sql<ShelfPage>`shop.new_releases_page(${query.languages ?? null}, null, ${NEW_RELEASES})`.as(
+            'releases',
+          ),
           newsCards(NEWS_CARDS).as('cards'),
         ])
         .executeTakeFirstOrThrow();

@@ -24,17 +24,25 @@ export const lists: Feature = {
   routes: [
     route(getDiscover, ({ db, query }) =>
       db
-        .selectNoFrom([sql<BookList[]>`shop.list_grid()`.as('lists'), bestsellers(query.languages, 10).as('bestsellers')])
+        .selectNoFrom([
+          sql<BookList[]>`shop.list_grid()`.as('lists'),
+          bestsellers(query.languages, 10).as('bestsellers'),
+        ])
         .executeTakeFirstOrThrow(),
     ),
 
     route(getList, async ({ db, params }) => {
-      const list = await valueOf(db, sql<BookList | null>`shop.book_list(${params.id}, ${MOST_BOOKS_IN_LIST})`);
+      const list = await valueOf(
+        db,
+        sql<BookList | null>`shop.book_list(${params.id}, ${MOST_BOOKS_IN_LIST})`,
+      );
       if (!list) throw new Refusal('not_found');
       return list;
     }),
 
-    route(listBestsellers, async ({ db, query }) => ({ items: await valueOf(db, bestsellers(query.languages, 50)) })),
+    route(listBestsellers, async ({ db, query }) => ({
+      items: await valueOf(db, bestsellers(query.languages, 50)),
+    })),
 
     route(listNewReleases, async ({ db, query: { languages, cursor, limit } }) => {
       const page = sql<ShelfPage>`shop.new_releases_page(${languages ?? null}, ${placeAfter(cursor)}, ${limit})`;

@@ -6,5 +6,7 @@ import type { Feature } from '../../feature';
 import { route } from '../../http/route';
 
 export const stores: Feature = {
-  routes: [route(listStores, async ({ db }) => ({ items: await valueOf(db, sql<Store[]>`shop.store_directory()`) }))],
+  routes: [
+    route(listStores, async ({ db }) => ({ items: await valueOf(db, sql<Store[]>`shop.store_directory()`) })),
+  ],
 };
