@@ -14,11 +14,22 @@ import { valueOf } from '../../database/database';
 import type { Feature } from '../../feature';
 import { Refusal } from '../../http/refusal';
 import { route } from '../../http/route';
+import type { Job } from '../../jobs/job';
 import { placeAfter, type ShelfPage, toBookPage } from '../catalogue/shelf';
 
 function bestsellers(languages: string[] | undefined, most: number): RawBuilder<Book[]> {
   return sql`shop.bestselling(${languages ?? null}, ${most})`;
 }
+
+const countBestsellers: Job = {
+  name: 'count-bestsellers',
+  priority: 'upkeep',
+  everySeconds: 60,
+  async step({ db }) {
+    await valueOf(db, sql`shop.count_bestsellers()`);
+    return 'done';
+  },
+};
 
 export const lists: Feature = {
   routes: [
@@ -54,15 +65,5 @@ export const lists: Feature = {
       return toBookPage(await valueOf(db, page));
     }),
   ],
-  jobs: [
-    {
-      name: 'count-bestsellers',
-      priority: 'upkeep',
-      everySeconds: 60,
-      async step({ db }) {
-        await valueOf(db, sql`shop.count_bestsellers()`);
-        return 'done';
-      },
-    },
-  ],
+  jobs: [countBestsellers],
 };
