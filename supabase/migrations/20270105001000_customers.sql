@@ -40,3 +40,15 @@ $$;
 
 create trigger follow_auth_user after insert or update of email on auth.users
 for each row execute function shop.follow_auth_user();
+
+-- Request counts are kept under a key that ends in the customer's id.
+create function shop.forget_allowances() returns trigger
+language plpgsql security definer set search_path = '' as $$
+begin
+  delete from shop.rate_windows where right(key, 36) in (select id::text from gone);
+  return null;
+end
+$$;
+
+create trigger forget_allowances after delete on shop.customers
+referencing old table as gone for each statement execute function shop.forget_allowances();

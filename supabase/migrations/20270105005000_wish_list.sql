@@ -18,6 +18,7 @@ comment on column shop.wish_items.wants_restock is '"Notify me". Cleared by the 
 comment on column shop.wish_items.low_stock_told_at is 'Holds back further low-stock alerts until stock has passed 3.';
 
 create index wish_items_by_book on shop.wish_items (book_id, customer_id);
+create index wish_items_wanting_restock on shop.wish_items (book_id) where wants_restock;
 
 alter table shop.wish_items enable row level security;
 create policy own_rows on shop.wish_items to authenticated using (customer_id = (select auth.uid()));

@@ -1,4 +1,5 @@
-create type shop.alert_event_kind as enum ('price', 'stock', 'offer');
+-- `available`: copies can be bought again, though the stock has not changed.
+create type shop.alert_event_kind as enum ('price', 'stock', 'available', 'offer');
 
 -- Changes that customers may want to hear of: one row a book, however many wish for it, so that an editor's
 -- statement stays quick. There are no foreign keys, since checkout must not lock `books`.
@@ -90,6 +91,40 @@ for each row when (new.sold_qty > 0) execute function shop.note_sold_stock();
 
 create trigger note_sold_stock after update on shop.stock_claims
 for each row when (new.sold_qty <> old.sold_qty) execute function shop.note_sold_stock();
+
+-- While unpaid orders hold the last copies, the book shows as out of stock and offers "Notify me".
+create function shop.note_released_stock() returns trigger
+language plpgsql security definer set search_path = '' as $$
+begin
+  insert into shop.alert_events (kind, subject_id, due_at)
+  select 'available', book_id, now() from shop.wish_items where book_id = new.book_id and wants_restock limit 1
+  on conflict do nothing;
+  return null;
+end
+$$;
+
+create trigger note_released_stock after update on shop.stock_claims
+for each row when (new.held_qty < old.held_qty and new.sold_qty = old.sold_qty)
+execute function shop.note_released_stock();
+
+-- A hidden book raises nothing, so what changed meanwhile is told when it is shown again.
+create function shop.note_shown_book() returns trigger
+language plpgsql security definer set search_path = '' as $$
+begin
+  if (select true from shop.wish_items where book_id = new.id limit 1) then
+    insert into shop.alert_events (kind, subject_id, due_at)
+    select 'available'::shop.alert_event_kind, new.id, now()
+    union all
+    select 'price', book_id, starts_at from shop.price_periods
+    where book_id = new.id and starts_at <= clock_timestamp() and ends_at > clock_timestamp()
+    on conflict do nothing;
+  end if;
+  return null;
+end
+$$;
+
+create trigger note_shown_book after update of hidden on shop.books
+for each row when (old.hidden and not new.hidden) execute function shop.note_shown_book();
 
 -- An offer is announced once it has books and has begun, whichever comes last.
 create function shop.note_filled_offers() returns trigger

@@ -42,6 +42,7 @@ declare
   qty_before constant integer := event.stock_qty - event.stock_change;
   qty_now constant integer := (select qty from shop.unsold_stock where book_id = event.subject_id);
   is_low constant boolean := qty_now between 1 and shop.low_stock_qty();
+  is_back constant boolean := event.kind = 'available' or event.stock_change > 0;
 begin
   if event.stock_change = 0 or qty_now is null then
     return;
@@ -57,14 +58,14 @@ begin
     update shop.wish_items
     set wants_restock = false, low_stock_told_at = case when is_low then statement_timestamp() end
     where book_id = event.subject_id and customer_id = any (customer_ids)
-      and wants_restock and event.stock_change > 0 and qty_now > 0
+      and wants_restock and is_back and qty_now > 0
     returning customer_id
   ),
   running_low as (
     update shop.wish_items set low_stock_told_at = statement_timestamp()
     where book_id = event.subject_id and customer_id = any (customer_ids)
       and is_low and low_stock_told_at is null and (event.stock_change < 0 or qty_before <= 0)
-      and not (wants_restock and event.stock_change > 0)
+      and not (wants_restock and is_back)
     returning customer_id
   )
   insert into shop.alerts (customer_id, event_id, kind, book_id, stock_qty, awaits_push)
@@ -128,7 +129,7 @@ begin
 
     case event.kind
       when 'price' then perform shop.tell_of_price(event, batch);
-      when 'stock' then perform shop.tell_of_stock(event, batch);
+      when 'stock', 'available' then perform shop.tell_of_stock(event, batch);
       when 'offer' then perform shop.tell_of_offer(event, batch);
     end case;
 

@@ -32,7 +32,7 @@ create table shop.reviews (
   unique (customer_id, work_id)
 );
 
-comment on column shop.reviews.number is 'What staff call it by. An edit renews it, so unread text is never published.';
+comment on column shop.reviews.number is 'What staff call it by. An edit or a new name renews it, so nothing unread is published.';
 comment on column shop.reviews.customer_id is 'Null, like the author''s key and name, once the account is deleted.';
 comment on column shop.reviews.created_at is 'When its present text was written.';
 
@@ -89,6 +89,12 @@ language plpgsql security definer set search_path = '' as $$
 begin
   if tg_op = 'UPDATE' then
     update shop.reviews set author_name = nullif(new.display_name, '') where customer_id = new.id;
+    -- The name is published with the review, so staff read a new one first.
+    if new.id = auth.uid() then
+      update shop.reviews
+      set number = default, status = case status when 'published' then 'pending' else status end
+      where customer_id = new.id;
+    end if;
     return new;
   end if;
   delete from shop.reviews where customer_id = old.id and status <> 'published';

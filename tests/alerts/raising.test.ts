@@ -239,3 +239,38 @@ test('the inbox pages newest first, and counts what is unread', async () => {
     items: [{ priceCents: 1900, isRead: true, book: { priceCents: 1700 } }],
   });
 });
+
+describe('a book that could not be bought for a while', () => {
+  async function waitingFor(book: BookRow) {
+    const wisher = await addWisher(shop, [book]);
+    await wisher.call(updateWish, { params: { bookId: book.id }, body: { wantsRestock: true } });
+    return wisher;
+  }
+
+  test.each([
+    ['is back in stock when the hold on its last copy lapses', 0, ['restock 1']],
+    ['is not when the held copy is paid for', 1, []],
+  ])('%s', async (_, sold, expected) => {
+    const book = await shop.addBook({ stockQty: 1 });
+    await setClaims(book, 1, 0);
+    const [waiting, other] = [await waitingFor(book), await addWisher(shop, [book])];
+    await setClaims(book, 0, sold);
+    await shop.runJobs();
+    expect([await waiting.inbox(), await other.inbox()]).toEqual([expected, []]);
+  });
+
+  test('tells what changed while it was hidden once it is shown, and only once', async () => {
+    const book = await shop.addBook({ stockQty: 0, priceCents: 2000 });
+    const wisher = await waitingFor(book);
+    const edit = async (change: string) => {
+      await shop.sql(`update shop.books set ${change} where id = $1`, [book.id]);
+      await shop.runJobs();
+    };
+    await edit('hidden = true');
+    await edit('stock_qty = 8, price_cents = 1500');
+    expect(await wisher.inbox()).toEqual([]);
+
+    for (const hidden of [false, true, false]) await edit(`hidden = ${hidden}`);
+    expect((await wisher.inbox()).sort()).toEqual(['discount 1500', 'restock 8']);
+  });
+});

@@ -206,11 +206,33 @@ test('a report reaches staff once, and their decision settles it', async () => {
   expect([await reports(), (await details(book)).reviews]).toEqual([[], []]);
 });
 
+test('staff read a new name before it is published', async () => {
+  const [author, book] = [await shop.signUp({ displayName: 'Liis' }), await shop.addBook()];
+  const rename = (displayName: string) => author.call(updateProfile, { body: { displayName } });
+  const { id } = await published(author, book);
+  const rejected = await author.call(writeReview, input(await shop.addBook()));
+  await setStatus(rejected.id, 'rejected');
+  const row = (of: string) =>
+    shop.db.selectFrom('reviews').select(['number', 'status']).where('id', '=', of).executeTakeFirstOrThrow();
+
+  await rename('Liis L');
+  const read = await row(id);
+  await rename('Cheap pills');
+  expect(await details(book)).toMatchObject({ ratingCount: 0, reviews: [] });
+  expect((await row(id)).number).not.toBe(read.number);
+  expect((await row(rejected.id)).status).toBe('rejected');
+  expect((await shop.bookstore('review', 'list')).stdout).toContain('Cheap pills');
+
+  await setStatus(id, 'published');
+  expect((await details(book)).reviews).toMatchObject([{ id, authorName: 'Cheap pills' }]);
+});
+
 test('a block follows the author through a change of name, and never shows their id', async () => {
   const [author, book] = [await shop.signUp({ displayName: 'Troll' }), await shop.addBook()];
   const { id } = await published(author, book);
   await jaan.call(blockAuthor, { params: { id } });
   await author.call(updateProfile, { body: { displayName: 'Angel' } });
+  await setStatus(id, 'published');
 
   const [review] = (await details(book)).reviews;
   expect(review).toMatchObject({ authorName: 'Angel' });
