@@ -65,11 +65,12 @@ begin
   update shop.order_lines set refunded_qty = refunded_qty + (copies ->> book_id::text)::integer
   where order_id = subject.id and copies ? book_id::text;
 
-  select sum(refunded_qty * unit_cents), subject.status = 'paid' and bool_and(refunded_qty = qty)
-  into books_now, is_emptied
+  select sum(refunded_qty * unit_cents), bool_and(refunded_qty = qty) into books_now, is_emptied
   from shop.order_lines where order_id = subject.id;
 
-  select case when with_delivery or is_emptied then subject.delivery_cents - coalesce(sum(delivery_cents), 0) else 0 end
+  -- The fee goes back with the last copy if nothing was sent, and by law if the customer has withdrawn.
+  with_delivery := with_delivery or is_emptied and (subject.status = 'paid' or subject.withdrawn_at is not null);
+  select case when with_delivery then subject.delivery_cents - coalesce(sum(delivery_cents), 0) else 0 end
   into refund.delivery_cents
   from shop.refunds where order_id = subject.id;
 
@@ -94,7 +95,7 @@ begin
   insert into shop.refund_lines (refund_id, book_id, qty, is_restocked)
   select refund.id, book_id::uuid, qty::integer, restock from jsonb_each_text(copies) copy (book_id, qty);
 
-  if is_emptied then
+  if is_emptied and subject.status = 'paid' then
     update shop.orders set status = 'cancelled' where id = subject.id;
   end if;
   -- Adyen takes no refund of nothing, which is what a free copy comes to.

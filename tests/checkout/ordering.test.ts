@@ -25,6 +25,28 @@ await shop.runJobs();
 const setBook = (book: { id: string }, change: object) =>
   shop.db.updateTable('books').set(change).where('id', '=', book.id).execute();
 
+test('a script that sends only the required fields can quote, order and follow the order', async () => {
+  const book = await shop.addBook({ stockQty: 2 });
+  const post = (path: string, body: object) =>
+    jaan.fetch(path, {
+      method: 'POST',
+      headers: { 'content-type': 'application/json' },
+      body: JSON.stringify(body),
+    });
+  const cartOf = (qty: number) => ({ lines: [{ bookId: book.id, qty }], delivery: till.pickup });
+  const order = (qty: number, expectedTotalCents: number) =>
+    post('/orders', { ...cartOf(qty), key: randomUUID(), expectedTotalCents });
+
+  expect(await (await post('/cart/quote', cartOf(2))).json()).toMatchObject({ totalCents: 2000 });
+  expect(await (await order(3, 3000)).json()).toMatchObject({ status: 409, code: 'out_of_stock' });
+  expect(await (await order(2, 1999)).json()).toMatchObject({ status: 409, code: 'price_changed' });
+  const { id, status, paymentUrl } = await (await order(2, 2000)).json();
+  expect([status, (await fetch(paymentUrl)).status]).toEqual(['created', 200]);
+  expect(await (await jaan.fetch(`/orders/${id}`)).json()).toMatchObject({ id, status, totalCents: 2000 });
+  const download = await jaan.fetch(`/library/${book.id}/download`, { method: 'POST' });
+  expect(await download.json()).toMatchObject({ status: 403, code: 'not_owned' });
+});
+
 describe('a quote', () => {
   test('adds the fee, shows the VAT, and says how much more earns free delivery', async () => {
     const book = await shop.addBook({ priceCents: 1750 });

@@ -2,10 +2,11 @@ import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { quoteCart } from '@bookstore/domain/api/cart';
-import { cancelOrder, placeOrder } from '@bookstore/domain/api/orders';
+import { cancelOrder, placeOrder, withdrawFromOrder } from '@bookstore/domain/api/orders';
 import { withClient } from '@bookstore/sandbox/database/client';
 import { checkAccounts } from '@bookstore/staff/orders/check';
 import { rules } from '@bookstore/staff/orders/check-rules';
+import { listOrders } from '@bookstore/staff/orders/list';
 import { refundOrder } from '@bookstore/staff/orders/refund';
 import { reportMonth } from '@bookstore/staff/orders/report';
 import { sql } from 'kysely';
@@ -83,6 +84,30 @@ test('refunds by line restock or not as told, and the month’s report nets to n
     `2020-07-01 00:30:00,receipt,${receiptNumber},${order.number},books,9,35.64,3.21,38.85`,
   );
   expect(rows.at(-1)).toMatch(/,credit_note,\d+,\d+,delivery,24,-4.02,-0.97,-4.99$/);
+});
+
+test('a withdrawal is listed until it is refunded, and its last copy takes the delivery fee with it', async () => {
+  const book = await shop.addBook();
+  const order = await till.buy(mari, [copies(book, 2)], courier);
+  await shop.sql(`update shop.orders set status = 'shipped' where id = $1`, [order.id]);
+  await mari.call(withdrawFromOrder, { params: order });
+  const oneCopy = { lines: [{ isbn: book.isbn, qty: 1 }], restock: true, withDelivery: false };
+
+  expect(await refundOrder(shop.db, order.id, oneCopy)).toMatchObject({ amountCents: 1000 });
+  expect((await checkAccounts(shop.db)).withdrawn).toEqual([order.number]);
+  expect(await refundOrder(shop.db, order.id, oneCopy)).toMatchObject({ amountCents: 1499 });
+  await till.settle();
+  expect([till.kept(order), (await checkAccounts(shop.db)).withdrawn]).toEqual([0, []]);
+});
+
+test('an order with no name and no phone shows staff whom to write to', async () => {
+  const nameless = await shop.signUp();
+  await shop.sql(`update shop.customers set display_name = '' where id = $1`, [nameless.id]);
+  const { number } = await till.buy(nameless, [copies(await shop.addBook())]);
+  expect(await listOrders(shop.db, 'paid', 100)).toContainEqual(
+    expect.objectContaining({ number, email: nameless.email }),
+  );
+  expect((await shop.bookstore('orders', 'show', String(number))).stdout).toContain(nameless.email);
 });
 
 test('check lists the later payer when a stock count leaves paid orders short', async () => {

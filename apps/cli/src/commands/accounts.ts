@@ -20,7 +20,7 @@ export function problemsTable(problems: PaymentProblem[]): string {
   });
 }
 
-function describeFindings({ rules, shortages, problems }: Findings): string {
+function describeFindings({ rules, shortages, problems, withdrawn }: Findings): string {
   const verdicts = rules.map(({ rule, brokenBy }) =>
     brokenBy.length === 0
       ? `ok      ${rule}`
@@ -38,6 +38,7 @@ function describeFindings({ rules, shortages, problems }: Findings): string {
     short,
     '\nPayments that need a person:',
     problemsTable(problems),
+    `\nWithdrawn orders to refund: ${withdrawn.join(', ') || 'none'}.`,
   ].join('\n');
 }
 

@@ -25,10 +25,12 @@ function ordersTable(orders: ListedOrder[]): string {
         .filter((line) => line.qty > line.refundedQty)
         .map((line) => `${line.qty - line.refundedQty} × ${line.isbn} ${line.title}`)
         .join('\n'),
-    Delivery: ({ delivery }) =>
+    Delivery: ({ delivery, email }) =>
       [
         `${delivery.method}: ${describeDestination(delivery)}`,
-        [delivery.recipientName, delivery.recipientPhone, delivery.trackingCode].filter(Boolean).join(', '),
+        [delivery.recipientName, delivery.recipientPhone ?? email, delivery.trackingCode]
+          .filter(Boolean)
+          .join(', '),
       ].join('\n'),
     Total: ({ totalCents }) => toDecimal(totalCents),
   });
@@ -56,7 +58,10 @@ function addListing(orders: Command): void {
   staffCommand(orders, 'show', 'show an order and its timeline')
     .argument('<order>', 'its number')
     .action(async (name, options) => {
-      const order = await withShop(options, async ({ db }) => readOrder(db, (await findOrder(db, name)).id));
+      const order = await withShop(options, async ({ db }) => {
+        const { id, email } = await findOrder(db, name);
+        return { ...(await readOrder(db, id)), email };
+      });
       const timeline = table(order.timeline, {
         When: ({ at }) => new Date(at),
         Step: ({ kind }) => kind,

@@ -2,7 +2,10 @@ import type { Database } from '@bookstore/api/database/database';
 import { sql } from 'kysely';
 
 import { rules } from './check-rules';
+import { listOrders } from './list';
 import { listPaymentProblems, type PaymentProblem } from './problems';
+
+const MOST_WITHDRAWN = 500;
 
 interface Shortage {
   order: number;
@@ -17,6 +20,8 @@ export interface Findings {
   /** Paid orders that a later stock count left short. The earliest payers get the copies that there are. */
   shortages: Shortage[];
   problems: PaymentProblem[];
+  /** The orders whose customer has withdrawn and has not been refunded. */
+  withdrawn: number[];
 }
 
 const shortages = sql<Shortage>`
@@ -49,6 +54,7 @@ export function checkAccounts(db: Database): Promise<Findings> {
         rules: results,
         shortages: (await shortages.execute(snapshot)).rows,
         problems: await listPaymentProblems(snapshot),
+        withdrawn: (await listOrders(snapshot, 'withdrawn', MOST_WITHDRAWN)).map(({ number }) => number),
       };
     });
 }
