@@ -43,7 +43,7 @@ create table shop.billing_testers (
 alter table shop.billing_testers enable row level security;
 
 create type shop.purchase_outcome as enum (
-  'granted', 'already_owned', 'no_intent', 'wrong_product', 'unlisted_tester'
+  'granted', 'old_price', 'already_owned', 'no_intent', 'wrong_product', 'unlisted_tester'
 );
 
 -- Every verified purchase, whether or not it gave anyone a book.
@@ -78,7 +78,7 @@ begin
   if exists (
     select from shop.store_purchases
     where customer_id = customer and book_id = book
-      and outcome in ('granted', 'already_owned') and refunded_at is null
+      and outcome in ('granted', 'old_price', 'already_owned') and refunded_at is null
   ) then
     insert into shop.entitlements as held (customer_id, book_id, is_gift) values (customer, book, false)
     on conflict (customer_id, book_id) do update set revoked_at = null, is_gift = false, granted_at = now()
@@ -100,6 +100,8 @@ create function shop.record_store_purchase(
 ) returns shop.store_purchases
 language plpgsql set search_path = '' as $$
 declare
+  -- No approval takes longer. A later payment at a price that has since risen gets its book, and staff see it.
+  longest_wait constant interval := '7 days';
   intent shop.purchase_intents;
   purchase shop.store_purchases;
 begin
@@ -123,6 +125,9 @@ begin
         select from shop.entitlements
         where customer_id = intent.customer_id and book_id = intent.book_id and revoked_at is null
       ) then 'already_owned'
+      when bought > intent.created_at + longest_wait
+        and intent.price_cents < (select price_cents from shop.listed_books where id = intent.book_id)
+        then 'old_price'
       else 'granted'
     end::shop.purchase_outcome,
     intent.customer_id, intent.book_id, product,
@@ -164,7 +169,7 @@ alter table shop.store_checkpoints enable row level security;
 
 -- One row a sale and one a refund, at the tier's price with VAT, before the store's commission.
 create view shop.ebook_sales with (security_invoker) as
-select event.at, event.kind, purchase.store, purchase.book_id, book.isbn, book.title, event.amount_cents
+select event.at, event.kind, purchase.store, purchase.order_id, purchase.book_id, book.isbn, book.title, event.amount_cents
 from shop.store_purchases purchase
 left join shop.books book on book.id = purchase.book_id
 cross join lateral (

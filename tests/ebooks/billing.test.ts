@@ -161,13 +161,25 @@ describe.each(appStores)('%s', (store) => {
     expect(await ownedIds(mari)).toEqual([book.id]);
   });
 
-  test('a purchase approved after the price rose still counts', async () => {
+  test.each([
+    [6, 599, []],
+    [8, 99, []],
+    [8, 599, ['old_price']],
+  ])('approved %i days on, with the price at %i, it counts and staff see %j', async (days, price, listed) => {
     const { id: bookId } = await addEbook(shop, { priceCents: 99 });
     const mari = await shop.signUp();
     const intent = await mari.call(intendPurchase, { body: { bookId, productId: CHEAP } });
-    await shop.sql('update shop.books set price_cents = 599 where id = $1', [bookId]);
+    await shop.sql('update shop.books set price_cents = $2 where id = $1', [bookId, price]);
+    await shop.sql(
+      'update shop.purchase_intents set created_at = now() - make_interval(days => $2) where id = $1',
+      [intent.id, days],
+    );
     const { body } = await pay(store, intent.id, { productId: CHEAP });
+
     expect(await mari.call(sendReceipt, { body })).toEqual({ status: 'granted', bookId });
+    expect(await ownedIds(mari)).toEqual([bookId]);
+    const unmatched = (await unmatchedPurchases(shop.db)).filter(({ email }) => email === mari.email);
+    expect(unmatched.map(({ outcome }) => outcome)).toEqual(listed);
   });
 
   test.each(['made-up', 'a.b.c', '../voidedpurchases', '..'])('refuses the receipt %j', async (receipt) => {
@@ -290,9 +302,10 @@ test('a sale is in the report of the month it was paid in, and its refund in a l
     `update shop.store_purchases set purchased_at = '2020-03-15', refunded_at = '2020-04-15' where transaction_key = $1`,
     [key],
   );
-  expect((await reportMonth(shop.db, '2020-03')).totals).toMatchObject([
-    { item: 'e-books', salesCents: 599, refundsCents: 0 },
-  ]);
+  expect(await reportMonth(shop.db, '2020-03')).toMatchObject({
+    totals: [{ item: 'e-books', salesCents: 599, refundsCents: 0 }],
+    entries: [{ document: 'google_play', order: googlePlay.purchases.get(key)!.orderId }],
+  });
   expect((await reportMonth(shop.db, '2020-04')).totals).toMatchObject([
     { item: 'e-books', salesCents: 0, refundsCents: -599 },
   ]);

@@ -23,6 +23,8 @@ import { print, table } from '../terminal/output';
 import { withProgress } from '../terminal/progress';
 import { readAs } from '../terminal/read-as';
 
+const NO_TIERS = 'No e-book can be bought until price tiers are loaded: see "bookstore tiers --help".';
+
 const parseIsbn = readAs(readIsbn);
 
 function describeAttached({ title, outcome, sampleShare }: Attached): string {
@@ -33,8 +35,7 @@ function describeAttached({ title, outcome, sampleShare }: Attached): string {
 }
 
 async function warnWithoutTiers({ db }: Shop): Promise<void> {
-  if ((await listTiers(db)).length > 0) return;
-  console.warn('No e-book can be bought until there are price tiers: see "bookstore tiers --help".');
+  if ((await listTiers(db)).length === 0) console.warn(NO_TIERS);
 }
 
 function addFileCommands(ebook: Command): void {
@@ -103,7 +104,7 @@ function addCustomerCommands(ebook: Command): void {
       );
     });
 
-  staffCommand(ebook, 'unmatched', 'list store payments that gave their payer no new book').action(
+  staffCommand(ebook, 'unmatched', 'list store payments that gave no new book, or paid an old price').action(
     async (options) => {
       const purchases = await withShop(options, ({ db }) => unmatchedPurchases(db));
       print(options, purchases, () =>
@@ -138,7 +139,11 @@ export function addEbooksCommands(program: Command): void {
       const files = loaded || options.out ? await writeProductLists(tiers, options.out ?? '.') : [];
       print(options, { tiers, files }, () =>
         [
-          table(tiers, { Price: (tier) => toDecimal(tier.priceCents), Product: (tier) => tier.productId }),
+          table(
+            tiers,
+            { Price: (tier) => toDecimal(tier.priceCents), Product: (tier) => tier.productId },
+            NO_TIERS,
+          ),
           ...files.map((path) => `Wrote ${path}`),
         ].join('\n'),
       );

@@ -51,7 +51,7 @@ function pageEdits(page: Page, isContents: boolean, leadsPastEnd: (link: string)
     return link !== undefined && !leadsPastEnd(link);
   };
 
-  return page.elements.flatMap((element) => {
+  return page.elements.flatMap<Edit>((element) => {
     const isEntry =
       CONTENTS_ENTRIES.has(element.name) ||
       (element.name === 'nav' && !hasToken(element.attributes['epub:type'], 'toc'));

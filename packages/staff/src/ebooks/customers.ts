@@ -66,7 +66,7 @@ export interface UnmatchedPurchase {
   isbn: string | null;
 }
 
-/** Money that gave its payer no new book and has not been refunded. */
+/** Money that has not been refunded, and gave its payer no new book or one at a price long gone. */
 export function unmatchedPurchases(db: Database): Promise<UnmatchedPurchase[]> {
   return db
     .selectFrom('storePurchases')

@@ -9,7 +9,8 @@ interface Entry {
   time: string;
   document: 'receipt' | 'credit_note' | 'app_store' | 'google_play';
   number: number | null;
-  order: number | null;
+  /** Our order's number, or what the app store's own statement knows the purchase by. */
+  order: string | null;
   item: 'books' | 'delivery' | 'e-books';
   /** Null for e-books, whose VAT the app stores collect and pay. */
   vatPercent: number | null;
@@ -41,7 +42,7 @@ function totalsOf(entries: Entry[]): Total[] {
   return [...totals].sort(([a], [b]) => a.localeCompare(b)).map(([, total]) => total);
 }
 
-/** A document belongs to the month in which it was issued, so a month that has ended never changes. */
+/** A document belongs to the month in which it was issued, and an e-book to the one in which its store dates it. */
 export async function reportMonth(db: Database, month: string): Promise<MonthReport> {
   const first = sql`${`${month}-01`}::timestamp`;
   const { rows } = await sql<Entry>`
@@ -49,13 +50,13 @@ export async function reportMonth(db: Database, month: string): Promise<MonthRep
       to_char(at at time zone ${SHOP_TIME_ZONE}, 'YYYY-MM-DD HH24:MI:SS') as time, document, number, "order", item,
       vat_percent, gross::integer as gross_cents, vat::integer as vat_cents
     from (
-      select paid_at, 'receipt', receipt_number, number, part.*, shop.vat_in(gross, percent)
+      select paid_at, 'receipt', receipt_number, number::text, part.*, shop.vat_in(gross, percent)
       from shop.orders, lateral (
         values ('books', book_vat_percent, books_cents::bigint), ('delivery', delivery_vat_percent, delivery_cents)
       ) part (item, percent, gross)
       where part.item = 'books' or gross > 0
       union all
-      select refund.created_at, 'credit_note', credit_note_number, number, item, percent, -gross, -vat
+      select refund.created_at, 'credit_note', credit_note_number, number::text, item, percent, -gross, -vat
       from shop.refunds refund join shop.orders on orders.id = refund.order_id, lateral (
         values
           ('books', book_vat_percent, amount_cents - refund.delivery_cents, book_vat_cents),
@@ -63,7 +64,7 @@ export async function reportMonth(db: Database, month: string): Promise<MonthRep
       ) part (item, percent, gross, vat)
       where credit_note_number is not null and (gross > 0 or part.item = 'books' and amount_cents = 0)
       union all
-      select at, store::text, null, null, 'e-books', null, amount_cents, 0 from shop.ebook_sales
+      select at, store::text, null, order_id, 'e-books', null, amount_cents, 0 from shop.ebook_sales
     ) entry (at, document, number, "order", item, vat_percent, gross, vat)
     where at >= ${first} at time zone ${SHOP_TIME_ZONE}
       and at < (${first} + interval '1 month') at time zone ${SHOP_TIME_ZONE}

@@ -9,6 +9,8 @@ import type { Shop } from '../../shop';
 import { watchPlayToken } from './play-tokens';
 import { type RecordedPurchase, recordPurchase } from './record';
 
+const GIVES_THE_BOOK: RecordedPurchase['outcome'][] = ['granted', 'old_price', 'already_owned'];
+
 type Settled = RecordedPurchase | 'pending' | 'cancelled';
 
 async function settle({ db, vendors }: Shop, store: AppStore, receipt: string): Promise<Settled> {
@@ -38,9 +40,7 @@ export const receiptRoute = routeInSteps(
       throw new Refusal('receipt_mismatch', { reason: 'other_account' });
     }
     if (isRefunded) return { status: 'cancelled' as const, bookId };
-    if (outcome !== 'granted' && outcome !== 'already_owned') {
-      throw new Refusal('receipt_mismatch', { reason: outcome });
-    }
+    if (!GIVES_THE_BOOK.includes(outcome)) throw new Refusal('receipt_mismatch', { reason: outcome });
     return { status: 'granted' as const, bookId };
   },
   { allowance: { most: 120, perSeconds: 600 } },
