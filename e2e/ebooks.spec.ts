@@ -82,6 +82,7 @@ test('a guest reads the sample, signs in to buy, and carries on from the same pa
   const end = page.getByText('That’s the end of the sample');
   // The sample is a title page and one page of text.
   const lastPage = await turnPage(page);
+  await page.getByRole('button', { name: 'Next page' }).click();
   await expect(end).toBeVisible();
 
   await page
@@ -102,7 +103,9 @@ test('a guest reads the sample, signs in to buy, and carries on from the same pa
 
 test('outside a sandbox the web app sells no e-book, and still offers the sample', async ({ page, shop }) => {
   await page.route('/config.json', async (route) => {
-    await route.fulfill({ json: { ...(await (await route.fetch()).json()), sandbox: false } });
+    await route.fulfill({
+      json: { ...(await (await route.fetch()).json()), sandbox: false, storeUrl: undefined },
+    });
   });
   await page.goto(`/books/${(await anEnglishEbook(shop)).id}`);
   await expect(page.getByRole('button', { name: 'Sample' })).toBeVisible();

@@ -5,19 +5,19 @@ import { currentI18n } from '@/i18n/use-i18n';
 
 import type { Billing, StoreReceipt } from './billing-contract';
 
-// A browser has no app store. A demo shop serves a stand-in for one, and any other shop sells nothing here.
-const STAND_IN = '/sandbox/vendors/appStore';
+// A browser has no app store. A demo shop's settings name a stand-in for one, and any other shop sells nothing here.
+const storeUrl = (): string | undefined => getConfig().storeUrl;
 const APPROVAL_POLL_MS = 2000;
 const unfinishedSchema = z.array(z.object({ id: z.string(), receipt: z.string() }));
 
 let isAwaitingApproval = false;
 
 async function unfinished(): Promise<StoreReceipt[]> {
-  const purchases = unfinishedSchema.parse(await (await fetch(`${STAND_IN}/unfinished`)).json());
+  const purchases = unfinishedSchema.parse(await (await fetch(`${storeUrl()}/unfinished`)).json());
   return purchases.map(({ id, receipt }) => ({
     store: 'app_store',
     receipt,
-    finish: async () => void (await fetch(`${STAND_IN}/unfinished/${id}`, { method: 'DELETE' })),
+    finish: async () => void (await fetch(`${storeUrl()}/unfinished/${id}`, { method: 'DELETE' })),
   }));
 }
 
@@ -30,7 +30,7 @@ function showSheet(query: Record<string, string>): Promise<string> {
   dialog.style.cssText = `${fill}; background: none; overflow: hidden`;
   frame.style.cssText = `${fill}; color-scheme: light`;
   frame.title = currentI18n().t('billing.storeSheet');
-  frame.src = `${STAND_IN}/sheet?${new URLSearchParams(query)}`;
+  frame.src = `${storeUrl()}/sheet?${new URLSearchParams(query)}`;
 
   const hear = ({ source, data }: MessageEvent<string>): void => {
     if (source === frame.contentWindow) dialog.close(data);
@@ -47,7 +47,7 @@ function showSheet(query: Record<string, string>): Promise<string> {
 }
 
 export const billing: Billing = {
-  isAvailable: () => getConfig().sandbox,
+  isAvailable: () => storeUrl() !== undefined,
   fetchPrices: null,
   unfinished,
 

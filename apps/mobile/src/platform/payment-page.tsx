@@ -38,6 +38,7 @@ export function PaymentPage({ orderId, url, onReturn }: PaymentPageProps): React
   const { t } = useI18n();
   const [hasFailed, setFailed] = useState(false);
   const returnUrl = `${brand.scheme}://${paymentReturnPath(orderId)}`;
+  const fail = (): void => setFailed(true);
 
   function mayLoad(request: { url: string }): boolean {
     if (STAYS_IN_PAGE.test(request.url)) return true;
@@ -60,7 +61,10 @@ export function PaymentPage({ orderId, url, onReturn }: PaymentPageProps): React
           source={{ uri: url }}
           originWhitelist={ANY_ORIGIN}
           onShouldStartLoadWithRequest={mayLoad}
-          onError={() => setFailed(true)}
+          onError={fail}
+          // The system may end the page's process while the customer is in their bank's app, leaving it blank.
+          onContentProcessDidTerminate={fail}
+          onRenderProcessGone={fail}
           setSupportMultipleWindows={false}
           startInLoadingState
         />

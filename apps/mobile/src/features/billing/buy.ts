@@ -32,11 +32,9 @@ async function purchase({ bookId, productId, ...label }: Order): Promise<Progres
 
   const result = await billing.purchase(intent, label);
   if (result === 'pending') return result;
-  if (typeof result === 'string') {
-    setWanted(bookId, false);
-    if (result === 'tier_busy') toast(t('billing.tierBusy'));
-    return undefined;
-  }
+  if (result === 'tier_busy') toast(t('billing.tierBusy'));
+  // The book stays wanted: an earlier try at it may still be waiting for approval.
+  if (typeof result === 'string') return undefined;
 
   const delivery = await deliver(result).catch(() => 'undelivered' as const);
   if (delivery === 'undelivered') resendUnfinished();

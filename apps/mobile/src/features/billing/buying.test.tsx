@@ -150,6 +150,24 @@ test('cancelling costs nothing, a failure is explained, and a pending payment ar
   await waitFor(() => expect([filesOnDisk(), finished()]).toEqual([['The text of Kevade'], [true]]));
 });
 
+test('a pending payment that only the server sees through downloads, though a second try came to nothing', async () => {
+  let sheets = 0;
+  serveShop((step) => (sheets += Number(step === 'sheet')));
+  await renderApp({ path: KEVADE, signedIn: true });
+  store.choice = 'defer';
+  await pressBuy();
+  await screen.findByText(/waiting for approval/);
+  store.choice = 'cancel';
+  await pressBuy();
+  await waitFor(() => expect(sheets).toBe(2));
+  await screen.findByRole('button', { name: /^Buy e-book/, disabled: false });
+
+  store.purchases.length = 0;
+  owned.push(kevade);
+  await relaunch(KEVADE);
+  await waitFor(() => expect(filesOnDisk()).toEqual(['The text of Kevade']));
+});
+
 test('paid just as the network goes: Buy does not charge again, and the book comes with the network', async () => {
   serveShop((step) => step === 'paid' && setOffline());
   await renderApp({ path: KEVADE, signedIn: true });

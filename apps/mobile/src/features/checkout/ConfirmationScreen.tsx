@@ -35,14 +35,14 @@ const icons = {
 
 type Outcome = keyof typeof icons;
 
-function outcomeOf(order: Order, isConfirming: boolean, hasGivenUp: boolean): Outcome {
+function outcomeOf(order: Order, isConfirming: boolean, isOverdue: boolean): Outcome {
   if (order.status === 'cancelled' || order.status === 'refunded')
     return order.refunds.length > 0 ? 'returned' : 'closed';
   if (order.paidAt) return 'paid';
   if (isConfirming) return 'confirming';
   if (!order.paymentUrl) return 'closed';
   if (order.status === 'failed') return 'refused';
-  return hasGivenUp ? 'silent' : 'waiting';
+  return isOverdue ? 'silent' : 'waiting';
 }
 
 function leaveFor(go: () => void): () => void {
@@ -83,9 +83,9 @@ export function ConfirmationScreen({
   params,
 }: ScreenProps<{ id: string; sessionResult?: string }>): ReactNode {
   const { t } = useI18n();
-  const { query, hasGivenUp } = useWatchedOrder(params.id, POLL_EVERY_MS);
+  const { query, isOverdue } = useWatchedOrder(params.id, POLL_EVERY_MS);
   const isConfirming = !useHasWaited(CONFIRMING_MS) && params.sessionResult !== undefined;
-  const outcome = query.data ? outcomeOf(query.data, isConfirming, hasGivenUp) : 'confirming';
+  const outcome = query.data ? outcomeOf(query.data, isConfirming, isOverdue) : 'confirming';
 
   return (
     <Screen

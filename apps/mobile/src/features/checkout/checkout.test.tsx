@@ -97,14 +97,16 @@ test('the payment page hands bank apps to the system, and a refusal in the brows
   expect([currentScreen(), titlesInCart()]).toEqual(['Cart', ['1 Kevade']]);
 });
 
-test('a payment page that fails to load can be tried again, and a missing bank app is explained', async () => {
+test('a payment page that fails to load or dies can be tried again, and a missing bank app is explained', async () => {
   serveShop();
   jest.spyOn(Linking, 'openURL').mockRejectedValueOnce(new Error('No activity found'));
   await openCart(kevade);
   await press('Pay €12.95');
 
-  fireEvent(await screen.findByTestId('webview'), 'error');
-  await press('Try again');
+  for (const failure of ['error', 'contentProcessDidTerminate', 'renderProcessGone']) {
+    fireEvent(await screen.findByTestId('webview'), failure);
+    await press('Try again');
+  }
   await goToInPage('bank://pay');
   expect(await screen.findByText(/That app isn’t on this phone/)).toBeVisible();
 });

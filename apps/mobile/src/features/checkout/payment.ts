@@ -18,6 +18,7 @@ import { useHasWaited } from './use-has-waited';
 export type Purchase = Omit<z.input<typeof placeOrder.body>, 'key'>;
 
 const POLL_FOR_MS = 10 * 60_000;
+const SLOW_POLL_MS = 15_000;
 const FORGET_AFTER_MS = 24 * 3_600_000;
 
 /** The latest try at paying. It is saved before the request goes, so a killed app orders nothing twice. */
@@ -69,19 +70,26 @@ export function finishAttempt(order: Order): void {
   for (const endpoint of [listOrders, listPurchases, quoteCart]) void invalidate(endpoint);
 }
 
-/** Asks after an unpaid order for ten minutes. Only our own order knows: the payment page's word is not proof. */
+/**
+ * Asks after an unpaid order: often for ten minutes, then slowly until ten minutes after its page has closed.
+ * Only our own order knows: the payment page's word is not proof.
+ */
 export function useWatchedOrder(
   id: string,
   everyMs: number,
-): { query: UseQueryResult<Order>; hasGivenUp: boolean } {
-  const hasGivenUp = useHasWaited(POLL_FOR_MS);
+): { query: UseQueryResult<Order>; isOverdue: boolean } {
+  const isOverdue = useHasWaited(POLL_FOR_MS);
+
+  function nextPollMs(order: Order | undefined): number | false {
+    if (order && !isAwaitingPayment(order)) return false;
+    if (!isOverdue) return everyMs;
+    return !!order && Date.now() < Date.parse(order.expiresAt) + POLL_FOR_MS && SLOW_POLL_MS;
+  }
+
   const query = useApiQuery(
     getOrder,
     { params: { id } },
-    {
-      staleTime: 0,
-      refetchInterval: ({ state: { data } }) => !hasGivenUp && (!data || isAwaitingPayment(data)) && everyMs,
-    },
+    { staleTime: 0, refetchInterval: ({ state }) => nextPollMs(state.data) },
   );
-  return { query, hasGivenUp };
+  return { query, isOverdue };
 }
