@@ -6,6 +6,7 @@ import * as SecureStore from 'expo-secure-store';
 import { Alert, Linking } from 'react-native';
 
 import { apiUrl, loadConfig, webLink } from '@/api/config';
+import { diskOf } from '@/storage/disk';
 import { useToast } from '@/ui/toast';
 
 import { confirm } from './confirm';
@@ -57,6 +58,13 @@ test('the session never moves to another phone in a backup', async () => {
   expect(SecureStore.setItemAsync).toHaveBeenLastCalledWith('key', 'value', {
     keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
   });
+});
+
+test('a session left in the keychain by a removed app is not the next install’s', async () => {
+  await secureStore.setItem('key', 'value');
+  expect(await secureStore.getItem('key')).toBe('value');
+  diskOf(null).clearAll();
+  expect(await secureStore.getItem('key')).toBeNull();
 });
 
 test('a tablet that cannot call says so', async () => {
