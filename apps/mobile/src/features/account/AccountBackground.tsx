@@ -1,16 +1,18 @@
 import { updateProfile } from '@bookstore/domain/api/account';
 import { locales } from '@bookstore/domain/locales';
 import { useQuery } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { z } from 'zod';
 
 import { api } from '@/api/client';
+import { recentSearches } from '@/features/search/recent';
 import { useI18n } from '@/i18n/use-i18n';
 import { useAccount } from '@/session/account';
 import { useSignOutHook } from '@/session/sign-out';
 import { stored, useStored } from '@/storage/stored';
 
 import { forgetMyData } from './my-data';
+import { watchLinks } from './sign-in/last-link';
 
 const sentLocale = stored({
   scope: 'account',
@@ -35,6 +37,8 @@ export function AccountBackground(): ReactNode {
       return profile.locale;
     },
   });
+  useEffect(watchLinks, []);
   useSignOutHook({ wipe: forgetMyData });
+  useSignOutHook({ wipe: () => recentSearches.set([]) });
   return null;
 }

@@ -2,18 +2,22 @@ import type { Alert } from '@bookstore/domain/api/alerts';
 import { useEffect, useRef } from 'react';
 import { AppState } from 'react-native';
 
+import { getConfig } from '@/api/config';
+import type { PushPermission } from '@/platform/notifications';
+
 import { useLatestAlerts } from './latest-alerts';
 import { usePushPermission } from './push-permission';
 
-/** A browser has no pushes, so there the inbox is all that can bring news. */
-const POLL_MS = { browser: 5000, phone: 60_000 };
+/** A browser has no pushes, so there the inbox is all that can bring news. In a sandbox someone waits to see it. */
+function pollMs(permission: PushPermission | undefined): number {
+  if (permission !== 'unsupported') return 60_000;
+  return getConfig().sandbox ? 5000 : 30_000;
+}
 
 /** Reports the alerts that arrive while the app is open, newest first. `onFresh` must be stable. */
 export function useFreshAlerts(onFresh: (alerts: Alert[]) => void): void {
   const permission = usePushPermission();
-  const { data, dataUpdatedAt } = useLatestAlerts(
-    permission === 'unsupported' ? POLL_MS.browser : POLL_MS.phone,
-  );
+  const { data, dataUpdatedAt } = useLatestAlerts(pollMs(permission));
   const seen = useRef<Set<string>>(null);
 
   useEffect(() => {

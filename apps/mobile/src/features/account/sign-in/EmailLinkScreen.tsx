@@ -1,5 +1,4 @@
 import { useMutation } from '@tanstack/react-query';
-import { getLinkingURL } from 'expo-linking';
 import MailCheck from 'lucide-react-native/icons/mail-check';
 import MailX from 'lucide-react-native/icons/mail-x';
 import { type ReactNode, useEffect, useState } from 'react';
@@ -12,12 +11,13 @@ import { Screen } from '@/ui/Screen';
 import { TextSkeleton } from '@/ui/Skeleton';
 
 import { signInWithLink } from './auth-calls';
+import { lastLink } from './last-link';
 import { NewPasswordStep } from './RecoverySteps';
 
 /** Where the link in a confirmation or reset e-mail lands. It never replaces an account that is signed in. */
 export function EmailLinkScreen(): ReactNode {
   const { t } = useI18n();
-  const [url] = useState(() => (currentAccount() ? null : (getLinkingURL() ?? '')));
+  const [url] = useState(() => (currentAccount() ? null : lastLink()));
   const { mutate, data, error } = useMutation({ mutationFn: signInWithLink });
 
   useEffect(() => {
