@@ -103,7 +103,7 @@ export const sharedStrings = defineStrings({
       goHome: 'Avalehele',
       outdatedTitle: 'Aeg on uuendada',
       outdatedMessage:
-        'Ostlemiseks uuenda rakendust rakenduste poes. Alla laaditud raamatud avanevad endiselt.',
+        'Ostlemiseks uuenda rakendust rakendusepoes. Allalaaditud raamatud avanevad endiselt.',
       signInTitle: 'Jätkamiseks logi sisse',
       signInMessage: 'See leht kuulub sinu konto juurde.',
     },
@@ -164,7 +164,7 @@ export const sharedStrings = defineStrings({
       crashMessage: 'Ваша корзина и книги в сохранности.',
       goneTitle: 'На этой полке пусто',
       goHome: 'На главную',
-      outdatedTitle: 'Пора обновиться',
+      outdatedTitle: 'Вышла новая версия',
       outdatedMessage: 'Обновите приложение, чтобы делать покупки. Скачанные книги по-прежнему открываются.',
       signInTitle: 'Войдите, чтобы продолжить',
       signInMessage: 'Эта страница доступна в вашем аккаунте.',

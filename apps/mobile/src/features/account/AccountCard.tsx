@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useI18n } from '@/i18n/use-i18n';
-import { open, withAccount } from '@/navigation/navigate';
+import { withAccount } from '@/navigation/navigate';
 import { useAccount } from '@/session/account';
 import { makeStyles } from '@/theme/theme';
 import { radius } from '@/theme/tokens';
@@ -11,8 +11,8 @@ import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { Icon } from '@/ui/Icon';
 import { Column, Row } from '@/ui/layout';
+import { Link } from '@/ui/Link';
 import { Text } from '@/ui/Text';
-import { Touchable } from '@/ui/Touchable';
 
 import { useProfile } from './profile';
 
@@ -36,7 +36,7 @@ export function AccountCard(): ReactNode {
   }
 
   return (
-    <Touchable role="link" accessibilityHint={t('account.profile.title')} onPress={() => open('Profile')}>
+    <Link accessibilityHint={t('account.profile.title')} to={['Profile']}>
       <Card>
         <Row gap="lg">
           <View aria-hidden style={styles.initial}>
@@ -53,7 +53,7 @@ export function AccountCard(): ReactNode {
           <Icon icon={ChevronRight} color="muted" size={20} />
         </Row>
       </Card>
-    </Touchable>
+    </Link>
   );
 }
 

@@ -48,7 +48,7 @@ export const screenStrings = defineStrings({
   },
   et: {
     home: {
-      guestTitle: 'Tee sellest oma raamatupood',
+      guestTitle: 'Sinu oma raamatupood',
       guestMessage:
         'Logi sisse, et pidada soovinimekirja, kuulda hinnalangustest ja lugeda oma e-raamatuid igas seadmes.',
       orders: 'Tellimused',
@@ -124,7 +124,7 @@ export const screenStrings = defineStrings({
       message: 'Скачанные книги будут удалены с устройства, но останутся в вашей библиотеке.',
       unsynced: 'Не все изменения сохранены',
       unsyncedMessage:
-        'Желания, заметки или место чтения с этого устройства ещё не попали в аккаунт. Подключитесь к сети, иначе они пропадут.',
+        'Список желаний, заметки или место в книге ещё не сохранены в аккаунте. Подключитесь к сети, иначе они пропадут.',
       anyway: 'Всё равно выйти',
     },
     delete: {

@@ -16,12 +16,12 @@ import { Badge } from '@/ui/Badge';
 import { EmptyState } from '@/ui/EmptyState';
 import { EndlessList } from '@/ui/EndlessList';
 import { Column } from '@/ui/layout';
+import { Link } from '@/ui/Link';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
-import { Touchable } from '@/ui/Touchable';
 
 import { AlertPicture } from './AlertPicture';
-import { openSubject } from './open-subject';
+import { subjectOf } from './open-subject';
 
 const keyOf = (alert: Alert): string => alert.id;
 
@@ -32,7 +32,7 @@ function AlertRow({ alert, isNew }: { alert: Alert; isNew: boolean }): ReactNode
   const hasMovedOn = book && priceCents !== null && book.priceCents !== priceCents;
 
   return (
-    <Touchable role="link" onPress={() => openSubject(data)} style={styles.row}>
+    <Link to={subjectOf(data)} style={styles.row}>
       <AlertPicture alert={alert} width={44} />
       <Column gap="xxs" grow>
         <Text preset="label">{title}</Text>
@@ -43,7 +43,7 @@ function AlertRow({ alert, isNew }: { alert: Alert; isNew: boolean }): ReactNode
         </Text>
       </Column>
       {isNew && <Badge tone="warning" label={t('alerts.new')} />}
-    </Touchable>
+    </Link>
   );
 }
 

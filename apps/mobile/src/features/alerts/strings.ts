@@ -33,7 +33,7 @@ export const alertsStrings = defineStrings({
     unread_one: 'Teavitused, {{count}} lugemata',
     unread_other: 'Teavitused, {{count}} lugemata',
     new: 'Uus',
-    empty: 'Uudiseid pole',
+    empty: 'Teavitusi veel pole',
     emptyMessage:
       'Märgi raamat südamega ja anname siin teada, kui selle hind langeb või see hakkab otsa saama.',
     findBooks: 'Leia raamatuid',

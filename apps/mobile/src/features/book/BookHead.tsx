@@ -3,14 +3,13 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { useI18n } from '@/i18n/use-i18n';
-import { open } from '@/navigation/navigate';
 import { space, TARGET } from '@/theme/tokens';
 import { BookCover, COVER_RATIO } from '@/ui/BookCover';
 import { Column, Row } from '@/ui/layout';
+import { Link } from '@/ui/Link';
 import { Skeleton } from '@/ui/Skeleton';
 import { Stars } from '@/ui/Stars';
 import { Text } from '@/ui/Text';
-import { Touchable } from '@/ui/Touchable';
 
 const LONG_TITLE = 60;
 
@@ -47,11 +46,11 @@ export function BookHead({ book, details }: { book: Book; details?: BookDetails 
       </Text>
       <Row wrap justify="center" style={styles.authors}>
         {book.authors.map((name) => (
-          <Touchable key={name} role="link" onPress={() => open('Author', { name })} style={styles.author}>
+          <Link key={name} to={['Author', { name }]} style={styles.author}>
             <Text color="accent" align="center">
               {name}
             </Text>
-          </Touchable>
+          </Link>
         ))}
       </Row>
       <Row gap="sm" wrap justify="center" style={styles.rating}>

@@ -25,7 +25,7 @@ export const bookStrings = defineStrings({
     notRated: 'Veel hindamata',
     reviews_one: '{{count, number}} arvustus',
     reviews_other: '{{count, number}} arvustust',
-    format: 'Vorming',
+    format: 'Formaat',
     readAtOnce: 'Loe kohe',
     readMore: 'Loe edasi',
     details: 'Andmed',

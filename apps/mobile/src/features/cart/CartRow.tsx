@@ -7,12 +7,12 @@ import { useI18n } from '@/i18n/use-i18n';
 import { BookCover } from '@/ui/BookCover';
 import { IconButton } from '@/ui/IconButton';
 import { Column, Row } from '@/ui/layout';
+import { Link } from '@/ui/Link';
 import { Price } from '@/ui/Price';
 import { Stepper } from '@/ui/Stepper';
 import { StockLabel } from '@/ui/StockLabel';
 import { Text } from '@/ui/Text';
 import { toast } from '@/ui/toast';
-import { Touchable } from '@/ui/Touchable';
 
 import { removeFromCart, setQuantity } from './cart';
 import type { ReviewedLine } from './review';
@@ -27,7 +27,7 @@ export function CartRow({ line: { item, book, qty, mostQty } }: { line: Reviewed
     <Row gap="lg" align="flex-start">
       <BookCover book={book} width={COVER_WIDTH} />
       <Column gap="sm" grow>
-        <Touchable role="link" onPress={() => openBook(book)}>
+        <Link to={['Book', { id: book.id }]} onPress={() => openBook(book)}>
           <Text preset="bookTitle" numberOfLines={2}>
             {book.title}
           </Text>
@@ -35,7 +35,7 @@ export function CartRow({ line: { item, book, qty, mostQty } }: { line: Reviewed
             {item.giftToken ? t('cart.fromWishList') : book.authors.join(', ')}
           </Text>
           {qty > 0 && <Price book={book} />}
-        </Touchable>
+        </Link>
         <Row gap="md" align="flex-start">
           <Row gap="md" wrap grow>
             {qty > 0 && (

@@ -82,11 +82,11 @@ export const checkoutStrings = defineStrings({
       },
       refused: {
         title: 'The payment didn’t go through',
-        message: 'You haven’t been charged, and your cart is kept. Try again, or use another card.',
+        message: 'If you have since paid another way, it will show here. If not, try again: your cart is kept.',
       },
       closed: {
         title: 'This payment has closed',
-        message: 'Order {{number}} wasn’t paid. Your cart is kept, so you can order again.',
+        message: 'No payment has reached us for order {{number}}. If you did pay, we’ll e-mail you. Your cart is kept.',
       },
       returned: {
         title: 'This order is closed',
@@ -99,13 +99,13 @@ export const checkoutStrings = defineStrings({
     payNothing: 'Maksa',
     badTotal: 'Sellise summaga tellimust ei saa rakenduses maksta. Palun võta poega ühendust.',
     choose: {
-      pickup: 'Vali pood',
+      pickup: 'Vali kauplus',
       locker: 'Vali pakiautomaat',
       courier: 'Lisa aadress',
       recipient: 'Lisa saaja',
     },
     where: {
-      pickup: 'Pood',
+      pickup: 'Kauplus',
       locker: 'Automaat',
     },
     notChosen: 'Pole veel valitud',
@@ -159,7 +159,7 @@ export const checkoutStrings = defineStrings({
     outcomes: {
       paid: {
         title: 'Aitäh!',
-        message: 'Tellimus {{number}} on makstud. Kviitung tuleb sinu e-postile.',
+        message: 'Tellimus {{number}} on makstud. Kviitungi saadame e-postiga.',
       },
       confirming: {
         title: 'Kinnitame makset',
@@ -175,11 +175,11 @@ export const checkoutStrings = defineStrings({
       },
       refused: {
         title: 'Makse ei õnnestunud',
-        message: 'Raha ei võetud ja ostukorv on alles. Proovi uuesti või kasuta teist kaarti.',
+        message: 'Kui maksid seejärel teisiti, näed seda peagi siin. Kui mitte, proovi uuesti: ostukorv on alles.',
       },
       closed: {
         title: 'See makse on suletud',
-        message: 'Tellimus {{number}} jäi maksmata. Ostukorv on alles ja saad uuesti tellida.',
+        message: 'Tellimuse {{number}} eest pole makset laekunud. Kui siiski maksid, saadame e-kirja. Ostukorv on alles.',
       },
       returned: {
         title: 'See tellimus on suletud',
@@ -219,7 +219,7 @@ export const checkoutStrings = defineStrings({
     recipient: {
       title: 'Получатель',
       giftTitle: 'Кому подарок?',
-      doorCode: 'На этот номер придёт код дверцы.',
+      doorCode: 'На этот номер придёт код от ячейки.',
     },
     fields: {
       name: 'Имя и фамилия',
@@ -260,7 +260,7 @@ export const checkoutStrings = defineStrings({
       },
       waiting: {
         title: 'Ждём оплату',
-        message: 'Если вы уже оплатили, это появится здесь, как только банк подтвердит платёж.',
+        message: 'Если вы уже заплатили, заказ обновится, как только банк подтвердит платёж.',
       },
       silent: {
         title: 'Банк пока не ответил',
@@ -268,11 +268,11 @@ export const checkoutStrings = defineStrings({
       },
       refused: {
         title: 'Оплата не прошла',
-        message: 'Деньги не списаны, корзина сохранена. Попробуйте ещё раз или возьмите другую карту.',
+        message: 'Если вы уже заплатили другим способом, заказ скоро обновится. Если нет, попробуйте ещё раз: корзина сохранена.',
       },
       closed: {
-        title: 'Эта оплата закрыта',
-        message: 'Заказ {{number}} не оплачен. Корзина сохранена, можно оформить заказ снова.',
+        title: 'Этот платёж закрыт',
+        message: 'Оплата за заказ {{number}} не поступила. Если вы всё же заплатили, мы вам напишем. Корзина сохранена.',
       },
       returned: {
         title: 'Этот заказ закрыт',

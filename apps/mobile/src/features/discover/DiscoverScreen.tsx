@@ -18,12 +18,12 @@ import { Chip, ChipRow } from '@/ui/Chip';
 import { CoverDisplay } from '@/ui/CoverDisplay';
 import { GRID_GAP, useGrid } from '@/ui/grid';
 import { Column, Divider, Row } from '@/ui/layout';
+import { Link } from '@/ui/Link';
 import { ListRow } from '@/ui/ListRow';
 import { QueryView } from '@/ui/QueryView';
 import { Screen } from '@/ui/Screen';
 import { Section } from '@/ui/Section';
 import { Text } from '@/ui/Text';
-import { Touchable } from '@/ui/Touchable';
 
 import { useLanguagesQuery } from './languages';
 import { LanguagesRow } from './LanguagesChoice';
@@ -31,7 +31,7 @@ import { LanguagesRow } from './LanguagesChoice';
 function ListTile({ list, width }: { list: BookList; width: number }): ReactNode {
   const { t, locale } = useI18n();
   return (
-    <Touchable role="link" onPress={() => open('List', { id: list.id })} style={[styles.tile, { width }]}>
+    <Link to={['List', { id: list.id }]} style={[styles.tile, { width }]}>
       <CoverDisplay
         arrangement="fan"
         seed={list.id}
@@ -48,7 +48,7 @@ function ListTile({ list, width }: { list: BookList; width: number }): ReactNode
           {t('common.books', { count: list.bookCount })}
         </Text>
       </Column>
-    </Touchable>
+    </Link>
   );
 }
 

@@ -2,12 +2,11 @@ import type { OwnedBook } from '@bookstore/domain/api/library';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { open } from '@/navigation/navigate';
 import { space } from '@/theme/tokens';
 import { BookCover } from '@/ui/BookCover';
 import { Column } from '@/ui/layout';
+import { Link } from '@/ui/Link';
 import { Text } from '@/ui/Text';
-import { Touchable } from '@/ui/Touchable';
 
 interface Props {
   book: OwnedBook;
@@ -19,7 +18,7 @@ interface Props {
 /** An owned book's cover and names, which open it in the reader. */
 export function ShelfLink({ book, coverWidth, overline, children }: Props): ReactNode {
   return (
-    <Touchable role="link" onPress={() => open('Reader', { bookId: book.id })} style={styles.link}>
+    <Link to={['Reader', { bookId: book.id }]} style={styles.link}>
       <BookCover book={book} width={coverWidth} />
       <Column gap="xs" grow>
         <Column>
@@ -39,7 +38,7 @@ export function ShelfLink({ book, coverWidth, overline, children }: Props): Reac
         </Column>
         {children}
       </Column>
-    </Touchable>
+    </Link>
   );
 }
 

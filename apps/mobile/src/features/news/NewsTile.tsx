@@ -4,12 +4,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useI18n } from '@/i18n/use-i18n';
-import { open } from '@/navigation/navigate';
 import { space } from '@/theme/tokens';
 import { CoverDisplay } from '@/ui/CoverDisplay';
 import { Column } from '@/ui/layout';
+import { Link } from '@/ui/Link';
 import { Text } from '@/ui/Text';
-import { Touchable } from '@/ui/Touchable';
 
 export function NewsPicture({ card, width }: { card: NewsCard; width: number }): ReactNode {
   if (!card.imageUrl && card.books.length === 0) return null;
@@ -27,7 +26,7 @@ export function NewsPicture({ card, width }: { card: NewsCard; width: number }):
 export function NewsTile({ card, width }: { card: NewsCard; width: number }): ReactNode {
   const { t, locale, date } = useI18n();
   return (
-    <Touchable role="link" onPress={() => open('Article', { id: card.id })} style={styles.tile}>
+    <Link to={['Article', { id: card.id }]} style={styles.tile}>
       <NewsPicture card={card} width={width} />
       <Column gap="xs">
         <Text preset="heading" heading={3}>
@@ -37,7 +36,7 @@ export function NewsTile({ card, width }: { card: NewsCard; width: number }): Re
           {`${t(`news.kinds.${card.kind}`)} · ${date(card.publishedAt)}`}
         </Text>
       </Column>
-    </Touchable>
+    </Link>
   );
 }
 

@@ -6,13 +6,12 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 
 import { useI18n } from '@/i18n/use-i18n';
-import { open } from '@/navigation/navigate';
 import { BookCover } from '@/ui/BookCover';
 import { Card } from '@/ui/Card';
 import { Column, Divider, Row } from '@/ui/layout';
+import { Link } from '@/ui/Link';
 import { ListRow } from '@/ui/ListRow';
 import { Text } from '@/ui/Text';
-import { Touchable } from '@/ui/Touchable';
 
 import { describeArrival, methodIcons } from './delivery-words';
 import { Totals } from './Totals';
@@ -63,7 +62,7 @@ function Line({ line }: { line: Order['lines'][number] }): ReactNode {
   const { t, money } = useI18n();
   const refunded = line.refundedQty > 0 ? ` · ${t('orders.refundedQty', { qty: line.refundedQty })}` : '';
   return (
-    <Touchable role="link" onPress={() => open('Book', { id: line.bookId })}>
+    <Link to={['Book', { id: line.bookId }]}>
       <Row gap="lg">
         <BookCover book={line} width={COVER_WIDTH} />
         <Column gap="xxs" grow>
@@ -76,7 +75,7 @@ function Line({ line }: { line: Order['lines'][number] }): ReactNode {
         </Column>
         <Text preset="label">{money(line.qty * line.unitCents)}</Text>
       </Row>
-    </Touchable>
+    </Link>
   );
 }
 

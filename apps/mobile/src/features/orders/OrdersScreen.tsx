@@ -15,9 +15,9 @@ import { EmptyState } from '@/ui/EmptyState';
 import { EndlessList } from '@/ui/EndlessList';
 import { Icon } from '@/ui/Icon';
 import { Column, Row } from '@/ui/layout';
+import { Link } from '@/ui/Link';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
-import { Touchable } from '@/ui/Touchable';
 
 import { StatusBadge } from './StatusBadge';
 
@@ -34,7 +34,7 @@ function OrderRow({ order }: { order: Order }): ReactNode {
   const { t, money, date } = useI18n();
   const [first] = order.lines;
   return (
-    <Touchable role="link" onPress={() => openOrder(order)} style={{ paddingVertical: space.lg }}>
+    <Link to={['Order', { id: order.id }]} onPress={() => openOrder(order)} style={{ paddingVertical: space.lg }}>
       <Row gap="lg">
         {first && <BookCover book={first} width={COVER_WIDTH} />}
         <Column gap="xs" grow>
@@ -49,7 +49,7 @@ function OrderRow({ order }: { order: Order }): ReactNode {
         </Column>
         <Icon icon={ChevronRight} color="muted" size={20} />
       </Row>
-    </Touchable>
+    </Link>
   );
 }
 

@@ -86,7 +86,7 @@ export const ordersStrings = defineStrings({
     },
     timeline: 'Tellimuse käik',
     methods: {
-      pickup: 'Tulen poodi järele',
+      pickup: 'Tulen kauplusse järele',
       locker: 'Omniva pakiautomaat',
       courier: 'Kuller',
     },
@@ -112,22 +112,22 @@ export const ordersStrings = defineStrings({
       refund_done: '{{amount}} tagastatud',
     },
     refundDelayed:
-      'Tagasimakse {{amount}} ei õnnestunud. Meie töötajad näevad seda ja saadavad selle uuesti.',
+      'Tagasimakse {{amount}} ei õnnestunud. Teame sellest ja saadame raha uuesti.',
     cancel: {
       action: 'Tühista tellimus',
-      title: 'Kas tühistada tellimus?',
+      title: 'Kas tühistad tellimuse?',
       paid: 'Tagastame {{total}} samal viisil, nagu maksid.',
       unpaid: 'Raamatud lähevad tagasi riiulile.',
       keep: 'Jäta alles',
     },
     withdraw: {
       action: 'Tagane ostust',
-      title: 'Kas taganeda sellest ostust?',
+      title: 'Kas taganed sellest ostust?',
       message: 'Kinnitame selle e-kirjaga ja tagastame raha, kui raamatud on meie juures tagasi.',
       confirm: 'Kinnitan taganemise',
       until: 'Viimane päev taganemiseks: {{date}}',
       sendBack:
-        'Too raamatud 14 päeva jooksul ükskõik millisesse meie poodi või saada aadressile {{address}}.',
+        'Too raamatud 14 päeva jooksul ükskõik millisesse meie kauplusse või saada aadressile {{address}}.',
     },
   },
   ru: {
@@ -147,7 +147,7 @@ export const ordersStrings = defineStrings({
     tracking: 'Код отслеживания',
     collect: {
       pickup: 'Назовите на кассе номер заказа: {{number}}.',
-      locker: 'Код дверцы указан в сообщении от Omniva.',
+      locker: 'Код от ячейки указан в сообщении от Omniva.',
     },
     timeline: 'История заказа',
     methods: {
@@ -176,7 +176,7 @@ export const ordersStrings = defineStrings({
       refund_started: 'Начат возврат {{amount}}',
       refund_done: 'Возвращено {{amount}}',
     },
-    refundDelayed: 'Возврат {{amount}} не прошёл. Наши сотрудники видят это и отправят его снова.',
+    refundDelayed: 'Возврат {{amount}} не прошёл. Мы об этом знаем и отправим деньги ещё раз.',
     cancel: {
       action: 'Отменить заказ',
       title: 'Отменить этот заказ?',

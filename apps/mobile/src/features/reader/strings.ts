@@ -112,7 +112,7 @@ export const readerStrings = defineStrings({
     dismiss: 'Peida',
     theEnd: 'Oled jõudnud raamatu lõppu.',
     link: {
-      title: 'Kas avada see link väljaspool raamatut?',
+      title: 'Kas avad lingi väljaspool raamatut?',
       open: 'Ava',
     },
     footnote: {
@@ -137,7 +137,7 @@ export const readerStrings = defineStrings({
     search: {
       title: 'Otsi raamatust',
       field: 'Sõna või fraas',
-      searching: 'Otsin…',
+      searching: 'Otsime…',
       none: 'Raamatus seda ei leidu. Proovi lühemat sõna.',
       capped: 'Esimesed {{count}} vastet. Täpsustamiseks lisa sõna.',
       complete_one: '{{count}} vaste',
@@ -260,7 +260,7 @@ export const readerStrings = defineStrings({
       typeface: 'Шрифт',
       original: 'Исходный',
       serif: 'Literata',
-      sans: 'Гротеск',
+      sans: 'Без засечек',
       spacing: 'Интервал',
       tight: 'Плотно',
       normal: 'Обычно',
@@ -274,12 +274,12 @@ export const readerStrings = defineStrings({
       fixed: 'У этой страницы фиксированная вёрстка. Коснитесь дважды, чтобы увеличить.',
     },
     failure: {
-      title: 'Эту книгу не открыть',
+      title: 'Не удалось открыть книгу',
       damaged: 'Файл повреждён. Удалите загрузку в библиотеке и скачайте книгу снова.',
       locked:
         'Книга защищена DRM, а эта читалка такие файлы не открывает. Напишите нам через обратную связь.',
       'too-large': 'Файл слишком велик для этой читалки. Напишите нам через обратную связь.',
-      chapter: 'Эта часть книги повреждена, её не показать.',
+      chapter: 'Эта часть книги повреждена и не открывается.',
       close: 'Закрыть книгу',
     },
   },

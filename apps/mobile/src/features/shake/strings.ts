@@ -8,7 +8,7 @@ export const shakeStrings = defineStrings({
     setting: 'Shake for deals',
   },
   et: {
-    title: 'Õnnelikud leiud',
+    title: 'Õnneleiud',
     hint: 'Raputa telefoni ja saad kümme uut.',
     again: 'Sega uuesti',
     setting: 'Raputa, et näha soodustusi',
@@ -17,6 +17,6 @@ export const shakeStrings = defineStrings({
     title: 'Случайные скидки',
     hint: 'Встряхните телефон — появятся ещё десять.',
     again: 'Перемешать',
-    setting: 'Скидки по встряхиванию',
+    setting: 'Скидки при встряхивании',
   },
 });

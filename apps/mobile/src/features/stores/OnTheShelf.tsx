@@ -28,7 +28,7 @@ export function OnTheShelf({ book }: { book: BookDetails }): ReactNode {
 
   const detail =
     nearest && nearest.km !== null
-      ? `${t('stores.nearest', { name: nearest.name, distance: distance(nearest.km) })} · ${openingText(openingAt(nearest, now), i18n)}`
+      ? `${t('stores.nearest', { name: nearest.name, distance: distance(nearest.km) })}\n${openingText(openingAt(nearest, now), i18n)}`
       : towns.slice(0, MOST_TOWNS).join(', ') + (towns.length > MOST_TOWNS ? '…' : '');
 
   return (
