@@ -102,8 +102,7 @@ export const sharedStrings = defineStrings({
       goneTitle: 'See riiul on tühi',
       goHome: 'Avalehele',
       outdatedTitle: 'Aeg on uuendada',
-      outdatedMessage:
-        'Ostlemiseks uuenda rakendust rakendusepoes. Allalaaditud raamatud avanevad endiselt.',
+      outdatedMessage: 'Ostlemiseks uuenda rakendust rakendusepoes. Allalaaditud raamatud avanevad endiselt.',
       signInTitle: 'Jätkamiseks logi sisse',
       signInMessage: 'See leht kuulub sinu konto juurde.',
     },

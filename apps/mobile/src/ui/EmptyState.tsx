@@ -37,7 +37,11 @@ export function EmptyState({ icon, title, message, action, children }: Props): R
           </Text>
         )}
       </Column>
-      {action && <Button {...action} />}
+      {action && (
+        <View style={styles.action}>
+          <Button {...action} />
+        </View>
+      )}
       {children}
     </Column>
   );
@@ -46,5 +50,6 @@ export function EmptyState({ icon, title, message, action, children }: Props): R
 const useStyles = makeStyles(({ colors }) => ({
   state: { flexGrow: 1, paddingHorizontal: GUTTER, paddingVertical: space.xxxl },
   disc: { padding: space.xl, borderRadius: radius.pill, backgroundColor: colors.accentSoft },
+  action: { minWidth: 160, maxWidth: '100%' },
   words: { width: '100%', maxWidth: 340 },
 }));

@@ -6,7 +6,7 @@ import { makeStyles } from '@/theme/theme';
 import { radius, space } from '@/theme/tokens';
 
 import { Icon } from './Icon';
-import { Column } from './layout';
+import { Column, Row } from './layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -33,16 +33,18 @@ export function OptionCard({ title, detail, selected, icon, trailing, ...props }
       <View style={[styles.ring, selected && styles.dot]} />
       {icon && <Icon icon={icon} color={selected ? 'accent' : 'muted'} />}
       <Column gap="xxs" grow>
-        <Text preset="label" color={props.disabled ? 'muted' : 'text'}>
-          {title}
-        </Text>
+        <Row wrap justify="space-between" style={styles.head}>
+          <Text preset="label" color={props.disabled ? 'muted' : 'text'}>
+            {title}
+          </Text>
+          {typeof trailing === 'string' ? <Text preset="label">{trailing}</Text> : trailing}
+        </Row>
         {!!detail && (
           <Text preset="caption" color="muted">
             {detail}
           </Text>
         )}
       </Column>
-      {typeof trailing === 'string' ? <Text preset="label">{trailing}</Text> : trailing}
     </Touchable>
   );
 }
@@ -60,6 +62,7 @@ const useStyles = makeStyles(({ colors }) => ({
     borderColor: colors.line,
     backgroundColor: colors.surface,
   },
+  head: { columnGap: space.sm },
   selected: { borderColor: colors.accent },
   ring: { width: 20, height: 20, borderRadius: radius.pill, borderWidth: 1.5, borderColor: colors.outline },
   dot: { borderWidth: 6, borderColor: colors.accent },

@@ -1,10 +1,12 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 
-import { TARGET } from '@/theme/tokens';
+import { space, TARGET } from '@/theme/tokens';
 
 import { Icon } from './Icon';
 import { Column, Row } from './layout';
+import { Link } from './Link';
+import type { LinkProps } from './link-props';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -12,12 +14,13 @@ interface Props {
   title: string;
   overline?: string;
   /** Makes the title a link to the whole of what the section samples. */
+  to?: LinkProps['to'];
   onPress?: () => void;
   action?: ReactNode;
   children?: ReactNode;
 }
 
-export function Section({ title, overline, onPress, action, children }: Props): ReactNode {
+export function Section({ title, overline, to, onPress, action, children }: Props): ReactNode {
   const head = (
     <Column gap="xs">
       {!!overline && (
@@ -26,18 +29,24 @@ export function Section({ title, overline, onPress, action, children }: Props): 
         </Text>
       )}
       <Row gap="sm">
-        <Text preset="heading" heading={2} style={{ flex: 1 }}>
-          {title}
-        </Text>
-        {action}
-        {onPress && <Icon icon={ChevronRight} color="muted" />}
+        <Row wrap justify="space-between" style={{ flex: 1, columnGap: space.sm, rowGap: space.xs }}>
+          <Text preset="heading" heading={2}>
+            {title}
+          </Text>
+          {action}
+        </Row>
+        {(to ?? onPress) && <Icon icon={ChevronRight} color="muted" />}
       </Row>
     </Column>
   );
 
   return (
     <Column gap="md">
-      {onPress ? (
+      {to ? (
+        <Link to={to} style={{ minHeight: TARGET, justifyContent: 'flex-end' }}>
+          {head}
+        </Link>
+      ) : onPress ? (
         <Touchable role="link" onPress={onPress} style={{ minHeight: TARGET, justifyContent: 'flex-end' }}>
           {head}
         </Touchable>

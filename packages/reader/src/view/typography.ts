@@ -58,11 +58,11 @@ export function markStyles({ theme }: Settings): string {
 }
 
 function colourStyles({ theme }: Settings): string {
-  const { ink, link, highlights } = pageColours[theme];
+  const { paper, ink, link, highlights } = pageColours[theme];
   // Line art is often black on nothing, so in the dark it keeps a sheet of paper behind it.
   const dark = `html, body, :not(svg *) { ${important('background-image: none;')} }
     img, svg:not(:has(image)) { ${important(`background-color: ${pageColours.light.paper}; color: black;`)} }`;
-  return `html { ${important(`color: ${ink}; background: transparent;`)} }
+  return `html { ${important(`color: ${ink}; background: ${paper};`)} }
     :where(html :not(svg *)), ::before, ::after, ::first-letter, ::first-line {
       ${important('color: inherit; background-color: transparent; -webkit-text-fill-color: currentcolor;')}
       ${important('text-shadow: none; border-color: color-mix(in srgb, currentcolor 45%, transparent);')}

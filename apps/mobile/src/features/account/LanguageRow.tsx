@@ -1,5 +1,5 @@
 import { type Locale, locales, type Localised } from '@bookstore/domain/locales';
-import Languages from 'lucide-react-native/icons/languages';
+import Globe from 'lucide-react-native/icons/globe';
 import { type ReactNode, useState } from 'react';
 
 import { localeChoice } from '@/i18n/i18n';
@@ -26,7 +26,7 @@ export function LanguageRow(): ReactNode {
 
   return (
     <>
-      <ListRow icon={Languages} title={title} value={OWN_NAMES[locale]} onPress={() => setOpen(true)} />
+      <ListRow icon={Globe} title={title} value={OWN_NAMES[locale]} onPress={() => setOpen(true)} />
       <Sheet open={isOpen} onClose={() => setOpen(false)} title={title}>
         <Column role="radiogroup" aria-label={title} gap="sm">
           {[...locales, null].map((option) => (

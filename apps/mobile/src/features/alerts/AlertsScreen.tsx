@@ -15,7 +15,7 @@ import { space } from '@/theme/tokens';
 import { Badge } from '@/ui/Badge';
 import { EmptyState } from '@/ui/EmptyState';
 import { EndlessList } from '@/ui/EndlessList';
-import { Column } from '@/ui/layout';
+import { Column, Row } from '@/ui/layout';
 import { Link } from '@/ui/Link';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
@@ -37,12 +37,14 @@ function AlertRow({ alert, isNew }: { alert: Alert; isNew: boolean }): ReactNode
       <Column gap="xxs" grow>
         <Text preset="label">{title}</Text>
         <Text preset="bookTitle">{body}</Text>
-        <Text preset="caption" color="muted">
-          {dateTime(alert.createdAt)}
-          {hasMovedOn && ` · ${t('alerts.priceNow', { price: money(book.priceCents) })}`}
-        </Text>
+        <Row gap="sm" wrap>
+          <Text preset="caption" color="muted">
+            {dateTime(alert.createdAt)}
+            {hasMovedOn && ` · ${t('alerts.priceNow', { price: money(book.priceCents) })}`}
+          </Text>
+          {isNew && <Badge tone="warning" label={t('alerts.new')} />}
+        </Row>
       </Column>
-      {isNew && <Badge tone="warning" label={t('alerts.new')} />}
     </Link>
   );
 }

@@ -28,7 +28,7 @@ export const billingStrings = defineStrings({
     nothingToRestore: 'This account has bought no e-books',
   },
   et: {
-    buy: 'Osta e-raamat · {{price}}',
+    buy: 'Osta · {{price}}',
     sample: 'Katkend',
     consent: 'Saad raamatu kohe ja loobud taganemisõigusest.',
     buyInApp: 'E-raamatuid müüme telefonirakenduses. Ostetud raamatuid saad lugeda ka siin.',
@@ -54,7 +54,7 @@ export const billingStrings = defineStrings({
     nothingToRestore: 'Sellelt kontolt pole e-raamatuid ostetud',
   },
   ru: {
-    buy: 'Купить книгу · {{price}}',
+    buy: 'Купить · {{price}}',
     sample: 'Отрывок',
     consent: 'Вы получаете книгу сразу и отказываетесь от права на возврат.',
     buyInApp: 'Электронные книги продаются в приложении для телефона. Купленные можно читать и здесь.',

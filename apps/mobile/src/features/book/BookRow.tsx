@@ -7,10 +7,10 @@ import { HeartButton } from '@/features/wishlist/HeartButton';
 import { space, TARGET } from '@/theme/tokens';
 import { BookCover, COVER_RATIO } from '@/ui/BookCover';
 import { Column, Row } from '@/ui/layout';
+import { Link } from '@/ui/Link';
 import { Loading, Skeleton } from '@/ui/Skeleton';
 import { StockLabel } from '@/ui/StockLabel';
 import { Text } from '@/ui/Text';
-import { Touchable } from '@/ui/Touchable';
 
 import { BookPrice } from './BookPrice';
 import { openBook } from './open-book';
@@ -43,7 +43,7 @@ export const BookRow = memo(function BookRow({
 }: Props): ReactNode {
   return (
     <View>
-      <Touchable role="link" onPress={() => onPress(book)} style={styles.link}>
+      <Link to={['Book', { id: book.id }]} onPress={() => onPress(book)} style={styles.link}>
         <BookCover book={book} width={COVER_WIDTH} />
         <Column gap="xs" grow>
           <Column style={styles.names}>
@@ -72,7 +72,7 @@ export const BookRow = memo(function BookRow({
             note
           )}
         </Column>
-      </Touchable>
+      </Link>
       <View style={styles.trailing}>{trailing}</View>
       {!!footer && <View style={styles.footer}>{footer}</View>}
     </View>

@@ -1,7 +1,7 @@
 import type { Book, BookDetails } from '@bookstore/domain/api/catalogue';
 import { formats } from '@bookstore/domain/books';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { endingText } from '@/features/offers/ending';
 import { BoughtNote } from '@/features/wishlist/BoughtNote';
@@ -18,6 +18,8 @@ import { BookPrice } from './BookPrice';
 import { otherFormat } from './editions';
 import { switchEdition } from './open-book';
 
+const CARD_MIN_WIDTH = 128;
+
 interface Props {
   book: Book;
   details?: BookDetails;
@@ -29,6 +31,8 @@ export function FormatChoice({ book, details, isLoading }: Props): ReactNode {
   const i18n = useI18n();
   const { t } = i18n;
   const styles = useStyles();
+  // With large text the cards stack.
+  const card = [styles.card, { minWidth: CARD_MIN_WIDTH * useWindowDimensions().fontScale }];
   const other = details && otherFormat(details);
   const offer = details?.offer;
 
@@ -39,14 +43,14 @@ export function FormatChoice({ book, details, isLoading }: Props): ReactNode {
           const isChosen = format === book.format;
           const edition = isChosen ? book : other;
           if (!edition)
-            return isLoading && <View key={format} style={[styles.card, styles[format], styles.pending]} />;
+            return isLoading && <View key={format} style={[card, styles[format], styles.pending]} />;
           return (
             <Touchable
               key={format}
               role="radio"
               aria-checked={isChosen}
               onPress={() => switchEdition(edition)}
-              style={[styles.card, styles[format], isChosen && styles.chosen]}
+              style={[card, styles[format], isChosen && styles.chosen]}
             >
               <Text preset="caption" color="muted">
                 {t(`formats.${format}`)}
@@ -78,7 +82,6 @@ export function FormatChoice({ book, details, isLoading }: Props): ReactNode {
 
 const useStyles = makeStyles(({ colors }) => ({
   card: {
-    minWidth: 128,
     flexBasis: 0,
     gap: space.xxs,
     padding: space.md,

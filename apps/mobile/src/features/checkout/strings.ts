@@ -82,11 +82,13 @@ export const checkoutStrings = defineStrings({
       },
       refused: {
         title: 'The payment didn’t go through',
-        message: 'If you have since paid another way, it will show here. If not, try again: your cart is kept.',
+        message:
+          'If you have since paid another way, it will show here. If not, try again: your cart is kept.',
       },
       closed: {
         title: 'This payment has closed',
-        message: 'No payment has reached us for order {{number}}. If you did pay, we’ll e-mail you. Your cart is kept.',
+        message:
+          'No payment has reached us for order {{number}}. If you did pay, we’ll e-mail you. Your cart is kept.',
       },
       returned: {
         title: 'This order is closed',
@@ -175,11 +177,13 @@ export const checkoutStrings = defineStrings({
       },
       refused: {
         title: 'Makse ei õnnestunud',
-        message: 'Kui maksid seejärel teisiti, näed seda peagi siin. Kui mitte, proovi uuesti: ostukorv on alles.',
+        message:
+          'Kui maksid seejärel teisiti, näed seda peagi siin. Kui mitte, proovi uuesti: ostukorv on alles.',
       },
       closed: {
         title: 'See makse on suletud',
-        message: 'Tellimuse {{number}} eest pole makset laekunud. Kui siiski maksid, saadame e-kirja. Ostukorv on alles.',
+        message:
+          'Tellimuse {{number}} eest pole makset laekunud. Kui siiski maksid, saadame e-kirja. Ostukorv on alles.',
       },
       returned: {
         title: 'See tellimus on suletud',
@@ -268,11 +272,13 @@ export const checkoutStrings = defineStrings({
       },
       refused: {
         title: 'Оплата не прошла',
-        message: 'Если вы уже заплатили другим способом, заказ скоро обновится. Если нет, попробуйте ещё раз: корзина сохранена.',
+        message:
+          'Если вы уже заплатили другим способом, заказ скоро обновится. Если нет, попробуйте ещё раз: корзина сохранена.',
       },
       closed: {
         title: 'Этот платёж закрыт',
-        message: 'Оплата за заказ {{number}} не поступила. Если вы всё же заплатили, мы вам напишем. Корзина сохранена.',
+        message:
+          'Оплата за заказ {{number}} не поступила. Если вы всё же заплатили, мы вам напишем. Корзина сохранена.',
       },
       returned: {
         title: 'Этот заказ закрыт',

@@ -1,7 +1,7 @@
 import { getDiscover, type BookList, type Discover } from '@bookstore/domain/api/lists';
 import { genreNames, genres } from '@bookstore/domain/genres';
 import { inLocale } from '@bookstore/domain/locales';
-import MapPin from 'lucide-react-native/icons/map-pin';
+import Store from 'lucide-react-native/icons/store';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -58,7 +58,7 @@ function Shelves({ lists, bestsellers }: Discover): ReactNode {
   return (
     <>
       {bestsellers.length > 0 && (
-        <Section title={t('discover.bestsellers')} onPress={() => open('Bestsellers')}>
+        <Section title={t('discover.bestsellers')} to={['Bestsellers']}>
           <BookShelf books={bestsellers} />
         </Section>
       )}
@@ -86,7 +86,7 @@ export function DiscoverScreen(): ReactNode {
         <Card rows>
           <LanguagesRow />
           <Divider />
-          <ListRow icon={MapPin} title={t('stores.title')} onPress={() => open('Stores')} />
+          <ListRow icon={Store} title={t('stores.title')} onPress={() => open('Stores')} />
         </Card>
       </Column>
       <QueryView query={query} skeleton={<BookShelfSkeleton />}>

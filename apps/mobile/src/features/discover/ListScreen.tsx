@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { isGone } from '@/api/error';
 import { useApiQuery } from '@/api/queries';
 import { Books } from '@/features/book/Books';
+import { CartButton } from '@/features/cart/CartButton';
 import { useI18n } from '@/i18n/use-i18n';
 import type { ScreenProps } from '@/navigation/route';
 import { EmptyState } from '@/ui/EmptyState';
@@ -33,7 +34,12 @@ export function ListScreen({ params: { id } }: ScreenProps<{ id: string }>): Rea
   return (
     <Screen
       pageTitle={title}
-      actions={!!title && <ShareButton title={title} path={`/lists/${id}`} />}
+      actions={
+        <>
+          {!!title && <ShareButton title={title} path={`/lists/${id}`} />}
+          <CartButton />
+        </>
+      }
       scroll={false}
     >
       <Books

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { useApiQuery } from '@/api/queries';
 import { BookRow } from '@/features/book/BookRow';
+import { CartButton } from '@/features/cart/CartButton';
 import { useI18n } from '@/i18n/use-i18n';
 import type { ScreenProps } from '@/navigation/route';
 import { useColumn } from '@/ui/column';
@@ -51,7 +52,15 @@ export function ArticleScreen({ params: { id } }: ScreenProps<{ id: string }>): 
   const title = query.data && inLocale(query.data.title, locale);
 
   return (
-    <Screen pageTitle={title} actions={!!title && <ShareButton title={title} path={`/news/${id}`} />}>
+    <Screen
+      pageTitle={title}
+      actions={
+        <>
+          {!!title && <ShareButton title={title} path={`/news/${id}`} />}
+          <CartButton />
+        </>
+      }
+    >
       <QueryView query={query}>{(article) => <ArticleBody article={article} />}</QueryView>
     </Screen>
   );

@@ -34,12 +34,16 @@ function OrderRow({ order }: { order: Order }): ReactNode {
   const { t, money, date } = useI18n();
   const [first] = order.lines;
   return (
-    <Link to={['Order', { id: order.id }]} onPress={() => openOrder(order)} style={{ paddingVertical: space.lg }}>
+    <Link
+      to={['Order', { id: order.id }]}
+      onPress={() => openOrder(order)}
+      style={{ paddingVertical: space.lg }}
+    >
       <Row gap="lg">
         {first && <BookCover book={first} width={COVER_WIDTH} />}
         <Column gap="xs" grow>
           <Text preset="caption" color="muted">
-            {`${t('orders.order', { number: order.number })} · ${date(order.createdAt)}`}
+            {`${t('orders.order', { number: order.number })} · ${date(order.createdAt).replaceAll(' ', '\u00a0')}`}
           </Text>
           <Text preset="bookTitle" numberOfLines={2}>
             {order.lines.map((line) => line.title).join(' · ')}

@@ -14,9 +14,10 @@ export const methodIcons: Record<DeliveryMethod, LucideIcon> = {
 
 export function describeArrival({ t, date }: I18n, { earliest, latest }: Arrival): string {
   const day = (value: string): string => date(value, { day: 'numeric', month: 'short' });
-  return t('orders.expected', {
-    dates: earliest === latest ? day(latest) : `${day(earliest)} – ${day(latest)}`,
-  });
+  // Hermes has no formatRange. All three languages put the day before the month.
+  const isOneMonth = earliest.slice(0, 7) === latest.slice(0, 7);
+  const from = isOneMonth ? `${day(earliest).split(/\s/)[0]}–` : `${day(earliest)} – `;
+  return t('orders.expected', { dates: (earliest === latest ? '' : from) + day(latest) });
 }
 
 export function describeFee({ t, money }: I18n, cents: number): string {

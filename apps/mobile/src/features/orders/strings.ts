@@ -86,7 +86,7 @@ export const ordersStrings = defineStrings({
     },
     timeline: 'Tellimuse käik',
     methods: {
-      pickup: 'Tulen kauplusse järele',
+      pickup: 'Tulen ise järele',
       locker: 'Omniva pakiautomaat',
       courier: 'Kuller',
     },
@@ -111,8 +111,7 @@ export const ordersStrings = defineStrings({
       refund_started: 'Tagasimakse {{amount}} algatatud',
       refund_done: '{{amount}} tagastatud',
     },
-    refundDelayed:
-      'Tagasimakse {{amount}} ei õnnestunud. Teame sellest ja saadame raha uuesti.',
+    refundDelayed: 'Tagasimakse {{amount}} ei õnnestunud. Teame sellest ja saadame raha uuesti.',
     cancel: {
       action: 'Tühista tellimus',
       title: 'Kas tühistad tellimuse?',
@@ -151,7 +150,7 @@ export const ordersStrings = defineStrings({
     },
     timeline: 'История заказа',
     methods: {
-      pickup: 'Забрать в магазине',
+      pickup: 'Самовывоз',
       locker: 'Постамат Omniva',
       courier: 'Курьер',
     },

@@ -260,7 +260,7 @@ export const readerStrings = defineStrings({
       typeface: 'Шрифт',
       original: 'Исходный',
       serif: 'Literata',
-      sans: 'Без засечек',
+      sans: 'Гротеск',
       spacing: 'Интервал',
       tight: 'Плотно',
       normal: 'Обычно',

@@ -8,6 +8,7 @@ import { useState, type ReactNode } from 'react';
 import { useApiQuery } from '@/api/queries';
 import { BookRow } from '@/features/book/BookRow';
 import { Books } from '@/features/book/Books';
+import { CartButton } from '@/features/cart/CartButton';
 import { useLanguagesQuery } from '@/features/discover/languages';
 import { LanguagesChip } from '@/features/discover/LanguagesChoice';
 import { NoBooks } from '@/features/discover/NoBooks';
@@ -72,7 +73,7 @@ export function RecommendScreen(): ReactNode {
     : t('discover.genres');
 
   return (
-    <Screen title={t('recommend.title')} scroll={false}>
+    <Screen title={t('recommend.title')} actions={<CartButton />} scroll={false}>
       <Column gap="sm">
         <Inset>
           <Segmented

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 
 import { useApiPages } from '@/api/queries';
 import { BookList } from '@/features/book/BookList';
+import { CartButton } from '@/features/cart/CartButton';
 import { useI18n } from '@/i18n/use-i18n';
 import { open } from '@/navigation/navigate';
 import type { ScreenProps } from '@/navigation/route';
@@ -25,7 +26,7 @@ function NoBooks({ name }: { name: string }): ReactNode {
 export function AuthorScreen({ params: { name } }: ScreenProps<{ name: string }>): ReactNode {
   const works = useApiPages(listAuthorBooks, { query: { name } });
   return (
-    <Screen title={name} scroll={false}>
+    <Screen title={name} actions={<CartButton />} scroll={false}>
       <BookList query={works} renderItem={(hit) => <HitRow hit={hit} />} empty={<NoBooks name={name} />} />
     </Screen>
   );
@@ -37,7 +38,7 @@ export function SeriesScreen({ params: { name } }: ScreenProps<{ name: string }>
   const partOf = (part: number | null): string | undefined =>
     part === null ? undefined : t('search.part', { part });
   return (
-    <Screen title={name} scroll={false}>
+    <Screen title={name} actions={<CartButton />} scroll={false}>
       <BookList
         query={works}
         renderItem={(hit) => <HitRow hit={hit} overline={partOf(hit.seriesNumber)} />}

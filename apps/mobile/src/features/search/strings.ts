@@ -39,7 +39,7 @@ export const searchStrings = defineStrings({
     part: 'Book {{part, number}}',
   },
   et: {
-    placeholder: 'Pealkiri, autor või ISBN',
+    placeholder: 'Pealkiri, autor, ISBN',
     clearText: 'Tühjenda otsing',
     recent: 'Viimased otsingud',
     clear: 'Tühjenda',
@@ -76,7 +76,7 @@ export const searchStrings = defineStrings({
     part: '{{part, number}}. osa',
   },
   ru: {
-    placeholder: 'Название, автор или ISBN',
+    placeholder: 'Книга, автор, ISBN',
     clearText: 'Очистить поиск',
     recent: 'Недавние запросы',
     clear: 'Очистить',

@@ -8,6 +8,7 @@ import { type ReactNode, useState } from 'react';
 import { invalidate } from '@/api/queries';
 import { InboxButton } from '@/features/alerts/InboxButton';
 import { BookRowsSkeleton } from '@/features/book/BookRow';
+import { CartButton } from '@/features/cart/CartButton';
 import { useI18n } from '@/i18n/use-i18n';
 import { open, withAccount } from '@/navigation/navigate';
 import { useAccount } from '@/session/account';
@@ -105,6 +106,7 @@ export function WishlistScreen(): ReactNode {
     <>
       <IconButton icon={Gift} label={t('wishlist.gift.title')} onPress={() => setSharing(true)} />
       <InboxButton />
+      <CartButton />
     </>
   );
 

@@ -185,7 +185,7 @@ export const signInStrings = defineStrings({
       email: 'Эл. почта',
       name: 'Отображаемое имя',
       nameHint: 'Его видно в ваших отзывах и по ссылке для подарков.',
-      nameInvalid: 'Введите имя не длиннее {{most}} символов.',
+      nameInvalid: 'Введите имя, до {{most}} символов.',
       password: 'Пароль',
       passwordHint: 'Не менее {{least}} символов.',
       passwordInvalid: 'Нужно от {{least}} до {{most}} символов. Русская буква считается за два.',
