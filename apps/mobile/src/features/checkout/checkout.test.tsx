@@ -139,7 +139,7 @@ test('a lost reply is retried with the same key, and a lapsed order with a new o
   await openCart(kevade);
 
   await press('Pay €12.95');
-  await screen.findByText(/try again: your cart is kept/);
+  await screen.findByText(/You haven’t been charged/);
   await press('Pay €12.95');
   await screen.findByTestId('webview');
   const [first, second, third] = placed.map(({ body }) => body.key);
