@@ -1,6 +1,6 @@
 const REQUEST_MS = 20_000;
 
-/** Rejects, and aborts the signal, when the work takes too long. Hermes has no `AbortSignal.timeout`. */
+/** Rejects, and aborts the signal, when the work takes too long. */
 export function withDeadline<Result>(
   work: (signal: AbortSignal) => Promise<Result>,
   milliseconds = REQUEST_MS,

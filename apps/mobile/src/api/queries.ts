@@ -109,7 +109,7 @@ export function useApiQuery<E extends Readable, Data = ReplyOf<E>>(
   useRefetchOnReturn(queryKey, options.refetchOnWindowFocus !== false);
   return useQuery<ReplyOf<E>, Error, Data>({
     ...options,
-    ...(persist && persistence<ReplyOf<E>>(endpoint, queryKey, () => endpoint.reply)),
+    ...(persist && mayAsk && persistence<ReplyOf<E>>(endpoint, queryKey, () => endpoint.reply)),
     queryKey,
     queryFn: () => call(endpoint, input),
     enabled: enabled && mayAsk,
@@ -138,7 +138,7 @@ export function useApiPages<E extends Paged>(
 
   return useInfiniteQuery<ReplyOf<E>, Error, Pages<E>, QueryKey, string | null>({
     ...options,
-    ...(persist && persistence(endpoint, queryKey, schema, firstPages)),
+    ...(persist && mayAsk && persistence(endpoint, queryKey, schema, firstPages)),
     queryKey,
     queryFn: ({ pageParam }) =>
       call(endpoint, { ...input, query: { ...query, cursor: pageParam ?? query?.cursor } }),

@@ -5,7 +5,7 @@ import {
   createNativeStackNavigator,
   type NativeStackNavigationOptions,
 } from '@react-navigation/native-stack';
-import { useMemo, type ReactNode } from 'react';
+import { memo, useMemo, type ReactNode } from 'react';
 
 import { useTheme } from '@/theme/theme';
 import { useReducedMotion } from '@/ui/use-reduced-motion';
@@ -50,13 +50,13 @@ function useStackOptions(): NativeStackNavigationOptions {
   return { ...sceneOptions, headerShown: false, animation: useReducedMotion() ? 'fade' : 'default' };
 }
 
-function TabStack({ tab }: { tab: Tab }): ReactNode {
+const TabStack = memo(function TabStack({ tab }: { tab: Tab }): ReactNode {
   return (
     <Stack.Navigator initialRouteName={tab} screenOptions={useStackOptions()}>
       {screensWhere((name, route) => (isTab(name) ? name === tab : !route.fullScreen && !route.modal))}
     </Stack.Navigator>
   );
-}
+});
 
 function Tabs(): ReactNode {
   return (

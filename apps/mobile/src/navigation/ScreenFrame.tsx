@@ -1,5 +1,5 @@
 import UserRound from 'lucide-react-native/icons/user-round';
-import { memo, Suspense, type ComponentType, type ReactNode } from 'react';
+import { createElement, memo, Suspense, type ComponentType, type ReactNode } from 'react';
 
 import { useI18n } from '@/i18n/use-i18n';
 import { useAccount } from '@/session/account';
@@ -38,14 +38,12 @@ export const ScreenFrame = memo(function ScreenFrame({
   params?: object;
 }): ReactNode {
   const account = useAccount();
-  const Content = route.screen as ComponentType<ScreenProps<object>>;
   if (route.signIn && !account) return <SignInFirst />;
+  const screen = route.getScreen() as ComponentType<ScreenProps<object>>;
 
   return (
     <CrashBoundary frame={inScreen}>
-      <Suspense fallback={inScreen(<TextSkeleton />)}>
-        <Content params={params} />
-      </Suspense>
+      <Suspense fallback={inScreen(<TextSkeleton />)}>{createElement(screen, { params })}</Suspense>
     </CrashBoundary>
   );
 });

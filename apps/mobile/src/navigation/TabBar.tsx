@@ -5,7 +5,7 @@ import Heart from 'lucide-react-native/icons/heart';
 import House from 'lucide-react-native/icons/house';
 import Search from 'lucide-react-native/icons/search';
 import User from 'lucide-react-native/icons/user';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useI18n } from '@/i18n/use-i18n';
@@ -25,8 +25,29 @@ const icons: Record<Tab, LucideIcon> = {
   Account: User,
 };
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+/** The bar is rendered at every move between screens, but a tab's face changes only with the open tab. */
+const TabFace = memo(function TabFace({ tab, isOpen }: { tab: Tab; isOpen: boolean }): ReactNode {
   const { t } = useI18n();
+  const styles = useStyles();
+  const color = isOpen ? 'accent' : 'muted';
+  return (
+    <>
+      <Icon icon={icons[tab]} color={color} />
+      <Text
+        preset={isOpen ? 'captionStrong' : 'caption'}
+        color={color}
+        style={styles.label}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={1.3}
+      >
+        {t(`tabs.${tab}`)}
+      </Text>
+    </>
+  );
+});
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const styles = useStyles();
 
   function press(index: number): void {
@@ -40,31 +61,17 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   return (
     <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <View role="tablist" style={styles.tabs}>
-        {tabs.map((tab, index) => {
-          const isOpen = index === state.index;
-          const color = isOpen ? 'accent' : 'muted';
-          return (
-            <Touchable
-              key={tab}
-              role="tab"
-              aria-selected={isOpen}
-              style={styles.tab}
-              onPress={() => press(index)}
-            >
-              <Icon icon={icons[tab]} color={color} />
-              <Text
-                preset={isOpen ? 'captionStrong' : 'caption'}
-                color={color}
-                style={styles.label}
-                numberOfLines={1}
-                adjustsFontSizeToFit
-                maxFontSizeMultiplier={1.3}
-              >
-                {t(`tabs.${tab}`)}
-              </Text>
-            </Touchable>
-          );
-        })}
+        {tabs.map((tab, index) => (
+          <Touchable
+            key={tab}
+            role="tab"
+            aria-selected={index === state.index}
+            style={styles.tab}
+            onPress={() => press(index)}
+          >
+            <TabFace tab={tab} isOpen={index === state.index} />
+          </Touchable>
+        ))}
       </View>
     </View>
   );

@@ -40,7 +40,8 @@ function targetOf(state: State | NavigationState): Target {
 export const linking: LinkingOptions<ParamListBase> = {
   // The system hands over only links to the shop's own site.
   prefixes: [`${brand.scheme}://`, 'https://*'],
-  getStateFromPath: (path) => stateFor(screenAt(path)),
+  // A phone passes on the part after `#`, which would match no screen.
+  getStateFromPath: (path) => stateFor(screenAt(path.replace(/#.*/, ''))),
   getPathFromState: (state) => getPathFromState({ routes: [targetOf(state)] }, urlConfig()),
   getActionFromState: (state) => {
     const { name, params } = targetOf(state);

@@ -24,14 +24,16 @@ export interface RouteOptions {
 }
 
 export interface Route<Params = never> extends RouteOptions {
-  screen: ScreenComponent<Params>;
+  getScreen: () => ScreenComponent<Params>;
 }
 
+/** Metro runs a module when it is first used, so naming the screen in a function keeps it out of the start. */
 export function route<Params = undefined>(
-  screen: ScreenComponent<Params>,
+  getScreen: () => ScreenComponent<Params>,
   options: RouteOptions,
 ): Route<Params> {
-  return { screen, ...options };
+  let screen: ScreenComponent<Params> | undefined;
+  return { getScreen: () => (screen ??= getScreen()), ...options };
 }
 
 /** A screen whose code loads when it is first opened. After a failed load, opening it tries again. */

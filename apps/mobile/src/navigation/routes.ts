@@ -45,7 +45,7 @@ export const routes = {
   ...shakeRoutes,
   ...storesRoutes,
   ...wishlistRoutes,
-  NotFound: route(NotFoundScreen, { path: 'not-found' }),
+  NotFound: route(() => NotFoundScreen, { path: 'not-found' }),
 };
 
 type Routes = typeof routes;

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useTheme, type ColorRole } from '@/theme/theme';
@@ -12,11 +12,16 @@ interface Props {
 }
 
 /** Decoration: the control around it carries the label. */
-export function Icon({ icon: Drawing, color = 'text', size = 22, filled }: Props): ReactNode {
+export const Icon = memo(function Icon({
+  icon: Drawing,
+  color = 'text',
+  size = 22,
+  filled,
+}: Props): ReactNode {
   const ink = useTheme().colors[color];
   return (
     <View aria-hidden>
       <Drawing size={size} color={ink} fill={filled ? ink : 'none'} strokeWidth={1.8} />
     </View>
   );
-}
+});

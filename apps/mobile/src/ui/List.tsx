@@ -4,6 +4,7 @@ import { useId, useRef, type ReactElement, type ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 
 import { keepRowOrder } from '@/platform/row-order';
+import { styleVariants } from '@/theme/style-variants';
 import { GUTTER, space } from '@/theme/tokens';
 
 import { useColumn } from './column';
@@ -23,7 +24,14 @@ export interface ListProps<Item> {
   divided?: boolean;
   onRefresh?: () => Promise<unknown>;
   onEndReached?: () => void;
+  /** How many screens before the end `onEndReached` is called. */
+  screensAhead?: number;
 }
+
+/** In points beyond the screen. It is a phone's default; a browser's is twice that, and all of it is repainted. */
+const DRAW_DISTANCE = 250;
+
+const margins = styleVariants((paddingHorizontal: number) => ({ paddingHorizontal }));
 
 // Keeping the first visible row in place would scroll a new first row, or a new order, out of sight.
 const FREE_POSITION = { disabled: true };
@@ -40,6 +48,7 @@ export function List<Item>({
   divided = columns === 1,
   onRefresh,
   onEndReached,
+  screensAhead = 2,
 }: ListProps<Item>): ReactNode {
   const id = useId();
   const list = useRef<FlashListRef<Item>>(null);
@@ -49,7 +58,7 @@ export function List<Item>({
   // Each cell of a grid brings half of the gap, and the list's margins give that much back.
   const halfGap = columns > 1 ? GRID_GAP / 2 : 0;
   const cell = (content: ReactNode, testID?: string): ReactElement => (
-    <View testID={testID} style={{ paddingHorizontal: halfGap }}>
+    <View testID={testID} style={margins(halfGap)}>
       {content}
     </View>
   );
@@ -62,6 +71,7 @@ export function List<Item>({
         renderItem={({ item, index }) => cell(renderItem(item, index), 'list-row')}
         keyExtractor={keyOf}
         numColumns={columns}
+        drawDistance={DRAW_DISTANCE}
         ListHeaderComponent={cell(header)}
         ListFooterComponent={cell(footer)}
         ListEmptyComponent={cell(empty)}
@@ -73,7 +83,7 @@ export function List<Item>({
         refreshControl={useRefreshControl(onRefresh)}
         onCommitLayoutEffect={() => keepRowOrder(id)}
         onEndReached={onEndReached}
-        onEndReachedThreshold={2}
+        onEndReachedThreshold={screensAhead}
       />
     </View>
   );

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps, type TextStyle } from 'react-native';
 
+import { styleVariants } from '@/theme/style-variants';
 import { useTheme, type ColorRole } from '@/theme/theme';
 import { typography, type Preset } from '@/theme/typography';
 
@@ -11,6 +12,13 @@ interface Props extends TextProps {
   /** Makes it a heading of this level for screen readers. */
   heading?: 1 | 2 | 3;
 }
+
+const look = styleVariants((preset: Preset, color: string, textAlign: Props['align']) => ({
+  ...typography[preset],
+  color,
+  textAlign,
+  flexShrink: 1,
+}));
 
 /** A run inside a `Text`. It keeps whatever of its parent's look it does not change. */
 export function Span({ color, style, ...props }: TextProps & { color?: ColorRole }): ReactNode {
@@ -25,7 +33,7 @@ export function Text({ preset = 'body', color = 'text', align, heading, style, .
       maxFontSizeMultiplier={2}
       {...(heading && { role: 'heading', 'aria-level': heading })}
       {...props}
-      style={[typography[preset], { color: colors[color], textAlign: align, flexShrink: 1 }, style]}
+      style={[look(preset, colors[color], align), style]}
     />
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { View, type ViewProps, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 
+import { styleVariants } from '@/theme/style-variants';
 import { useTheme } from '@/theme/theme';
 import { GUTTER, space, type Space } from '@/theme/tokens';
 
@@ -13,26 +14,42 @@ interface Props extends ViewProps {
   grow?: boolean;
 }
 
-export function Column({ gap, align, justify, wrap, grow, style, ...props }: Props): ReactNode {
-  const layout: ViewStyle = {
+const flow = styleVariants(
+  (
+    gap?: Space,
+    align?: Props['align'],
+    justify?: Props['justify'],
+    wrap?: boolean,
+    grow?: boolean,
+  ): ViewStyle => ({
     ...(gap && { gap: space[gap] }),
     alignItems: align,
     justifyContent: justify,
     ...(wrap && { flexWrap: 'wrap' }),
     ...(grow && { flex: 1 }),
-  };
-  return <View {...props} style={[layout, style]} />;
+  }),
+);
+
+export function Column({ gap, align, justify, wrap, grow, style, ...props }: Props): ReactNode {
+  return <View {...props} style={[flow(gap, align, justify, wrap, grow), style]} />;
 }
 
-export function Row({ align = 'center', style, ...props }: Props): ReactNode {
-  return <Column align={align} {...props} style={[{ flexDirection: 'row' }, style]} />;
+export function Row({ gap, align = 'center', justify, wrap, grow, style, ...props }: Props): ReactNode {
+  return <View {...props} style={[styles.row, flow(gap, align, justify, wrap, grow), style]} />;
 }
 
 /** Adds the screen's side margins. */
 export function Inset({ style, ...props }: Props): ReactNode {
-  return <Column {...props} style={[{ paddingHorizontal: GUTTER }, style]} />;
+  return <Column {...props} style={[styles.inset, style]} />;
 }
 
+const line = styleVariants((backgroundColor: string) => ({ height: 1, backgroundColor }));
+
 export function Divider(): ReactNode {
-  return <View style={{ height: 1, backgroundColor: useTheme().colors.line }} />;
+  return <View style={line(useTheme().colors.line)} />;
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+  inset: { paddingHorizontal: GUTTER },
+});

@@ -7,9 +7,9 @@ import { EmailLinkScreen } from './sign-in/EmailLinkScreen';
 import { SignInScreen } from './sign-in/SignInScreen';
 
 export const accountRoutes = {
-  Account: route(AccountScreen, { path: 'account' }),
-  Profile: route(ProfileScreen, { path: 'account/profile', signIn: true }),
-  DeleteAccount: route(DeleteAccountScreen, { path: 'account/delete', signIn: true, noShake: true }),
-  SignIn: route(SignInScreen, { path: 'sign-in', modal: true, noShake: true }),
-  EmailLink: route(EmailLinkScreen, { path: 'email-link', modal: true, noShake: true }),
+  Account: route(() => AccountScreen, { path: 'account' }),
+  Profile: route(() => ProfileScreen, { path: 'account/profile', signIn: true }),
+  DeleteAccount: route(() => DeleteAccountScreen, { path: 'account/delete', signIn: true, noShake: true }),
+  SignIn: route(() => SignInScreen, { path: 'sign-in', modal: true, noShake: true }),
+  EmailLink: route(() => EmailLinkScreen, { path: 'email-link', modal: true, noShake: true }),
 };

@@ -1,14 +1,17 @@
 import type { Book } from '@bookstore/domain/api/catalogue';
 import { memo, type ReactNode } from 'react';
-import { FlatList, Platform, StyleSheet, useWindowDimensions } from 'react-native';
+import { Platform, ScrollView, useWindowDimensions, View } from 'react-native';
 
-import { GUTTER, space } from '@/theme/tokens';
+import { HeartButton } from '@/features/wishlist/HeartButton';
+import { makeStyles } from '@/theme/theme';
+import { GUTTER, radius, space, TARGET } from '@/theme/tokens';
 import { BookCover, COVER_RATIO } from '@/ui/BookCover';
 import { useColumn } from '@/ui/column';
 import { Column, Row } from '@/ui/layout';
 import { Loading, Skeleton } from '@/ui/Skeleton';
 import { Text } from '@/ui/Text';
 import { Touchable } from '@/ui/Touchable';
+import { useIsDrawn } from '@/ui/use-is-drawn';
 
 import { BookPrice } from './BookPrice';
 import { openBook } from './open-book';
@@ -25,41 +28,55 @@ function useTileWidth(): number {
 }
 
 const BookTile = memo(function BookTile({ book, width }: { book: Book; width: number }): ReactNode {
+  const styles = useStyles();
+  const isDrawn = useIsDrawn();
   return (
-    <Touchable role="link" onPress={() => openBook(book)} style={[styles.tile, { width }]}>
-      <BookCover book={book} width={width} />
-      <Column>
-        <Text preset="captionStrong" numberOfLines={1}>
-          {book.title}
-        </Text>
-        <Text preset="caption" color="muted" numberOfLines={1}>
-          {book.authors.join(', ')}
-        </Text>
-        <BookPrice book={book} size="small" />
-      </Column>
-    </Touchable>
+    <View style={{ width }}>
+      <Touchable role="link" onPress={() => openBook(book)} style={styles.tile}>
+        <BookCover book={book} width={width} />
+        <Column>
+          <Text preset="captionStrong" numberOfLines={1}>
+            {book.title}
+          </Text>
+          <Text preset="caption" color="muted" numberOfLines={1}>
+            {book.authors.join(', ')}
+          </Text>
+          <BookPrice book={book} size="small" />
+        </Column>
+      </Touchable>
+      {isDrawn && (
+        <View style={[styles.heart, { top: width * COVER_RATIO - TARGET }]}>
+          <View style={styles.disc} />
+          <HeartButton book={book} />
+        </View>
+      )}
+    </View>
   );
 });
 
-/** A row of covers that scrolls sideways, out through its parent's margins to the screen's edges. */
+/** A short row of covers that scrolls sideways, out through its parent's margins to the screen's edges. */
 export function BookShelf({ books }: { books: readonly Book[] }): ReactNode {
+  const styles = useStyles();
   const width = useTileWidth();
+  const inSight = Math.ceil((useColumn().width + GUTTER) / (width + space.md));
+  const shown = useIsDrawn() ? books : books.slice(0, inSight);
   return (
-    <FlatList
+    <ScrollView
       horizontal
-      data={books}
-      renderItem={({ item }) => <BookTile book={item} width={width} />}
-      initialNumToRender={Math.ceil(useColumn().width / width)}
-      windowSize={3}
       // A mouse needs the bar to scroll sideways.
       showsHorizontalScrollIndicator={Platform.OS === 'web'}
       style={styles.shelf}
       contentContainerStyle={styles.tiles}
-    />
+    >
+      {shown.map((book) => (
+        <BookTile key={book.id} book={book} width={width} />
+      ))}
+    </ScrollView>
   );
 }
 
 export function BookShelfSkeleton(): ReactNode {
+  const styles = useStyles();
   const width = useTileWidth();
   return (
     <Loading>
@@ -74,9 +91,11 @@ export function BookShelfSkeleton(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colors }) => ({
   shelf: { marginHorizontal: -GUTTER, flexGrow: 0 },
   tiles: { gap: space.md, paddingHorizontal: GUTTER },
   tile: { gap: space.sm },
+  heart: { position: 'absolute', right: 0 },
+  disc: { position: 'absolute', inset: space.xs, borderRadius: radius.pill, backgroundColor: colors.surface },
   clipped: { overflow: 'hidden', marginRight: -GUTTER },
-});
+}));

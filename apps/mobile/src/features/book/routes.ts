@@ -2,4 +2,4 @@ import { route } from '@/navigation/route';
 
 import { BookScreen } from './BookScreen';
 
-export const bookRoutes = { Book: route(BookScreen, { path: 'books/:id' }) };
+export const bookRoutes = { Book: route(() => BookScreen, { path: 'books/:id' }) };

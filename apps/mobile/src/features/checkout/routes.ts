@@ -8,6 +8,6 @@ import { PaymentScreen } from './PaymentScreen';
 const options = { signIn: true, modal: true, noShake: true };
 
 export const checkoutRoutes = {
-  Payment: route(PaymentScreen, { ...options, path: 'pay/:id', noSwipeBack: true }),
-  Confirmation: route(ConfirmationScreen, { ...options, path: paymentReturnPath(':id') }),
+  Payment: route(() => PaymentScreen, { ...options, path: 'pay/:id', noSwipeBack: true }),
+  Confirmation: route(() => ConfirmationScreen, { ...options, path: paymentReturnPath(':id') }),
 };

@@ -6,9 +6,9 @@ import { ListScreen } from './ListScreen';
 import { GenreScreen, NewReleasesScreen } from './ShelfScreens';
 
 export const discoverRoutes = {
-  Discover: route(DiscoverScreen, { path: 'discover' }),
-  List: route(ListScreen, { path: 'lists/:id' }),
-  Bestsellers: route(BestsellersScreen, { path: 'bestsellers' }),
-  NewReleases: route(NewReleasesScreen, { path: 'new-releases' }),
-  Genre: route(GenreScreen, { path: 'genres/:genre' }),
+  Discover: route(() => DiscoverScreen, { path: 'discover' }),
+  List: route(() => ListScreen, { path: 'lists/:id' }),
+  Bestsellers: route(() => BestsellersScreen, { path: 'bestsellers' }),
+  NewReleases: route(() => NewReleasesScreen, { path: 'new-releases' }),
+  Genre: route(() => GenreScreen, { path: 'genres/:genre' }),
 };

@@ -6,7 +6,7 @@ import Newspaper from 'lucide-react-native/icons/newspaper';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import Tag from 'lucide-react-native/icons/tag';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { getConfig } from '@/api/config';
 import { InboxButton } from '@/features/alerts/InboxButton';
@@ -30,11 +30,15 @@ import { QueryView } from '@/ui/QueryView';
 import { Screen } from '@/ui/Screen';
 import { Section } from '@/ui/Section';
 import { Text } from '@/ui/Text';
+import { useIsDrawn } from '@/ui/use-is-drawn';
 import { useNow } from '@/ui/use-now';
 
 import { useHome, useNewsFeed } from './queries';
 
 const NEWS_MIN_WIDTH = 300;
+/** Roughly, in points: the bars and buttons around the shelves, and one shelf with its title. */
+const CHROME_HEIGHT = 200;
+const SHELF_HEIGHT = 330;
 
 /** From the books' own percentages: the offer's may be more than the 30-day rule lets the shop claim. */
 function BestDiscount({ books }: { books: Book[] }): ReactNode {
@@ -43,40 +47,43 @@ function BestDiscount({ books }: { books: Book[] }): ReactNode {
   return percent > 0 && <Badge tone="warning" label={t('offers.upTo', { percent })} />;
 }
 
-function Shelves({ home }: { home: Home }): ReactNode {
+function Shelves({ home, onlyInSight }: { home: Home; onlyInSight: boolean }): ReactNode {
   const i18n = useI18n();
   const { t, locale } = i18n;
   const now = useNow();
   // A saved Home can outlive its offers.
   const offers = home.offers.filter(({ endsAt, books }) => new Date(endsAt) > now && books.length > 0);
+  const inSight = Math.ceil((useWindowDimensions().height - CHROME_HEIGHT) / SHELF_HEIGHT);
 
-  return (
-    <>
-      {offers.map(({ id, title, endsAt, books }) => (
-        <Section
-          key={id}
-          overline={`${t('offers.appOnly')} · ${endingText(endsAt, now, i18n)}`}
-          title={inLocale(title, locale)}
-          action={<BestDiscount books={books} />}
-          onPress={() => open('Offer', { id })}
-        >
-          <BookShelf books={books} />
-        </Section>
-      ))}
-      {home.newReleases.length > 0 && (
-        <Section title={t('discover.newReleases')} onPress={() => open('NewReleases')}>
-          <BookShelf books={home.newReleases} />
-        </Section>
-      )}
-      <Section title={t('news.title')} />
-    </>
-  );
+  const sections = [
+    ...offers.map(({ id, title, endsAt, books }) => (
+      <Section
+        key={id}
+        overline={`${t('offers.appOnly')} · ${endingText(endsAt, now, i18n)}`}
+        title={inLocale(title, locale)}
+        action={<BestDiscount books={books} />}
+        onPress={() => open('Offer', { id })}
+      >
+        <BookShelf books={books} />
+      </Section>
+    )),
+    home.newReleases.length > 0 && (
+      <Section key="new" title={t('discover.newReleases')} onPress={() => open('NewReleases')}>
+        <BookShelf books={home.newReleases} />
+      </Section>
+    ),
+    <Section key="news" title={t('news.title')} />,
+  ];
+  return onlyInSight ? sections.slice(0, inSight) : sections;
 }
 
 function Feed(): ReactNode {
   const { t } = useI18n();
   const home = useHome();
-  const { cards, hasMore, older } = useNewsFeed(home.data?.news);
+  // The app starts with what is in sight. The rest follows in the background.
+  const isDrawn = useIsDrawn();
+  const news = isDrawn ? home.data?.news : undefined;
+  const { cards, hasMore, older } = useNewsFeed(news);
   const { columns, cellWidth } = useGrid(NEWS_MIN_WIDTH);
 
   const header = (
@@ -105,7 +112,7 @@ function Feed(): ReactNode {
           <BookShelfSkeleton key={key} />
         ))}
       >
-        {(data) => <Shelves home={data} />}
+        {(data) => <Shelves home={data} onlyInSight={!isDrawn} />}
       </QueryView>
     </Column>
   );
@@ -118,11 +125,10 @@ function Feed(): ReactNode {
       columns={columns}
       divided={false}
       header={header}
-      empty={
-        home.data && <EmptyState icon={Newspaper} title={t('news.empty')} message={t('news.emptyMessage')} />
-      }
+      empty={news && <EmptyState icon={Newspaper} title={t('news.empty')} message={t('news.emptyMessage')} />}
       footer={hasMore && <NextPage query={older} />}
       onRefresh={home.refetch}
+      screensAhead={0.5}
       onEndReached={() => hasMore && void older.fetchNextPage({ cancelRefetch: false })}
     />
   );

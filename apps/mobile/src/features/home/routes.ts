@@ -2,4 +2,4 @@ import { route } from '@/navigation/route';
 
 import { HomeScreen } from './HomeScreen';
 
-export const homeRoutes = { Home: route(HomeScreen, { path: '' }) };
+export const homeRoutes = { Home: route(() => HomeScreen, { path: '' }) };

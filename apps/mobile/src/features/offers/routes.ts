@@ -2,4 +2,4 @@ import { route } from '@/navigation/route';
 
 import { OfferScreen } from './OfferScreen';
 
-export const offersRoutes = { Offer: route(OfferScreen, { path: 'offers/:id' }) };
+export const offersRoutes = { Offer: route(() => OfferScreen, { path: 'offers/:id' }) };

@@ -3,7 +3,7 @@ import { route } from '@/navigation/route';
 import { LazyReaderScreen } from './LazyReaderScreen';
 
 export const readerRoutes = {
-  Reader: route(LazyReaderScreen, {
+  Reader: route(() => LazyReaderScreen, {
     path: 'read/:bookId',
     fullScreen: true,
     noShake: true,

@@ -4,8 +4,8 @@ import { ReviewsScreen } from './ReviewsScreen';
 import { WriteReviewScreen } from './WriteReviewScreen';
 
 export const reviewsRoutes = {
-  Reviews: route(ReviewsScreen, { path: 'books/:bookId/reviews' }),
-  WriteReview: route(WriteReviewScreen, {
+  Reviews: route(() => ReviewsScreen, { path: 'books/:bookId/reviews' }),
+  WriteReview: route(() => WriteReviewScreen, {
     path: 'books/:bookId/review',
     signIn: true,
     modal: true,

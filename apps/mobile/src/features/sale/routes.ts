@@ -2,4 +2,4 @@ import { route } from '@/navigation/route';
 
 import { SaleScreen } from './SaleScreen';
 
-export const saleRoutes = { Sale: route(SaleScreen, { path: 'sale' }) };
+export const saleRoutes = { Sale: route(() => SaleScreen, { path: 'sale' }) };

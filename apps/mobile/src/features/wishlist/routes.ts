@@ -4,6 +4,6 @@ import { GiftListScreen } from './GiftListScreen';
 import { WishlistScreen } from './WishlistScreen';
 
 export const wishlistRoutes = {
-  Wishlist: route(WishlistScreen, { path: 'wishlist' }),
-  GiftList: route(GiftListScreen, { path: 'gifts/:token' }),
+  Wishlist: route(() => WishlistScreen, { path: 'wishlist' }),
+  GiftList: route(() => GiftListScreen, { path: 'gifts/:token' }),
 };
