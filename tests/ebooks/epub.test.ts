@@ -6,7 +6,8 @@ import fc from 'fast-check';
 import { SaxesParser } from 'saxes';
 import { describe, expect, test } from 'vitest';
 
-import { aNovel, buildEpub, unpack, xhtml } from './build-epub';
+import { type EpubParts, makeEpub, xhtml } from '../../packages/reader/test/make-epub';
+import { aNovel, unpack } from './novel';
 
 const filler = (word: string, count: number) => `<p>${`${word} `.repeat(10)}</p>`.repeat(count);
 
@@ -18,8 +19,10 @@ function encryption(algorithm: string, ...names: string[]): string {
   return `<encryption>${entries.join('')}</encryption>`;
 }
 
-async function sampleOf(draft: Parameters<typeof buildEpub>[0]) {
-  const sample = await cutSample(await openEpub(buildEpub(draft)));
+const open = async (bytes: Uint8Array | Promise<Uint8Array>) => openEpub(Buffer.from(await bytes));
+
+async function sampleOf(parts: EpubParts) {
+  const sample = await cutSample(await open(makeEpub(parts)));
   return unpack(sample!.bytes);
 }
 
@@ -39,41 +42,46 @@ function placedWords(markup: string): string[] {
 
 describe('checking a file', () => {
   const chapters = ['<p>One</p>', '<p>Two</p>'];
-  const having = (overrides: Record<string, string | Uint8Array | null>) =>
-    buildEpub({ chapters, overrides });
+  const having = (files: EpubParts['files']) => makeEpub({ chapters, files });
 
   test.each([
     ['a PDF', () => Buffer.from('%PDF-1.7 and so on'), 'not_an_epub'],
     ['an empty file', () => Buffer.alloc(0), 'not_an_epub'],
     ['another kind of zip', () => having({ 'META-INF/container.xml': null }), 'not_an_epub'],
-    ['half a download', () => aNovel().subarray(0, 900), 'damaged'],
-    ['a missing package document', () => having({ 'book/package.opf': null }), 'damaged'],
-    ['a missing chapter', () => having({ 'book/text/c2.xhtml': null }), 'damaged'],
-    ['a broken package document', () => buildEpub({ chapters, metadata: '<dc:title>Open' }), 'damaged'],
-    ['an empty spine', () => buildEpub({ chapters: [] }), 'damaged'],
+    ['half a download', async () => (await aNovel()).subarray(0, 900), 'damaged'],
+    ['a missing package document', () => having({ 'OEBPS/book.opf': null }), 'damaged'],
+    ['a missing chapter', () => having({ 'OEBPS/text/c2.xhtml': null }), 'damaged'],
+    ['a broken package document', () => makeEpub({ chapters, metadata: '<dc:title>Open' }), 'damaged'],
+    ['an empty spine', () => makeEpub({ chapters: [] }), 'damaged'],
     [
       'DRM',
       () =>
         having({
           'META-INF/encryption.xml': encryption(
             'http://www.w3.org/2001/04/xmlenc#aes128-cbc',
-            'book/text/c1.xhtml',
+            'OEBPS/text/c1.xhtml',
           ),
         }),
       'drm',
     ],
     [
       'a chapter that unpacks past the limit',
-      () => having({ 'book/text/c1.xhtml': new Uint8Array(MAX_EPUB_TEXT_BYTES + 1) }),
+      () => having({ 'OEBPS/text/c1.xhtml': ' '.repeat(MAX_EPUB_TEXT_BYTES + 1) }),
       'too_large',
     ],
-    ['a file past the limit', () => Buffer.allocUnsafe(MAX_EPUB_BYTES + 1), 'too_large'],
   ])('refuses %s', async (_, bytes, reason) => {
-    await expect(openEpub(bytes())).rejects.toMatchObject({ name: 'EpubError', reason });
+    await expect(open(bytes())).rejects.toMatchObject({ name: 'EpubError', reason });
+  });
+
+  test('refuses a file past the limit', async () => {
+    await expect(openEpub(Buffer.allocUnsafe(MAX_EPUB_BYTES + 1))).rejects.toMatchObject({
+      name: 'EpubError',
+      reason: 'too_large',
+    });
   });
 
   test('a changed byte is either refused in words or changes none of the text', async () => {
-    const whole = aNovel();
+    const whole = await aNovel();
     const text = Object.values(unpack(whole));
     await fc.assert(
       fc.asyncProperty(fc.nat(whole.length - 1), fc.integer({ min: 1, max: 255 }), async (index, flip) => {
@@ -90,14 +98,14 @@ describe('checking a file', () => {
 
 describe('cutting a sample', () => {
   test('keeps the first tenth, and takes the rest out of the spine and the contents', async () => {
-    const sample = await cutSample(await openEpub(aNovel()));
+    const sample = await cutSample(await open(aNovel()));
     const files = unpack(sample!.bytes);
 
     expect(sample!.share).toBeCloseTo(0.1);
     expect(Object.keys(files)[0]).toBe('mimetype');
-    expect((await openEpub(sample!.bytes)).spine.map(({ name }) => name)).toEqual(['book/text/c1.xhtml']);
-    expect(files['book/nav.xhtml']).toContain('Heading1<');
-    expect(Object.values(files).join()).not.toMatch(/word[1-9]x|Heading[2-9]|c[2-9]\.xhtml/);
+    expect((await openEpub(sample!.bytes)).spine.map(({ name }) => name)).toEqual(['OEBPS/text/c1.xhtml']);
+    expect(files['OEBPS/nav/toc.xhtml']).toContain('Peatükk 1<');
+    expect(Object.values(files).join()).not.toMatch(/word[1-9]x|Peatükk [2-9]|c[2-9]\.xhtml/);
   });
 
   test('every word that stays has the place it has in the whole book', async () => {
@@ -118,7 +126,7 @@ describe('cutting a sample', () => {
     await fc.assert(
       fc.asyncProperty(fc.array(markup, { minLength: 10, maxLength: 30 }), async (parts) => {
         const body = `${parts.join('')}${filler('lõpp', 3)}<p>THE-END</p>`;
-        const kept = placedWords((await sampleOf({ chapters: [body] }))['book/text/c1.xhtml']!);
+        const kept = placedWords((await sampleOf({ chapters: [body] }))['OEBPS/text/c1.xhtml']!);
         const all = placedWords(xhtml(body));
         expect(kept).toEqual(all.slice(0, kept.length));
         expect(kept.length).toBeGreaterThan(1);
@@ -130,37 +138,31 @@ describe('cutting a sample', () => {
 
   test('cuts a book that is one paragraph with no spaces', async () => {
     const files = await sampleOf({ chapters: [`<p>${'山'.repeat(10_000)}</p>`] });
-    expect(files['book/text/c1.xhtml']!.match(/山/g)!.length).toBeLessThan(1050);
+    expect(files['OEBPS/text/c1.xhtml']!.match(/山/g)!.length).toBeLessThan(1050);
   });
 
   test('takes only the pictures and fonts that the opening shows', async () => {
+    const types = { css: 'text/css', png: 'image/png', woff: 'font/woff', js: 'text/javascript' };
+    const pictures = ['peatükk 1.png', 'first.png', 'map.png', 'late.png', 'last.png'];
+    const resources = [...pictures, 'serif.woff', 'spare.woff', 'all.js', 'style.css'];
+    const item = (name: string, index: number) =>
+      `<item id="r${index}" href="${encodeURI(name)}" media-type="${types[name.split('.')[1] as keyof typeof types]}"/>`;
+    const head = '<link rel="stylesheet" href="../style.css"/>';
     const files = await sampleOf({
       chapters: [
         `<div class="first"><img src="../peat%C3%BCkk%201.png"/><a href="../map.png">map</a></div><script src="../all.js"/>
          ${filler('early', 200)}<img src="../late.png"/>`,
         `<div id="last">${filler('later', 200)}</div>`,
-      ],
-      resources: {
-        'style.css':
+      ].map((body) => ({ body, head })),
+      manifest: resources.map(item).join(''),
+      files: {
+        ...Object.fromEntries(resources.map((name) => [`OEBPS/${name}`, name])),
+        'OEBPS/style.css':
           '@font-face { src: url("serif.woff") } .first { background: url(first.png) } @media all { #last { background: url(last.png) } }',
-        ...Object.fromEntries(
-          [
-            'peatükk 1.png',
-            'first.png',
-            'serif.woff',
-            'map.png',
-            'late.png',
-            'last.png',
-            'all.js',
-            'spare.woff',
-          ].map((name) => [name, name]),
-        ),
-      },
-      overrides: {
         'META-INF/encryption.xml': encryption(
           'http://www.idpf.org/2008/embedding',
-          'book/serif.woff',
-          'book/spare.woff',
+          'OEBPS/serif.woff',
+          'OEBPS/spare.woff',
         ),
         'leftover.txt': 'later',
       },
@@ -170,7 +172,7 @@ describe('cutting a sample', () => {
       Object.keys(files)
         .filter((name) => /png|woff|js|txt/.test(name))
         .sort(),
-    ).toEqual(['book/first.png', 'book/peatükk 1.png', 'book/serif.woff']);
+    ).toEqual(['OEBPS/first.png', 'OEBPS/peatükk 1.png', 'OEBPS/serif.woff']);
     expect(files['META-INF/encryption.xml']).toMatch(/serif\.woff/);
     expect(files['META-INF/encryption.xml']).not.toMatch(/spare\.woff/);
   });
@@ -181,18 +183,17 @@ describe('cutting a sample', () => {
     const files = await sampleOf({
       chapters: [`<p id="here">${links}</p>${filler('text', 100)}<aside id="note">n</aside>`, '<p>x</p>'],
     });
-    expect(files['book/text/c1.xhtml']).toContain(
+    expect(files['OEBPS/text/c1.xhtml']).toContain(
       '<a href="#here">a</a><a>b</a><a>c</a><a href="https://example.com/">d</a>',
     );
   });
 
   test('empties answers that are filed before the first chapter', async () => {
     const files = await sampleOf({
-      chapters: [filler('answer', 100), filler('question', 100)],
-      nonLinear: [0],
+      chapters: [{ body: filler('answer', 100), itemref: 'linear="no"' }, filler('question', 100)],
     });
-    expect(files['book/text/c1.xhtml']).toBe(xhtml(''));
-    expect(files['book/text/c2.xhtml']).toContain('question');
+    expect(files['OEBPS/text/c1.xhtml']).toBe(xhtml(''));
+    expect(files['OEBPS/text/c2.xhtml']).toContain('question');
   });
 
   test('keeps fixed pages whole, and gives a one-page book no sample', async () => {
@@ -200,17 +201,15 @@ describe('cutting a sample', () => {
     const page = filler('page', 50);
     const files = await sampleOf({ chapters: Array(15).fill(page), metadata });
     expect(Object.values(files).filter((file) => file === xhtml(page))).toHaveLength(2);
-    expect(await cutSample(await openEpub(buildEpub({ chapters: [page], metadata })))).toBeNull();
+    expect(await cutSample(await open(makeEpub({ chapters: [page], metadata })))).toBeNull();
   });
 
   test.each([
     ['UTF-16', (text: string) => Buffer.from(`\ufeff${text}`, 'utf16le')],
     ['ISO-8859-1', (text: string) => Buffer.from(text, 'latin1')],
   ])('reads a chapter in %s', async (name, encode) => {
-    const chapter = encode(`<?xml version="1.0" encoding="${name}"?>${xhtml(filler('õigus', 100))}`);
-    const files = await sampleOf({ chapters: [chapter] });
-    expect(files['book/text/c1.xhtml']).toBe(
-      `<?xml version="1.0" encoding="UTF-8"?>${xhtml(filler('õigus', 10))}`,
-    );
+    const chapter = encode(xhtml(filler('õigus', 100)).replace('UTF-8', name));
+    const files = await sampleOf({ chapters: [''], files: { 'OEBPS/text/c1.xhtml': chapter } });
+    expect(files['OEBPS/text/c1.xhtml']).toBe(xhtml(filler('õigus', 10)));
   });
 });

@@ -11,7 +11,7 @@ import { grantBook, revokeGift } from '@bookstore/staff/ebooks/customers';
 import { afterAll, expect, test } from 'vitest';
 
 import { startTestShop } from '../support/test-shop';
-import { aNovel, unpack } from './build-epub';
+import { aNovel, unpack } from './novel';
 import { addEbook, ownedIds } from './shelf';
 
 const shop = await startTestShop({ size: 'small' });
@@ -29,7 +29,7 @@ async function fetchFile(link: { url: string; md5: string; sizeBytes: number }):
 }
 
 test('only an owner gets the link, which lasts 15 minutes and opens only that file', async () => {
-  const epub = aNovel();
+  const epub = await aNovel();
   const [book, mari, jaan] = await Promise.all([addEbook(shop, {}, epub), shop.signUp(), shop.signUp()]);
   const params = { bookId: book.id };
   expect(await shop.bookstore('ebook', 'grant', book.isbn, mari.email.toUpperCase())).toMatchObject({
@@ -79,7 +79,7 @@ test('anyone reads the opening tenth until staff turn it off, and a new file doe
   ).toEqual(new Set(['word0x']));
 
   await allowSample(shop.db, book.isbn, false);
-  await attachEpub(shop.api, book.isbn, write('second.epub', aNovel('second edition')));
+  await attachEpub(shop.api, book.isbn, write('second.epub', await aNovel('second edition')));
   expect(await shop.guest.refusal(downloadSample, { params })).toMatchObject({ code: 'not_found' });
   expect((await shop.guest.call(getBook, { params: { id: book.id } })).ebook).toEqual({
     productId: 'ebook_0599',
@@ -96,12 +96,12 @@ test('a refused file leaves the book as it was, and a good one reaches its owner
   const refusal = await shop.bookstore(
     'ebook',
     'attach',
-    write(`${book.isbn}.epub`, aNovel().subarray(0, 500)),
+    write(`${book.isbn}.epub`, (await aNovel()).subarray(0, 500)),
   );
   expect(refusal).toMatchObject({ code: 1, stderr: expect.stringContaining('cut short or damaged') });
   expect(await fileNow()).toEqual(first);
 
-  await attachEpub(shop.api, book.isbn, write('mended.epub', aNovel('mended')));
+  await attachEpub(shop.api, book.isbn, write('mended.epub', await aNovel('mended')));
   expect(await fileNow()).not.toEqual(first);
 });
 
@@ -112,9 +112,9 @@ test('a folder is matched by ISBN, and a second run does only what is left', asy
     shop.addBook(),
   ]);
   mkdirSync(join(shop.folder, 'batch'));
-  write(`batch/Kevade_${good.isbn}.epub`, aNovel());
+  write(`batch/Kevade_${good.isbn}.epub`, await aNovel());
   write(`batch/${broken.isbn}.epub`, 'not a book');
-  write(`batch/${printed.isbn}.epub`, aNovel());
+  write(`batch/${printed.isbn}.epub`, await aNovel());
   const attach = async () =>
     JSON.parse((await shop.bookstore('ebook', 'attach', join(shop.folder, 'batch'), '--json')).stdout);
 
@@ -126,7 +126,7 @@ test('a folder is matched by ISBN, and a second run does only what is left', asy
   ]);
   expect(await ebooksWithoutFile(shop.db)).toEqual([{ isbn: broken.isbn, title: broken.title }]);
 
-  write(`batch/${broken.isbn}.epub`, aNovel());
+  write(`batch/${broken.isbn}.epub`, await aNovel());
   expect(await attach()).toMatchObject({ uploaded: 1, unchanged: 1 });
 });
 

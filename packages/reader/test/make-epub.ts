@@ -8,8 +8,10 @@ export interface EpubParts {
   language?: string;
   metadata?: string;
   spine?: string;
-  /** By their full name. They may replace any of the above. */
-  files?: Record<string, string | Uint8Array>;
+  /** Further `item` elements. */
+  manifest?: string;
+  /** By their full name. They may replace any of the above, and null leaves one out. */
+  files?: Record<string, string | Uint8Array | null>;
 }
 
 export const IDENTIFIER = 'urn:uuid:0d7c5d1e-6a55-4c0e-9a51-3f1f4b8a2c77';
@@ -38,6 +40,7 @@ export function makeEpub({
   language = 'et',
   metadata = '',
   spine = '',
+  manifest = '',
   files = {},
   ...parts
 }: EpubParts): Promise<Uint8Array> {
@@ -64,14 +67,15 @@ export function makeEpub({
         <dc:title>Parv</dc:title><dc:language>${language}</dc:language>${metadata}</metadata>
       <manifest><item id="nav" href="nav/toc.xhtml" media-type="application/xhtml+xml" properties="nav"/>
         ${chapters.map(({ id, href }) => `<item id="${id}" href="text/${href}" media-type="application/xhtml+xml"/>`).join('')}
-      </manifest>
+      ${manifest}</manifest>
       <spine ${spine}>${chapters.map(({ id, itemref }) => `<itemref idref="${id}" ${itemref}/>`).join('')}</spine>
     </package>`,
   );
   zip.file('OEBPS/nav/toc.xhtml', xhtml(`<nav epub:type="toc"><ol>${contents}</ol></nav>`));
   for (const { file, body, head } of chapters) zip.file(`OEBPS/text/${file}`, xhtml(body, head));
   for (const [name, content] of Object.entries(files)) {
-    zip.file(name, content, { compression: typeof content === 'string' ? 'DEFLATE' : 'STORE' });
+    if (content === null) zip.remove(name);
+    else zip.file(name, content, { compression: typeof content === 'string' ? 'DEFLATE' : 'STORE' });
   }
   return zip.generateAsync({ type: 'uint8array', compression: 'DEFLATE' });
 }
