@@ -5,12 +5,13 @@ import { json, refuse, serve, serveRaw } from '@test/fake-api';
 import { aProfile } from '@test/profile';
 import { currentScreen, renderApp } from '@test/render-app';
 import { ACCOUNT, aSession } from '@test/session';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import { setItemAsync } from 'expo-secure-store';
 import { shareAsync } from 'expo-sharing';
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
+import { recentSearches } from '@/features/search/recent';
 import { currentAccount } from '@/session/account';
 
 const press = async (name: string | RegExp) => fireEvent.press(await screen.findByRole('button', { name }));
@@ -54,6 +55,21 @@ test('a session that the phone cannot save is reported', async () => {
   expect(currentAccount()).toBeNull();
 });
 
+test('an e-mail’s link signs in while the app is open', async () => {
+  const { user } = aSession();
+  const claims = [{ alg: 'HS256' }, { sub: user.id, exp: 4_000_000_000 }, 'signature'];
+  const token = claims.map((part) => Buffer.from(JSON.stringify(part)).toString('base64url')).join('.');
+  serveRaw('GET', '/auth/v1/user', () => json(user));
+  jest.spyOn(Linking, 'addEventListener').mockClear();
+  await renderApp();
+
+  const url = `https://shop.example/email-link#access_token=${token}&refresh_token=next&type=signup`;
+  const listeners = jest.mocked(Linking.addEventListener).mock.calls;
+  act(() => listeners.forEach(([, listener]) => listener({ url })));
+  await waitFor(() => expect(currentAccount()).toEqual(ACCOUNT));
+  expect(currentScreen()).toBe('EmailLink');
+});
+
 test('a new language shows at once, and is sent on for pushes and e-mails', async () => {
   const changes = serve(updateProfile, ({ body }) => aProfile(body));
   await renderApp({ path: '/account', signedIn: true });
@@ -76,18 +92,20 @@ test('a toggle that the shop refuses goes back, with a message', async () => {
   await waitFor(() => expect(isOn('New offers')).toBe(false));
 });
 
-test('my data goes to the share sheet as a file, which signing out removes', async () => {
+test('my data goes to the share sheet as a file, and signing out removes it and my searches', async () => {
   serve(exportMyData, () => ({ exportedAt: '2026-05-01T10:00:00Z', data: { customers: [ACCOUNT] } }));
   await renderApp({ path: '/account/profile', signedIn: true });
   await press(/^Download my data/);
   await waitFor(() => expect(shareAsync).toHaveBeenCalled());
   const file = new File(jest.mocked(shareAsync).mock.lastCall![0]);
   expect(Buffer.from(file.open().readBytes(file.size)).toString()).toContain(ACCOUNT.email);
+  recentSearches.set(['living with debt']);
 
   fireEvent.press(screen.getByRole('tab', { name: 'Account' }));
   await press('Sign out');
   await answerAlert('Sign out');
   await waitFor(() => expect(file.exists).toBe(false));
+  expect(recentSearches.get()).toEqual([]);
 });
 
 test('a guest who wants a reply gives an address, and loses no text to a failure or a stray tap', async () => {
