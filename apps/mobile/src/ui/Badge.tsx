@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '@/theme/theme';
 import { radius, space } from '@/theme/tokens';
@@ -19,19 +19,18 @@ export function Badge({ label, tone = 'info' }: { label: string; tone?: Tone }):
   const { ground, ink } = tones[tone];
   const backgroundColor = useTheme().colors[ground];
   return (
-    <View style={{ flexDirection: 'row', flexShrink: 1 }}>
-      <View
-        style={{
-          flexShrink: 1,
-          paddingHorizontal: space.xs + space.xxs,
-          borderRadius: radius.sm,
-          backgroundColor,
-        }}
-      >
-        <Text preset="captionStrong" color={ink} style={{ fontSize: 12, lineHeight: 20 }}>
+    <View style={styles.row}>
+      <View style={[styles.badge, { backgroundColor }]}>
+        <Text preset="captionStrong" color={ink} style={styles.label}>
           {label}
         </Text>
       </View>
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexShrink: 1 },
+  badge: { flexShrink: 1, paddingHorizontal: space.xs + space.xxs, borderRadius: radius.sm },
+  label: { fontSize: 12, lineHeight: 20 },
+});

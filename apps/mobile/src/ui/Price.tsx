@@ -1,5 +1,6 @@
 import type { Book } from '@bookstore/domain/api/catalogue';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { useI18n } from '@/i18n/use-i18n';
 
@@ -24,7 +25,7 @@ export function Price({ book, size = 'regular', text, oldText }: Props): ReactNo
   const oldPrice = book.oldPriceCents === null ? null : (oldText ?? money(book.oldPriceCents));
 
   return (
-    <Row wrap style={{ columnGap: 6 }}>
+    <Row wrap style={styles.row}>
       <Text preset={size === 'small' ? 'captionStrong' : 'label'} color={oldPrice ? 'accent' : 'text'}>
         {text ?? money(book.priceCents)}
       </Text>
@@ -33,7 +34,7 @@ export function Price({ book, size = 'regular', text, oldText }: Props): ReactNo
           preset="caption"
           color="muted"
           accessibilityLabel={t('price.was', { price: oldPrice })}
-          style={{ fontSize: 13, textDecorationLine: 'line-through' }}
+          style={styles.old}
         >
           {oldPrice}
         </Text>
@@ -44,3 +45,8 @@ export function Price({ book, size = 'regular', text, oldText }: Props): ReactNo
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { columnGap: 6 },
+  old: { fontSize: 13, textDecorationLine: 'line-through' },
+});

@@ -8,19 +8,17 @@ import { Column, Row } from './layout';
 import { Link } from './Link';
 import type { LinkProps } from './link-props';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
 
 interface Props {
   title: string;
   overline?: string;
   /** Makes the title a link to the whole of what the section samples. */
   to?: LinkProps['to'];
-  onPress?: () => void;
   action?: ReactNode;
   children?: ReactNode;
 }
 
-export function Section({ title, overline, to, onPress, action, children }: Props): ReactNode {
+export function Section({ title, overline, to, action, children }: Props): ReactNode {
   const head = (
     <Column gap="xs">
       {!!overline && (
@@ -35,7 +33,7 @@ export function Section({ title, overline, to, onPress, action, children }: Prop
           </Text>
           {action}
         </Row>
-        {(to ?? onPress) && <Icon icon={ChevronRight} color="muted" />}
+        {to && <Icon icon={ChevronRight} color="muted" />}
       </Row>
     </Column>
   );
@@ -46,10 +44,6 @@ export function Section({ title, overline, to, onPress, action, children }: Prop
         <Link to={to} style={{ minHeight: TARGET, justifyContent: 'flex-end' }}>
           {head}
         </Link>
-      ) : onPress ? (
-        <Touchable role="link" onPress={onPress} style={{ minHeight: TARGET, justifyContent: 'flex-end' }}>
-          {head}
-        </Touchable>
       ) : (
         head
       )}

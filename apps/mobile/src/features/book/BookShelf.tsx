@@ -8,9 +8,9 @@ import { GUTTER, radius, space, TARGET } from '@/theme/tokens';
 import { BookCover, COVER_RATIO } from '@/ui/BookCover';
 import { useColumn } from '@/ui/column';
 import { Column, Row } from '@/ui/layout';
+import { Link } from '@/ui/Link';
 import { Loading, Skeleton } from '@/ui/Skeleton';
 import { Text } from '@/ui/Text';
-import { Touchable } from '@/ui/Touchable';
 import { useIsDrawn } from '@/ui/use-is-drawn';
 
 import { BookPrice } from './BookPrice';
@@ -32,7 +32,7 @@ const BookTile = memo(function BookTile({ book, width }: { book: Book; width: nu
   const isDrawn = useIsDrawn();
   return (
     <View style={{ width }}>
-      <Touchable role="link" onPress={() => openBook(book)} style={styles.tile}>
+      <Link to={['Book', { id: book.id }]} onPress={() => openBook(book)} style={styles.tile}>
         <BookCover book={book} width={width} />
         <Column>
           <Text preset="captionStrong" numberOfLines={1}>
@@ -43,7 +43,7 @@ const BookTile = memo(function BookTile({ book, width }: { book: Book; width: nu
           </Text>
           <BookPrice book={book} size="small" />
         </Column>
-      </Touchable>
+      </Link>
       {isDrawn && (
         <View style={[styles.heart, { top: width * COVER_RATIO - TARGET }]}>
           <View style={styles.disc} />

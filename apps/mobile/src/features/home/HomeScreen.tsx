@@ -62,13 +62,13 @@ function Shelves({ home, onlyInSight }: { home: Home; onlyInSight: boolean }): R
         overline={`${t('offers.appOnly')} · ${endingText(endsAt, now, i18n)}`}
         title={inLocale(title, locale)}
         action={<BestDiscount books={books} />}
-        onPress={() => open('Offer', { id })}
+        to={['Offer', { id }]}
       >
         <BookShelf books={books} />
       </Section>
     )),
     home.newReleases.length > 0 && (
-      <Section key="new" title={t('discover.newReleases')} onPress={() => open('NewReleases')}>
+      <Section key="new" title={t('discover.newReleases')} to={['NewReleases']}>
         <BookShelf books={home.newReleases} />
       </Section>
     ),
