@@ -42,8 +42,8 @@ interface ReaderState {
   /** The pages that jumps have left, the latest last. */
   trail: { cfi: string; progress: number }[];
   search: { query: string; hits: SearchHit[]; state: 'searching' | 'complete' | 'capped' };
-  /** Set when the reader has put the offer at a sample's end aside, to read what it covers. */
-  hidesSampleEnd: boolean;
+  /** A sample's offer waits for this, since it covers the last lines of the page. */
+  isPastEnd: boolean;
 }
 
 /** One open book: what the page has reported, and what the controls can ask of it. */
@@ -77,7 +77,7 @@ export function createSession(book: OpenBook, post: Host['post'], look: () => Om
     selection: null,
     trail: left ? [left] : [],
     search: { query: '', hits: [], state: 'complete' },
-    hidesSampleEnd: false,
+    isPastEnd: false,
   }));
   const { getState, setState } = store;
   let cfi = at?.cfi ?? null;
@@ -102,7 +102,7 @@ export function createSession(book: OpenBook, post: Host['post'], look: () => Om
     setState({
       location,
       selection: null,
-      hidesSampleEnd: false,
+      isPastEnd: false,
       showsControls: showsControls && cause === 'jump',
       trail: leavesPage ? [...trail, last] : turnsSinceJump > TURNS_TO_SETTLE ? [] : trail,
     });
@@ -118,7 +118,7 @@ export function createSession(book: OpenBook, post: Host['post'], look: () => Om
         return setState(({ showsControls }) => ({ showsControls: !showsControls }));
       case 'past-end':
         if (book.sampleShare === null) toast(currentI18n().t('reader.theEnd'));
-        return setState({ showsControls: true, hidesSampleEnd: false });
+        return setState({ showsControls: true, isPastEnd: true });
       case 'footnote':
         return setState({ panel: { name: 'footnote', text: event.text, href: event.href } });
       case 'highlight':

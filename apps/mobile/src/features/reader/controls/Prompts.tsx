@@ -69,19 +69,21 @@ export function Prompts({ scrolls }: { scrolls: boolean }): ReactNode {
   const { t } = useI18n();
   const styles = useStyles();
   const { book, store, send, go } = useSession();
-  const { location, selection, hidesSampleEnd } = useReader((state) => state);
+  const { location, selection, isPastEnd } = useReader((state) => state);
   const positions = usePositions();
   if (!location) return null;
 
   const further = furtherOn(positions, book.id, location.lastCfi);
   const next = { label: t('reader.nextChapter'), onPress: () => send({ type: 'turn', step: 1 }) };
+  const isSample = book.sampleShare !== null;
+  const hasNext = !location.atBookEnd || isSample;
   let prompt: ReactNode = null;
 
   if (selection) {
     prompt = (
       <SelectionActions selection={selection} progress={location.progress * (book.sampleShare ?? 1)} />
     );
-  } else if (book.sampleShare !== null && location.atBookEnd && !hidesSampleEnd) {
+  } else if (isSample && isPastEnd) {
     prompt = (
       <Column style={[styles.card, styles.wide, styles.offer]}>
         <SampleEnd bookId={book.id} />
@@ -90,7 +92,7 @@ export function Prompts({ scrolls }: { scrolls: boolean }): ReactNode {
             icon={X}
             color="muted"
             label={t('reader.dismiss')}
-            onPress={() => store.setState({ hidesSampleEnd: true })}
+            onPress={() => store.setState({ isPastEnd: false })}
           />
         </Column>
       </Column>
@@ -111,14 +113,10 @@ export function Prompts({ scrolls }: { scrolls: boolean }): ReactNode {
   } else if (location.layout === 'unreadable') {
     prompt = (
       <Column style={styles.wide}>
-        <Banner
-          tone="warning"
-          text={t('reader.failure.chapter')}
-          action={location.atBookEnd ? undefined : next}
-        />
+        <Banner tone="warning" text={t('reader.failure.chapter')} action={hasNext ? next : undefined} />
       </Column>
     );
-  } else if (scrolls && location.layout === 'reflowable' && location.atSectionEnd && !location.atBookEnd) {
+  } else if (scrolls && location.layout === 'reflowable' && location.atSectionEnd && hasNext) {
     prompt = <Button {...next} variant="secondary" compact />;
   }
 
