@@ -3,6 +3,7 @@ create table shop.search_rows (
   book_id uuid primary key,
   popularity integer not null,
   year integer,
+  language text collate "C" not null,
   series_name text,
   heading text collate "C" not null,
   title text not null,
@@ -14,10 +15,39 @@ create table shop.search_rows (
 comment on column shop.search_rows.heading is 'The title without its subtitle or a note in brackets.';
 comment on column shop.search_rows.terms is 'Its words, its facets (#language:et), and its author and series pages (@…).';
 
-create index search_rows_by_term on shop.search_rows using gin (terms);
+-- An index probe costs as much as its words are common. Each row is in one of three indexes, so that a search
+-- for "the" among Estonian books does not read through the English ones. A book with no language is likeliest English.
+create index search_rows_in_english on shop.search_rows using gin (terms) where language in ('en', '');
+create index search_rows_in_russian on shop.search_rows using gin (terms) where language = 'ru';
+create index search_rows_in_others on shop.search_rows using gin (terms) where language not in ('en', 'ru', '');
+-- Two random samples, where common words fill a page for a fraction of the cost.
+create index search_rows_one_in_8 on shop.search_rows using gin (terms) where uuid_hash(book_id) & 7 = 0;
+create index search_rows_one_in_64 on shop.search_rows using gin (terms) where uuid_hash(book_id) & 63 = 1;
 create index search_rows_by_heading on shop.search_rows (heading, popularity desc) include (book_id);
 create index search_rows_by_popularity on shop.search_rows (popularity desc);
 call shop.make_public('shop.search_rows');
+
+-- Every row that matches, from the index that holds this language, or from all three when it is null.
+-- Postgres writes these two functions into the query that calls them.
+create function shop.rows_matching(probe tsquery, only_language text) returns setof shop.search_rows
+language sql stable
+begin atomic
+  select * from shop.search_rows
+  where language not in ('en', 'ru', '') and terms @@ probe and coalesce(only_language, '') not in ('en', 'ru')
+  union all
+  select * from shop.search_rows where language = 'ru' and terms @@ probe and coalesce(only_language, 'ru') = 'ru'
+  union all
+  select * from shop.search_rows
+  where language in ('en', '') and terms @@ probe and coalesce(only_language, 'en') = 'en';
+end;
+
+create function shop.rows_sampled(probe tsquery, one_in integer) returns setof shop.search_rows
+language sql stable
+begin atomic
+  select * from shop.search_rows where uuid_hash(book_id) & 7 = 0 and terms @@ probe and one_in = 8
+  union all
+  select * from shop.search_rows where uuid_hash(book_id) & 63 = 1 and terms @@ probe and one_in = 64;
+end;
 
 -- The term shared by an author's or a series' books. "Kross, Jaan" and "Jaan Kross" give the same one.
 create function shop.page_term(kind text, folded_name text) returns text
@@ -31,7 +61,7 @@ create function shop.heading_of(title text) returns text
 language sql immutable parallel safe
 return left(shop.fold(substring(title from '^.[^(:;[]*')), 200);
 
-grant execute on function shop.page_term, shop.heading_of to shop_catalogue;
+grant execute on function shop.rows_matching, shop.rows_sampled, shop.page_term, shop.heading_of to shop_catalogue;
 
 -- Rewrites these books' search rows, and the counts of the words that they gain and lose.
 create function shop.write_search_rows(book_ids uuid[]) returns void
@@ -43,9 +73,11 @@ begin
   select array_agg(terms) into lost from removed;
 
   with added as (
-    insert into shop.search_rows (book_id, popularity, year, series_name, heading, title, authors, series, terms)
+    insert into shop.search_rows (
+      book_id, popularity, year, language, series_name, heading, title, authors, series, terms
+    )
     select
-      book.id, book.popularity, book.year, book.series,
+      book.id, book.popularity, book.year, coalesce(book.language, ''), book.series,
       case when book.title ~ '[(:;[]' then shop.heading_of(book.title) else left(folded.title, 200) end,
       folded.title, folded.authors, folded.series,
       array_to_tsvector(array_remove(
@@ -104,7 +136,10 @@ begin
   end loop;
 
   -- Every search would read through the entries that are still pending.
-  perform gin_clean_pending_list('shop.search_rows_by_term'), gin_clean_pending_list('shop.search_words_by_typo');
+  perform gin_clean_pending_list(unnest(array[
+    'shop.search_rows_in_english', 'shop.search_rows_in_russian', 'shop.search_rows_in_others',
+    'shop.search_rows_one_in_8', 'shop.search_rows_one_in_64', 'shop.search_words_by_typo'
+  ]::regclass[]));
 end
 $$;
 

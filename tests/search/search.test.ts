@@ -46,6 +46,7 @@ describe('finds the book', () => {
     ['with a swap', 'rehpeapp', 'Rehepapp'],
     ['with a slip in each word', 'wikmni poisit', 'Wikmani poisid'],
     ['with two slips in one word', 'rhepap', 'Rehepapp'],
+    ['with two slips in one word, beside a right one', 'wukmoni poisid', 'Wikmani poisid'],
     ['with a slip while still typing', 'karamzo', 'The Brothers Karamazov'],
     ['in plain letters', 'kuritoo', 'Kuritöö ja karistus'],
     ['in capitals', 'KIVIRÄHK', 'Rehepapp'],
@@ -146,6 +147,7 @@ test('filters narrow the results, and an empty list says when they are the cause
 
 test('tells the spelling that it used, and offers one that is too far to assume', async () => {
   expect(await search('kuritoo ja karsitus')).toMatchObject({ correction: 'kuritöö ja karistus' });
+  expect(await search('wukmoni poisid')).toMatchObject({ correction: 'wikmani poisid' });
   expect(await search('keisri hull raamat')).toMatchObject({ correction: 'keisri hull' });
   expect(await search('karamazzoff')).toMatchObject({ items: [], correction: 'karamazov' });
 });
@@ -169,6 +171,19 @@ test('an author’s page has their works under either order of the name, and a s
   const rest = await shop.guest.call(listSeriesBooks, { query: { ...query, cursor: first.nextCursor! } });
   expect([...first.items, ...rest.items].map(({ seriesNumber }) => seriesNumber)).toEqual([1, 2, 10]);
   expect(rest.nextCursor).toBeNull();
+});
+
+test.each(['Fjodor Dostojevski', 'Dostoevsky, Fyodor', 'Фёдор Достоевский'])(
+  'the page of %s has the works under all three spellings',
+  async (name) => {
+    expect((await shop.guest.call(listAuthorBooks, { query: { name } })).items).toHaveLength(3);
+  },
+);
+
+test('namesakes in Latin letters keep their own pages', async () => {
+  await add('Talvesota', 'Matti Laur');
+  const { items } = await shop.guest.call(listAuthorBooks, { query: { name: 'Matti Laur' } });
+  expect(items.map(({ title }) => title)).toEqual(['Talvesota']);
 });
 
 test('follows the back office’s edits as they commit, and leaves its rows alone for price and stock', async () => {
@@ -242,6 +257,24 @@ describe('among thousands of matches', () => {
 
     await add('Suur lugupidamine', 'Keegi', { language: 'lv' });
     expect(await titles('lugu', { language: 'lv' })).toEqual(['Suur lugupidamine']);
+  });
+
+  test('a filter that few of them pass fills every page, with each book once', async () => {
+    await shop.sql(`
+      insert into shop.books (isbn, title, language, price_cents, stock_qty)
+      select '9792' || lpad(n::text, 9, '0'), 'Vana laul ' || n, 'en', 1000 + n % 40, 1 from generate_series(1, 4000) as n
+    `);
+    const query = { minPriceCents: 1000, maxPriceCents: 1010, language: 'en', limit: 35 };
+    const first = await search('laul', query);
+    const items = [...first.items, ...(await search('laul', { ...query, cursor: first.nextCursor! })).items];
+    expect(new Set(items.map(({ id }) => id)).size).toBe(70);
+    expect(items.filter(({ priceCents }) => priceCents > 1010)).toEqual([]);
+  });
+
+  test('an order by price says when it covers only some of them', async () => {
+    expect(await search('lugu', { sort: 'price' })).toMatchObject({ isSortedInPart: true });
+    expect(await search('kross', { sort: 'price' })).toMatchObject({ isSortedInPart: false });
+    expect(await search('lugu')).toMatchObject({ isSortedInPart: false });
   });
 
   test('the most popular come first, and pages never repeat a book', async () => {

@@ -45,6 +45,10 @@ const searchReply = pageOf(searchHitSchema).extend({
     .nullable()
     .describe('With results, the spelling that found them. With none, a spelling that would find some.'),
   isFilteredOut: z.boolean().describe('Whether books match the query, but none passes the filters.'),
+  isSortedInPart: z
+    .boolean()
+    .optional()
+    .describe('True when too many books match, so that `sort` orders only some hundreds.'),
 });
 
 export type SearchReply = z.infer<typeof searchReply>;

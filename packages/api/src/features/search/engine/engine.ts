@@ -5,8 +5,8 @@ import { isCorrected, spellingOf, suggestionsOf } from './hints';
 import { onOtherLayouts } from './keyboard';
 import { lenientPlan, type Plan, strictPlan } from './plan';
 import { type Depth, gatherCandidates, lookUpWords, type Vocabulary } from './queries';
-import { type Candidate, isComplete, isTitleAndExtra, type Match, rank } from './rank';
-import { termsOf } from './terms';
+import { type Candidate, isComplete, isTitleAndExtra, type Match, rank, wordsOf } from './rank';
+import { type Term, termsOf, withNearWords } from './terms';
 
 export interface Search {
   query: string;
@@ -42,6 +42,8 @@ const SORTED_DEPTHS: Depth[] = [
   { scan: 5000, keep: 500 },
   { scan: EVERY_ROW, keep: 500 },
 ];
+/** A word in so few books brings them all as candidates, whose own words then explain the other terms. */
+const TELLING_BOOKS = 15;
 const ENOUGH_TO_SORT = 100;
 /** Enough to tell whether anything matches. */
 const GLANCE: Depth[] = [{ scan: 600, keep: 2 }];
@@ -77,14 +79,26 @@ async function* attemptsAt(db: Database, { query, filters }: Search): AsyncGener
     ({ variants }, index) => words[index]?.split && variants.every(({ cost }) => cost >= 2),
   );
   if (isRunTogether) yield await strictly(words.map(({ word, split }) => split ?? word).join(' '));
-  yield asTyped;
+  // When the nearest words found are two slips away, so are others that only a wider look finds.
+  const [only, second] = asTyped.plan.terms;
+  const isUnsure = only && !second && !only.isKnown && (only.variants[0]?.cost ?? 0) >= 2;
+  if (!isUnsure) yield asTyped;
 
   const isMostlyUnknown =
     words.filter(({ word, books }) => books === 0 || word.length < 3).length * 2 > words.length;
-  for (const retyped of isMostlyUnknown ? onOtherLayouts(query) : []) yield await strictly(retyped);
+  for (const retyped of isMostlyUnknown && !isUnsure ? onOtherLayouts(query) : [])
+    yield await strictly(retyped);
 
-  const looser = await lookUpWords(db, query, filters, 'loose');
+  const hasTellingWord = asTyped.plan.terms.some(({ isKnown, books }) => isKnown && books <= TELLING_BOOKS);
+  const looser = await lookUpWords(db, query, filters, 'loose', !hasTellingWord);
   yield { query, plan: lenientPlan(termsOf(looser.words, 'loose')), facetCounts, isLenient: true };
+}
+
+interface Matches {
+  matches: Match[];
+  terms: Term[];
+  /** Whether more books match than were looked at. */
+  isCut: boolean;
 }
 
 /** At least `wanted` works if that many match, one book for each. */
@@ -94,11 +108,15 @@ async function matchesOf(
   { filters, sort }: Pick<Search, 'filters' | 'sort'>,
   wanted: number,
   depths = sort === 'relevance' ? DEPTHS : SORTED_DEPTHS,
-): Promise<Match[]> {
+): Promise<Matches> {
   const works = new Map<string, Match>();
   let plan = firstPlan;
+  let isCut = false;
   for (const depth of depths) {
-    const { candidates, isCut } = await gatherCandidates(db, plan, filters, facetCounts, depth);
+    const gathered = await gatherCandidates(db, plan, filters, facetCounts, depth);
+    const { candidates } = gathered;
+    isCut = gathered.isCut;
+    if (isLenient) plan = { ...plan, terms: withNearWords(plan.terms, new Set(candidates.flatMap(wordsOf))) };
     let matches = rank(candidates, plan.terms, query);
     if (sort !== 'relevance') {
       works.clear();
@@ -113,7 +131,7 @@ async function matchesOf(
     // Once books that lack a word are being left out, there is no point in fetching more of them.
     if (isLenient && matches.length > 0 && matches.every(isComplete)) plan = strictPlan(plan.terms);
   }
-  return [...works.values()];
+  return { matches: [...works.values()], terms: plan.terms, isCut };
 }
 
 const UNFILTERED = { filters: {}, sort: 'relevance' } as const;
@@ -123,7 +141,7 @@ async function distantSpelling(db: Database, query: string): Promise<string | nu
   const { words, facets: facetCounts } = await lookUpWords(db, query, {}, 'distant');
   if (words.length === 0) return null;
   const attempt = { query, plan: strictPlan(termsOf(words, 'distant')), facetCounts, isLenient: false };
-  const [best] = await matchesOf(db, attempt, UNFILTERED, 1);
+  const [best] = (await matchesOf(db, attempt, UNFILTERED, 1)).matches;
   return best ? spellingOf(best) : null;
 }
 
@@ -132,21 +150,21 @@ export async function searchPostgres(db: Database, search: Search): Promise<Foun
   const isFiltered = Object.values(search.filters).some((value) => value !== undefined);
 
   for await (const attempt of attemptsAt(db, search)) {
-    const matches = await matchesOf(db, attempt, search, end + 1);
+    const { matches, terms, isCut } = await matchesOf(db, attempt, search, end + 1);
     const [best] = matches;
     if (best) {
-      const isRespelled =
-        attempt.query !== search.query || !isComplete(best) || isCorrected(best, attempt.plan.terms);
+      const isRespelled = attempt.query !== search.query || !isComplete(best) || isCorrected(best, terms);
       return {
         items: matches.slice(search.offset, end).map(({ book }) => book.hit),
         hasMore: matches.length > end,
         suggestions: search.offset === 0 ? suggestionsOf(matches) : [],
         correction: isRespelled ? spellingOf(best) : null,
         isFilteredOut: false,
+        isSortedInPart: isCut && search.sort !== 'relevance',
       };
     }
     // Loosening the query would pass off other books as the ones that the filters hide.
-    if (isFiltered && (await matchesOf(db, attempt, UNFILTERED, 1, GLANCE)).length > 0) {
+    if (isFiltered && (await matchesOf(db, attempt, UNFILTERED, 1, GLANCE)).matches.length > 0) {
       return { ...NOTHING, isFilteredOut: true };
     }
   }

@@ -6,6 +6,8 @@ import type { Term } from './terms';
 export interface Condition {
   query: string;
   books: number;
+  /** What reading its index entries costs, in rows fetched. */
+  cost: number;
 }
 
 /** The arguments of `shop.search_candidates` that follow from the words. */
@@ -17,23 +19,37 @@ export interface Plan {
   readings: Term[][];
 }
 
-const ALL_FORMATS = ['#format:print', '#format:ebook'];
-/** Reading an index entry costs about this fraction of fetching a row to test it. */
-const PROBE_RATIO = 30;
-const FEW_BOOKS = 50;
+export const ALL_FORMATS = ['#format:print', '#format:ebook'];
+/** How many index entries cost as much as one row: the index can skip through a word's, but not a beginning's. */
+const ENTRIES_A_ROW = { whole: 60, begun: 6 };
+/** The index of any language but English holds about this share of a word's entries, or less. */
+const SMALL_INDEX_SHARE = 0.2;
+const CHANCE_EXPONENT = 0.7;
+const FEW_ROWS = 20;
 const MOST_HEADINGS = 12;
 
 function quoted(word: string): string {
   return `'${word.replace(/['\\]/g, '$&$&')}'`;
 }
 
-export function allOf(conditions: Condition[]): string {
+export function allOf(conditions: Pick<Condition, 'query'>[]): string {
   return conditions.map(({ query }) => `(${query})`).join('&');
 }
 
-export function conditionOf({ typed, variants, isUnfinished, books }: Term): Condition {
-  const words = variants.map(({ word }) => quoted(word));
-  return { query: [...words, ...(isUnfinished ? [`${quoted(typed)}:*`] : [])].join('|'), books };
+export function conditionOf(term: Term, { language = 'en' }: SearchFilters, allBooks: number): Condition {
+  const { typed, variants, isUnfinished, completions } = term;
+  const isOpen = isUnfinished && !completions;
+  const words = [...variants.map(({ word }) => word), ...(completions ?? [])];
+  const entries = term.books * (language === 'en' ? 1 : SMALL_INDEX_SHARE);
+  return {
+    query: (isOpen
+      ? [...words.filter((word) => word !== typed).map(quoted), `${quoted(typed)}:*`]
+      : words.map(quoted)
+    ).join('|'),
+    // A book with several of the words was counted for each.
+    books: Math.min(term.books, Math.ceil(allBooks / 2)),
+    cost: entries / ENTRIES_A_ROW[isOpen ? 'begun' : 'whole'],
+  };
 }
 
 /** The facets that a book must have: one from each list. */
@@ -46,17 +62,27 @@ export function facetsOf({ format, language, genre }: SearchFilters): string[][]
 }
 
 export function facetCondition(facets: string[], counts: Record<string, number>): Condition {
-  return {
-    query: facets.map(quoted).join('|'),
-    books: facets.reduce((sum, facet) => sum + (counts[facet] ?? 0), 0),
-  };
+  const books = facets.reduce((sum, facet) => sum + (counts[facet] ?? 0), 0);
+  return { query: facets.map(quoted).join('|'), books, cost: books / ENTRIES_A_ROW.whole };
 }
 
-/** The conditions worth asking the index for: the rarest, and those not far commoner. */
-export function probeOf(conditions: Condition[]): Condition {
+/**
+ * The conditions worth asking the index for: the rarest, and each other one whose entries cost less to read
+ * than the rows that it spares. The rows found are tested for the rest.
+ */
+export function probeOf(conditions: Condition[], allBooks: number): Omit<Condition, 'cost'> {
+  const rarestFirst = conditions.toSorted((a, b) => a.books - b.books);
+  const chosen = rarestFirst.slice(0, 1);
   const fewest = Math.min(...conditions.map(({ books }) => books));
-  const limit = fewest <= FEW_BOOKS ? FEW_BOOKS : fewest * PROBE_RATIO;
-  return { query: allOf(conditions.filter(({ books }) => books <= limit)), books: fewest };
+  let rows = fewest;
+  for (const condition of rarestFirst.slice(1)) {
+    // Words go together more often than chance would have it.
+    const kept = (condition.books / allBooks) ** CHANCE_EXPONENT;
+    if (rows < FEW_ROWS || condition.cost >= rows * (1 - kept)) continue;
+    chosen.push(condition);
+    rows *= kept;
+  }
+  return { query: allOf(chosen), books: fewest };
 }
 
 /** The likeliest whole titles that the terms spell. */

@@ -2,7 +2,7 @@ import type { SearchFilters } from '@bookstore/domain/api/search';
 import { sql } from 'kysely';
 
 import { type Database, valueOf } from '../../../database/database';
-import { allOf, conditionOf, facetCondition, facetsOf, type Plan, probeOf } from './plan';
+import { ALL_FORMATS, allOf, conditionOf, facetCondition, facetsOf, type Plan, probeOf } from './plan';
 import type { Candidate } from './rank';
 import type { Reach, WordEntry } from './terms';
 
@@ -16,9 +16,10 @@ export function lookUpWords(
   query: string,
   filters: SearchFilters,
   reach: Reach,
+  looksFar = reach !== 'close',
 ): Promise<Vocabulary> {
-  const facets = [...facetsOf(filters), ...facetsOf({})].flat();
-  return valueOf(db, sql`shop.look_up_words(${query}, ${facets}, ${reach !== 'close'})`);
+  const facets = [...facetsOf(filters).flat(), ...ALL_FORMATS];
+  return valueOf(db, sql`shop.look_up_words(${query}, ${facets}, ${reach !== 'close'}, ${looksFar})`);
 }
 
 /** How many rows each source of candidates may read, and how many it may give. */
@@ -43,8 +44,12 @@ export async function gatherCandidates(
   if (readings.length + headings.length === 0) return { candidates: [], isCut: false };
 
   const facets = facetsOf(filters).map((either) => facetCondition(either, facetCounts));
-  const conditions = readings.map((terms) => [...terms.map(conditionOf), ...facets]);
-  const probes = conditions.map(probeOf);
+  const allBooks = facetCondition(ALL_FORMATS, facetCounts).books;
+  const conditions = readings.map((terms) => [
+    ...terms.map((term) => conditionOf(term, filters, allBooks)),
+    ...facets,
+  ]);
+  const probes = conditions.map((reading) => probeOf(reading, allBooks));
   // The readings share one budget.
   const [scan, keep] = [depth.scan, depth.keep].map((most) =>
     Math.ceil(most / Math.sqrt(readings.length || 1)),
@@ -55,7 +60,7 @@ export async function gatherCandidates(
     sql<Gathered>`shop.search_candidates(
       ${headings}, ${beginning}, ${conditions.map(allOf)},
       ${probes.map(({ query }) => query)}, ${probes.map(({ books }) => books)}, ${allOf(facets)},
-      ${saleFilter(filters)}, ${scan}, ${keep}
+      ${filters.language ?? null}, ${saleFilter(filters)}, ${scan}, ${keep}
     )`,
   );
 }

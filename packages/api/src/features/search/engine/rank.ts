@@ -81,12 +81,18 @@ function spellingScore({ title, authors }: SearchHit, { whole, accentedWords }: 
   return (hasSameAccents ? WEIGHT.sameAccents : 0) + (written.startsWith(whole) ? WEIGHT.sameLetters : 0);
 }
 
+export function wordsOf({ foldedTitle, foldedAuthors, foldedSeries }: Candidate): string[] {
+  return [foldedTitle, ...foldedAuthors, ...(foldedSeries === null ? [] : [foldedSeries])]
+    .join(' ')
+    .split(' ');
+}
+
 function matchOf(book: Candidate, terms: Term[], spelling: Spelling): Match {
   const title = book.foldedTitle.split(' ');
   const headingLength = book.heading.split(' ').length;
   const names = book.foldedAuthors.map((name) => name.split(' '));
   const series = book.foldedSeries?.split(' ') ?? [];
-  const allWords = [...title, ...names.flat(), ...series];
+  const allWords = wordsOf(book);
 
   const anywhere = terms.map((term) => bestWord(term, allWords));
   const matched = terms.filter((_, index) => anywhere[index] !== undefined);

@@ -11,6 +11,8 @@ export interface WordEntry {
   /** For the last word: the books with a word that begins so, counted over its first completions. */
   booksBegun: number;
   hasMoreCompletions: boolean;
+  /** The longer words that it begins, when they are few. */
+  completions: string[] | null;
   /** An unknown word as two known ones. */
   split: string | null;
   alike: KnownWord[];
@@ -33,6 +35,7 @@ export interface Term {
   variants: Variant[];
   /** Whether it also stands for every word that it begins. */
   isUnfinished: boolean;
+  completions: WordEntry['completions'];
   /** Whether the catalogue has it as typed, whole or begun. */
   isKnown: boolean;
   /** About how many books it matches. */
@@ -110,6 +113,7 @@ function termOf(entry: WordEntry, isLast: boolean, reach: Reach): Term {
     typed,
     variants,
     isUnfinished,
+    completions: entry.completions,
     isKnown: entry.booksBegun > 0,
     books: variants.reduce((sum, variant) => sum + variant.books, completed),
   };
@@ -117,4 +121,18 @@ function termOf(entry: WordEntry, isLast: boolean, reach: Reach): Term {
 
 export function termsOf(entries: WordEntry[], reach: Reach): Term[] {
   return entries.map((entry, index) => termOf(entry, index === entries.length - 1, reach));
+}
+
+/** Lets each unknown term stand for those of these words that are a slip or two from it. */
+export function withNearWords(terms: Term[], words: Set<string>): Term[] {
+  return terms.map((term) => {
+    if (term.isKnown) return term;
+    const allowed = slipsAllowed(term.typed, 'loose');
+    const more = [...words]
+      .filter((word) => Math.abs(word.length - term.typed.length) <= allowed && !/^\d/.test(word))
+      .filter((word) => term.variants.every((variant) => variant.word !== word))
+      .map((word) => ({ word, books: 1, cost: slipsBetween(term.typed, word).whole, isCorrection: true }))
+      .filter(({ cost }) => cost <= allowed);
+    return { ...term, variants: [...term.variants, ...more], books: term.books + more.length };
+  });
 }
