@@ -42,8 +42,8 @@ const SORTED_DEPTHS: Depth[] = [
   { scan: 5000, keep: 500 },
   { scan: EVERY_ROW, keep: 500 },
 ];
-/** A word in so few books brings them all as candidates, whose own words then explain the other terms. */
-const TELLING_BOOKS = 15;
+/** A word too long to be known by chance, in so few books that their own words can explain the other terms. */
+const TELLING = { letters: 7, books: 15 };
 const ENOUGH_TO_SORT = 100;
 /** Enough to tell whether anything matches. */
 const GLANCE: Depth[] = [{ scan: 600, keep: 2 }];
@@ -89,9 +89,16 @@ async function* attemptsAt(db: Database, { query, filters }: Search): AsyncGener
   for (const retyped of isMostlyUnknown && !isUnsure ? onOtherLayouts(query) : [])
     yield await strictly(retyped);
 
-  const hasTellingWord = asTyped.plan.terms.some(({ isKnown, books }) => isKnown && books <= TELLING_BOOKS);
+  const hasTellingWord = asTyped.plan.terms.some(
+    ({ typed, isKnown, books }) => isKnown && books <= TELLING.books && typed.length >= TELLING.letters,
+  );
   const looser = await lookUpWords(db, query, filters, 'loose', !hasTellingWord);
-  yield { query, plan: lenientPlan(termsOf(looser.words, 'loose')), facetCounts, isLenient: true };
+  yield {
+    query,
+    plan: lenientPlan(termsOf(looser.words, 'loose'), asTyped.plan.terms),
+    facetCounts,
+    isLenient: true,
+  };
 }
 
 interface Matches {

@@ -111,13 +111,18 @@ export function strictPlan(terms: Term[]): Plan {
 }
 
 /** Books that lack the words that no book has, or else any one word. At least half the words must stay. */
-export function lenientPlan(terms: Term[]): Plan {
+export function lenientPlan(terms: Term[], closeTerms: Term[]): Plan {
   const known = terms.filter(({ books }) => books > 0);
   const lessOne =
     known.length < terms.length && known.length < 4
       ? []
       : known.map((term) => known.filter((other) => other !== term));
-  const readings = [known, ...lessOne].filter((reading) => reading.length * 2 >= terms.length);
+  // The words that are spelled right get their own share, or their many look-alikes would crowd them out.
+  const spelledRight = closeTerms.filter(({ isKnown }) => isKnown);
+  const isCrowded = spelledRight.length < terms.length && lessOne.length === 0;
+  const readings = [known, ...(isCrowded ? [spelledRight] : lessOne)].filter(
+    (reading) => reading.length * 2 >= terms.length,
+  );
   return {
     terms,
     headings: readings.flatMap((reading) => phrasesOf(reading).slice(0, 2)),
