@@ -56,3 +56,5 @@ end
 $$;
 
 grant execute on function shop.author_terms, shop.works_of to shop_catalogue;
+-- Recommendations read these pages as the customer.
+grant execute on function shop.author_terms, shop.rows_matching, shop.sound_of, shop.plain_letters to anon, authenticated;
