@@ -35,7 +35,13 @@ function NameForm({ name }: { name: string }): ReactNode {
 
   return (
     <Column gap="md">
-      <NameField control={control} name="displayName" enterKeyHint="done" onSubmitEditing={submit} />
+      <NameField
+        control={control}
+        name="displayName"
+        hint={t('account.profile.nameHint')}
+        enterKeyHint="done"
+        onSubmitEditing={submit}
+      />
       <Button label={t('common.save')} loading={isPending} onPress={submit} />
     </Column>
   );

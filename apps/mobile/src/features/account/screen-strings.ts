@@ -21,6 +21,8 @@ export const screenStrings = defineStrings({
     },
     profile: {
       title: 'Your details',
+      nameHint:
+        'Shown on your reviews and your gift link. After a change, an editor checks your reviews again.',
       nameSaved: 'Name saved',
       download: 'Download my data',
       downloadDetail: 'All that we keep about you, in one file',
@@ -67,6 +69,8 @@ export const screenStrings = defineStrings({
     },
     profile: {
       title: 'Sinu andmed',
+      nameHint:
+        'Seda näeb sinu arvustuste ja kingilingi juures. Pärast muutmist vaatab toimetaja sinu arvustused uuesti üle.',
       nameSaved: 'Nimi on salvestatud',
       download: 'Laadi minu andmed alla',
       downloadDetail: 'Kõik, mida sinu kohta hoiame, ühes failis',
@@ -114,6 +118,8 @@ export const screenStrings = defineStrings({
     },
     profile: {
       title: 'Ваши данные',
+      nameHint:
+        'Его видно в ваших отзывах и по ссылке для подарков. После смены имени редактор снова проверит ваши отзывы.',
       nameSaved: 'Имя сохранено',
       download: 'Скачать мои данные',
       downloadDetail: 'Всё, что мы храним о вас, в одном файле',
