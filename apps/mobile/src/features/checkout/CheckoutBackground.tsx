@@ -2,11 +2,11 @@ import { useEffect, useRef, useState, type ReactNode } from 'react';
 
 import { useI18n } from '@/i18n/use-i18n';
 import { navigationRef, open } from '@/navigation/navigate';
-import { useSignOutHook } from '@/session/sign-out';
+import { useAccount } from '@/session/account';
 import { useStored } from '@/storage/stored';
 import { toast } from '@/ui/toast';
 
-import { forgetDelivery } from './delivery-choice';
+import { adoptGuestDelivery } from './delivery-choice';
 import { attempt, continuePayment, finishAttempt, useWatchedOrder } from './payment';
 
 const POLL_EVERY_MS = 3000;
@@ -44,6 +44,9 @@ function PaymentWatcher({ id, isFromLastLaunch }: { id: string; isFromLastLaunch
 export function CheckoutBackground(): ReactNode {
   const id = useStored(attempt)?.orderId;
   const [idAtLaunch] = useState(id);
-  useSignOutHook({ wipe: forgetDelivery });
+  const accountId = useAccount()?.id;
+  useEffect(() => {
+    if (accountId) adoptGuestDelivery();
+  }, [accountId]);
   return id ? <PaymentWatcher key={id} id={id} isFromLastLaunch={id === idAtLaunch} /> : null;
 }

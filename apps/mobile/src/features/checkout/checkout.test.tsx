@@ -6,13 +6,15 @@ import { aBook, aBookDetails, anId } from '@test/books';
 import { refuse, serve, setOffline } from '@test/fake-api';
 import { anOrder, aPaidOrder, serveQuotes } from '@test/orders';
 import { currentScreen, renderApp } from '@test/render-app';
-import { signInEarlier } from '@test/session';
+import { ACCOUNT, signInEarlier } from '@test/session';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { openAuthSessionAsync } from 'expo-web-browser';
 import { Linking } from 'react-native';
 
 import { cart } from '@/features/cart/cart';
+import { storedAccount } from '@/storage/stored';
 
+import { choose } from './delivery-choice';
 import { attempt } from './payment';
 
 const kevade = aBook();
@@ -195,6 +197,22 @@ test('a gift asks for its own recipient, checks the form, and leaves the custome
   await press('Pay €17.94');
   await screen.findByTestId('webview');
   expect(shop.placed[0]?.body.delivery).toMatchObject({ isGift: true, recipient: { phone: '+37255551234' } });
+});
+
+test('a guest’s address follows them into their account, and no further when its session ends', async () => {
+  serveShop();
+  cart.set([{ book: kevade, qty: 1 }]);
+  choose({ method: 'courier', name: 'Mari Maasikas' });
+  await renderApp({ path: '/cart', signedIn: true });
+  expect(await screen.findByText('Mari Maasikas')).toBeVisible();
+
+  for (const nextUser of [null, { id: anId(8), email: 'jaan@example.com' }]) {
+    act(() => storedAccount.set(nextUser));
+    await screen.findByRole('radio', { name: /Courier/, checked: false });
+    expect(screen.queryByText('Mari Maasikas')).toBeNull();
+  }
+  act(() => storedAccount.set(ACCOUNT));
+  expect(await screen.findByText('Mari Maasikas')).toBeVisible();
 });
 
 test('nothing can be paid during a pause', async () => {

@@ -8,6 +8,7 @@ import {
 import { z } from 'zod';
 
 import { useApiQuery } from '@/api/queries';
+import { currentAccount } from '@/session/account';
 import { stored, useStored } from '@/storage/stored';
 
 /** What the customer can still be asked for. */
@@ -32,39 +33,48 @@ const NOTHING_CHOSEN: SavedDelivery = {
   town: null,
 };
 
-/** What was chosen on this phone. It is the phone's, since a guest may fill it in before signing in. */
-const draft = stored({
-  scope: 'device',
-  key: 'delivery',
-  schema: z.object({ isGift: z.boolean(), own: changesSchema, gift: changesSchema }),
-  initial: NO_DRAFT,
-});
+const schema = z.object({ isGift: z.boolean(), own: changesSchema, gift: changesSchema });
+type Draft = z.infer<typeof schema>;
+
+/** An address is kept with its account, so that the phone's next user never sees it, however the session ends. */
+const accountDraft = stored({ scope: 'account', key: 'delivery', schema, initial: NO_DRAFT });
+const guestDraft = stored({ scope: 'device', key: 'delivery', schema: schema.nullable(), initial: null });
+
+function updateDraft(change: (draft: Draft) => Draft): void {
+  if (currentAccount()) accountDraft.update(change);
+  else guestDraft.update((draft) => change(draft ?? NO_DRAFT));
+}
+
+/** What a guest filled in becomes theirs as they sign in. */
+export function adoptGuestDelivery(): void {
+  const draft = guestDraft.get();
+  if (!draft) return;
+  accountDraft.update(({ own }) => ({ ...draft, own: { ...own, ...draft.own } }));
+  guestDraft.set(null);
+}
 
 export function useDeliveryChoice(): DeliveryChoice {
-  const { isGift, own, gift } = useStored(draft);
+  const [ofGuest, ofAccount] = [useStored(guestDraft), useStored(accountDraft)];
+  const { isGift, own, gift } = ofGuest ?? ofAccount;
   const lastUsed = useApiQuery(getLastDelivery, {}, { persist: true }).data?.delivery;
   const mine = { ...NOTHING_CHOSEN, ...lastUsed, ...own };
   return isGift ? { ...NOTHING_CHOSEN, method: mine.method, ...gift, isGift } : { ...mine, isGift };
 }
 
 export function choose(changes: Partial<SavedDelivery>): void {
-  draft.update((current) => {
+  updateDraft((current) => {
     const whose = current.isGift ? 'gift' : 'own';
     return { ...current, [whose]: { ...current[whose], ...changes } };
   });
 }
 
 export function setGift(isGift: boolean): void {
-  draft.update((current) => ({ ...current, isGift }));
+  updateDraft((current) => ({ ...current, isGift }));
 }
 
 /** The next order is for the customer again. */
 export function forgetGift(): void {
-  draft.update(({ own }) => ({ ...NO_DRAFT, own }));
-}
-
-export function forgetDelivery(): void {
-  draft.set(NO_DRAFT);
+  updateDraft(({ own }) => ({ ...NO_DRAFT, own }));
 }
 
 export function needsRecipient({ method, isGift }: DeliveryChoice): boolean {
