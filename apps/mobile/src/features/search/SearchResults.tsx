@@ -69,6 +69,11 @@ export function SearchResults({ q, refinement, onSearch, onClearFilters }: Props
           {t('search.showing', { correction: reply.correction })}
         </Text>
       )}
+      {reply?.isSortedInPart && (
+        <Text preset="caption" color="muted" role="status" style={{ paddingTop: space.sm }}>
+          {t('search.sortedInPart')}
+        </Text>
+      )}
     </>
   );
 

@@ -49,6 +49,12 @@ test('no results offers a correction, which is then a recent search', async () =
   await screen.findByRole('button', { name: 'kevade' });
 });
 
+test('says when only some of the matches are sorted', async () => {
+  serve(searchBooks, () => ({ ...oneBook('Kevade'), isSortedInPart: true }));
+  await renderApp({ path: '/search?q=the' });
+  await screen.findByText(/only some are sorted/);
+});
+
 test('filters and the order reach the shop, and clearing the filters keeps the order', async () => {
   const calls = serve(searchBooks, () => ({ ...nothing, isFilteredOut: true }));
   await renderApp({ path: '/search?q=luts' });
