@@ -144,7 +144,7 @@ begin
         ) begun
         cross join lateral (select terms from shop.search_rows where book_id = begun.book_id limit 1) found
         where terms @@ facets
-        limit wanted
+        limit least(wanted, 4 * keep)
       ), sale, case when is_common and sale is null then keep else keep / 2 end);
       gathered := gathered || titled;
     end if;
