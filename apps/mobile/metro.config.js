@@ -4,6 +4,13 @@ require('./build-reader')();
 
 const config = getDefaultConfig(__dirname);
 
+// Build settings are written into the code that Metro caches, so a build with others must not reuse it.
+config.cacheVersion = JSON.stringify(
+  Object.entries(process.env)
+    .filter(([name]) => name.startsWith('EXPO_PUBLIC_'))
+    .sort(),
+);
+
 config.resolver.assetExts.push('wasm', 'woff2');
 
 // A module runs when it is first used, so the start does not wait for screens that are not open.

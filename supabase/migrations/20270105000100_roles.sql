@@ -42,10 +42,3 @@ create domain shop.localised as jsonb check (
   and value - array['et', 'en', 'ru'] = '{}'
   and not value @? 'strict $.* ? (@.type() != "string" || @ == "")'
 );
-
--- The text in the reader's language, or else in one that it was written in.
-create function shop.in_locale(texts shop.localised, locale text) returns text
-language sql immutable parallel safe
-return coalesce(texts ->> locale, texts ->> 'et', texts ->> 'en', texts ->> 'ru');
-
-grant execute on function shop.in_locale to shop_catalogue, anon, authenticated;
