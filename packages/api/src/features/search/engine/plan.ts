@@ -22,8 +22,8 @@ export interface Plan {
 export const ALL_FORMATS = ['#format:print', '#format:ebook'];
 /** How many index entries cost as much as one row: the index can skip through a word's, but not a beginning's. */
 const ENTRIES_A_ROW = { whole: 60, begun: 6 };
-/** The index of any language but English holds about this share of a word's entries, or less. */
-const SMALL_INDEX_SHARE = 0.2;
+/** The words that cost most to read are English ones, and another language's index holds few of their entries. */
+const SMALL_INDEX_SHARE = 0.05;
 const CHANCE_EXPONENT = 0.7;
 const FEW_ROWS = 20;
 const MOST_HEADINGS = 12;
