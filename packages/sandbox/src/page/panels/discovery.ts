@@ -9,7 +9,7 @@ export const discoveryPanel: Panel = {
       title: 'Shake for deals',
       steps: [
         html`Open ${appLink('/', 'Home')} as a guest.`,
-        'Press “Shake the phone”, under the phone.',
+        'Press “Shake the phone”, above the phone.',
         'Ten discounted books appear, each with its old and new price. Shake again for ten others.',
       ],
     },
