@@ -34,11 +34,3 @@ begin
   execute format('grant select on %s to shop_catalogue, anon, authenticated', public_table);
 end
 $$;
-
--- Text that staff write in the shop's three languages: {"et": …, "en": …, "ru": …}, at least one of them.
-create domain shop.localised as jsonb check (
-  jsonb_typeof(value) = 'object'
-  and value <> '{}'
-  and value - array['et', 'en', 'ru'] = '{}'
-  and not value @? 'strict $.* ? (@.type() != "string" || @ == "")'
-);

@@ -54,4 +54,4 @@ begin
 end
 $$;
 
-grant execute on function shop.order_details, shop.vat_in to authenticated;
+grant execute on function shop.order_details to authenticated;

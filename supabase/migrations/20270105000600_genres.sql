@@ -1,15 +1,3 @@
--- The shop's genres. Their names in three languages are in packages/domain/src/genres.ts.
-create function shop.genre_slugs() returns text[]
-language sql immutable parallel safe
-return array[
-  'fiction', 'classics', 'crime', 'fantasy', 'science-fiction', 'horror', 'romance', 'historical-fiction',
-  'adventure', 'humour', 'poetry', 'comics', 'children', 'young-adult', 'biography', 'history', 'society',
-  'philosophy', 'science', 'nature', 'business', 'wellbeing', 'cooking', 'hobbies', 'art', 'travel',
-  'education'
-];
-
-alter table shop.books add constraint books_genres_check check (genres <@ shop.genre_slugs());
-
 -- How suppliers' subjects map onto our genres. Staff add rows, and every book's genres follow.
 create table shop.subject_genres (
   subject text collate "C" not null check (subject <> ''),

@@ -2,6 +2,10 @@
 -- alert that is no longer true is never raised, and events need not be handled in order.
 -- These are array look-ups on cached plans: they must stay index scans whatever the statistics say.
 
+create view shop.listeners with (security_invoker) as
+select id, notify_wishlist, (select true from shop.devices where customer_id = id limit 1) is not null as has_device
+from shop.customers;
+
 create function shop.tell_of_price(event shop.alert_events, customer_ids uuid[]) returns void
 language plpgsql set search_path = '' as $$
 declare
@@ -77,8 +81,6 @@ begin
 end
 $$;
 
-create index customers_wanting_offers on shop.customers (id) where notify_offers;
-
 create function shop.tell_of_offer(event shop.alert_events, customer_ids uuid[]) returns void
 language plpgsql set search_path = '' as $$
 begin
@@ -91,10 +93,6 @@ begin
   on conflict do nothing;
 end
 $$;
-
-create view shop.listeners with (security_invoker) as
-select id, notify_wishlist, (select true from shop.devices where customer_id = id limit 1) is not null as has_device
-from shop.customers;
 
 -- Works through due events until about `budget` customers are told, and returns whether it found any.
 -- The alerts and the event's progress commit together, so a worker that dies loses and doubles nothing.

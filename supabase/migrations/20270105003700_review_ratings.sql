@@ -1,3 +1,21 @@
+-- Reviews are pooled by work, and the triggers below keep these counts.
+create table shop.work_ratings (
+  work_id uuid primary key,
+  star_counts integer[] not null check (cardinality(star_counts) = 5),
+  rating_count integer not null generated always as (
+    star_counts[1] + star_counts[2] + star_counts[3] + star_counts[4] + star_counts[5]
+  ) stored,
+  rating_avg double precision generated always as (
+    round(
+      (star_counts[1] + 2 * star_counts[2] + 3 * star_counts[3] + 4 * star_counts[4] + 5 * star_counts[5])::numeric
+        / nullif(star_counts[1] + star_counts[2] + star_counts[3] + star_counts[4] + star_counts[5], 0),
+      2
+    )
+  ) stored
+);
+
+call shop.make_public('shop.work_ratings');
+
 -- Adds to the counts rather than recounting, which two transactions at once would get wrong.
 create function shop.tally_stars(added shop.reviews[], removed shop.reviews[]) returns void
 language plpgsql set search_path = '' as $$

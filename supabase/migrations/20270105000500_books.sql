@@ -1,25 +1,15 @@
 create type shop.book_format as enum ('print', 'ebook');
 create type shop.age_band as enum ('0-5', '6-9', '10-13', '14-17', 'adult');
 
--- Lower-case words without accents or punctuation. ё becomes е, but й is a letter of its own.
-create function shop.fold(original text) returns text
-language plpgsql immutable strict parallel safe set search_path = '' as $$
-declare
-  folded text collate pg_c_utf8 := lower(original collate pg_c_utf8);
-begin
-  -- Most text is plain English or Russian with no apostrophe, and skips the slow steps.
-  if folded ~ '[^ -&(-_a-~а-я]' then
-    folded := replace(lower(normalize(original, nfkd) collate pg_c_utf8), U&'и\0306', 'й');
-    folded := translate(folded, 'øłđı''’‘ʼ`', 'oldi');
-    folded := replace(replace(replace(folded, 'ß', 'ss'), 'æ', 'ae'), 'œ', 'oe');
-    folded := regexp_replace(folded, '[\u0300-\u036f\u00ad]', '', 'g');
-  end if;
-  -- Each match has a cost, so a single space is not matched.
-  return btrim(regexp_replace(folded, '[^[:alnum:]]{2,}|[^[:alnum:] ]', ' ', 'g'));
-end
-$$;
-
-grant execute on function shop.fold to shop_catalogue, anon, authenticated;
+-- The shop's genres. Their names in three languages are in packages/domain/src/genres.ts.
+create function shop.genre_slugs() returns text[]
+language sql immutable parallel safe
+return array[
+  'fiction', 'classics', 'crime', 'fantasy', 'science-fiction', 'horror', 'romance', 'historical-fiction',
+  'adventure', 'humour', 'poetry', 'comics', 'children', 'young-adult', 'biography', 'history', 'society',
+  'philosophy', 'science', 'nature', 'business', 'wellbeing', 'cooking', 'hobbies', 'art', 'travel',
+  'education'
+];
 
 -- One edition in one format. Books are hidden, never deleted: orders and libraries refer to them.
 create table shop.books (
@@ -37,7 +27,7 @@ create table shop.books (
   series_number double precision,
   age_band shop.age_band,
   subjects text[] not null default '{}',
-  genres text[] not null default '{}',
+  genres text[] not null default '{}' check (genres <@ shop.genre_slugs()),
   description text,
   quotes text[] not null default '{}',
   cover_url text,
@@ -94,21 +84,3 @@ $$;
 
 create trigger lock_catalogue_first before insert or update on shop.books
 for each statement execute function shop.lock_catalogue_first();
-
--- Reviews are pooled by work, and their triggers keep these counts.
-create table shop.work_ratings (
-  work_id uuid primary key,
-  star_counts integer[] not null check (cardinality(star_counts) = 5),
-  rating_count integer not null generated always as (
-    star_counts[1] + star_counts[2] + star_counts[3] + star_counts[4] + star_counts[5]
-  ) stored,
-  rating_avg double precision generated always as (
-    round(
-      (star_counts[1] + 2 * star_counts[2] + 3 * star_counts[3] + 4 * star_counts[4] + 5 * star_counts[5])::numeric
-        / nullif(star_counts[1] + star_counts[2] + star_counts[3] + star_counts[4] + star_counts[5], 0),
-      2
-    )
-  ) stored
-);
-
-call shop.make_public('shop.work_ratings');

@@ -51,6 +51,10 @@ create table shop.store_stock (
 create index store_stock_by_store on shop.store_stock (store_id);
 call shop.make_public('shop.store_stock');
 
+-- Imports write stores' stock too, and could deadlock with a writer who takes those rows in another order.
+create trigger lock_catalogue_first before insert or update or delete on shop.store_stock
+for each statement execute function shop.lock_catalogue_first();
+
 create function shop.store_directory() returns json
 language plpgsql stable set search_path = '' as $$
 begin

@@ -45,3 +45,5 @@ insert into shop.checkout_settings default values;
 create function shop.vat_in(gross_cents bigint, percent integer) returns bigint
 language sql immutable parallel safe
 return (2 * gross_cents * percent + 100 + percent) / (2 * (100 + percent));
+
+grant execute on function shop.vat_in to authenticated;

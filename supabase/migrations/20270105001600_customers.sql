@@ -1,5 +1,3 @@
-create type shop.locale as enum ('et', 'en', 'ru');
-
 create table shop.customers (
   id uuid primary key references auth.users on delete cascade,
   email text,
@@ -14,6 +12,8 @@ create table shop.customers (
 
 comment on column shop.customers.notify_at_night is 'Whether pushes may arrive between 22:00 and 08:00.';
 comment on column shop.customers.author_key is 'Stands for the customer on reviews, so that their id stays private.';
+
+create index customers_wanting_offers on shop.customers (id) where notify_offers;
 
 alter table shop.customers enable row level security;
 create policy own_row on shop.customers to authenticated using (id = (select auth.uid()));

@@ -25,19 +25,8 @@ create index offer_books_by_book on shop.offer_books (book_id);
 create index offer_books_in_order on shop.offer_books (offer_id, position, book_id);
 call shop.make_public('shop.offer_books');
 
--- The app stores sell at fixed prices, one product a price.
-create table shop.price_tiers (
-  price_cents integer primary key check (price_cents > 0),
-  product_id text not null unique
-);
-
-call shop.make_public('shop.price_tiers');
-
 create trigger lock_catalogue_first before insert or update or delete on shop.offers
 for each statement execute function shop.lock_catalogue_first();
 
 create trigger lock_catalogue_first before insert or update or delete on shop.offer_books
-for each statement execute function shop.lock_catalogue_first();
-
-create trigger lock_catalogue_first before insert or update or delete on shop.price_tiers
 for each statement execute function shop.lock_catalogue_first();

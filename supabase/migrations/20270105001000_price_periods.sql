@@ -29,18 +29,6 @@ create index price_periods_open on shop.price_periods (book_id) where not is_ove
 create index price_periods_ending on shop.price_periods (ends_at) where not is_over and ends_at < 'infinity';
 call shop.make_public('shop.price_periods');
 
--- An e-book goes to the dearest tier not above its price, and the cheapest tier is the floor.
-create function shop.sellable_cents(cents integer, format shop.book_format, tiers integer[]) returns integer
-language sql immutable parallel safe
-return case
-  when format = 'print' or cardinality(tiers) = 0 or cents is null then cents
-  else tiers[greatest(width_bucket(cents, tiers), 1)]
-end;
-
-create function shop.tier_prices() returns integer[]
-language sql stable set search_path = ''
-return array(select price_cents from shop.price_tiers order by price_cents);
-
 -- The lowest price charged in the 30 days before a moment: the most that EU law lets a reduction strike out.
 create function shop.lowest_cents_before(book uuid, moment timestamptz) returns integer
 language plpgsql stable set search_path = '' as $$

@@ -1,9 +1,5 @@
 -- Adyen's events come twice, late and in any order. Each is applied once, and none undoes a later one.
 
-create function shop.uuid_or_null(candidate text) returns uuid
-language sql stable parallel safe
-return case when pg_input_is_valid(candidate, 'uuid') then candidate::uuid end;
-
 -- Whether an order that no longer holds its copies could take them again. Locks their claims.
 create function shop.can_fill(wanted_order uuid) returns boolean
 language plpgsql set search_path = '' as $$

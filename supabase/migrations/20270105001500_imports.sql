@@ -50,10 +50,6 @@ $$;
 create trigger forget_import_hiding after update of hidden on shop.books
 for each row when (old.hidden and not new.hidden) execute function shop.forget_import_hiding();
 
--- Imports write stores' stock too, and could deadlock with a writer who takes those rows in another order.
-create trigger lock_catalogue_first before insert or update or delete on shop.store_stock
-for each statement execute function shop.lock_catalogue_first();
-
 -- A stored value as it would read back from a file. Imports drop outer space, carriage returns and empty
 -- items, and an export that is imported again must not count that as a change.
 create function shop.as_imported(stored jsonb) returns jsonb
