@@ -83,7 +83,7 @@ test('an offer is previewed with the percentages that customers get, then made, 
   );
   const priceOf = async ({ id }) => (await guest.call(getBook, { params: { id } })).priceCents;
 
-  const preview = await json(...create, '--preview');
+  const preview = await json(...create, '--dry-run');
   expect(preview).toMatchObject([
     { isbn: plain.isbn, priceCents: 1400, discountPercent: 30 },
     { isbn: raised.isbn, priceCents: 1400, oldPriceCents: 1600, discountPercent: 13 },

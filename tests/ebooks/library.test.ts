@@ -32,7 +32,7 @@ test('only an owner gets the link, which lasts 15 minutes and opens only that fi
   const epub = await aNovel();
   const [book, mari, jaan] = await Promise.all([addEbook(shop, {}, epub), shop.signUp(), shop.signUp()]);
   const params = { bookId: book.id };
-  expect(await shop.bookstore('ebook', 'grant', book.isbn, mari.email.toUpperCase())).toMatchObject({
+  expect(await shop.bookstore('ebooks', 'grant', book.isbn, mari.email.toUpperCase())).toMatchObject({
     code: 0,
   });
 
@@ -94,7 +94,7 @@ test('a refused file leaves the book as it was, and a good one reaches its owner
   const first = await fileNow();
 
   const refusal = await shop.bookstore(
-    'ebook',
+    'ebooks',
     'attach',
     write(`${book.isbn}.epub`, (await aNovel()).subarray(0, 500)),
   );
@@ -116,7 +116,7 @@ test('a folder is matched by ISBN, and a second run does only what is left', asy
   write(`batch/${broken.isbn}.epub`, 'not a book');
   write(`batch/${printed.isbn}.epub`, await aNovel());
   const attach = async () =>
-    JSON.parse((await shop.bookstore('ebook', 'attach', join(shop.folder, 'batch'), '--json')).stdout);
+    JSON.parse((await shop.bookstore('ebooks', 'attach', join(shop.folder, 'batch'), '--json')).stdout);
 
   const first = await attach();
   expect(first).toMatchObject({ uploaded: 1, unchanged: 0 });

@@ -114,18 +114,18 @@ describe('moderation', () => {
   test('staff publish only the text that they have read', async () => {
     const book = await shop.addBook({ title: 'Moderated' });
     const numberOf = async () => {
-      const { stdout } = await shop.bookstore('review', 'list', '--json');
+      const { stdout } = await shop.bookstore('reviews', 'list', '--json');
       return String(JSON.parse(stdout).find(({ title }: BookRow) => title === 'Moderated').number);
     };
     await mari.call(writeReview, input(book));
     const read = await numberOf();
     await mari.call(writeReview, input(book, 1, 'Swapped for something else'));
 
-    expect(await shop.bookstore('review', 'publish', read)).toMatchObject({
+    expect(await shop.bookstore('reviews', 'publish', read)).toMatchObject({
       code: 1,
       stderr: expect.stringContaining('Nothing was changed'),
     });
-    expect(await shop.bookstore('review', 'publish', await numberOf())).toMatchObject({ code: 0 });
+    expect(await shop.bookstore('reviews', 'publish', await numberOf())).toMatchObject({ code: 0 });
     expect(await details(book)).toMatchObject({ ratingAvg: 1 });
   });
 });
@@ -199,10 +199,10 @@ test('a report reaches staff once, and their decision settles it', async () => {
   await jaan.call(reportReview, report);
   expect((await jaan.call(getMyReviews)).reportedIds).toEqual([pending.id]);
 
-  const reports = async () => JSON.parse((await shop.bookstore('review', 'reports', '--json')).stdout);
+  const reports = async () => JSON.parse((await shop.bookstore('reviews', 'reported', '--json')).stdout);
   const [reported] = await reports();
   expect(reported).toMatchObject({ title: 'Reported', reasons: ['spam'] });
-  await shop.bookstore('review', 'reject', String(reported.number));
+  await shop.bookstore('reviews', 'reject', String(reported.number));
   expect([await reports(), (await details(book)).reviews]).toEqual([[], []]);
 });
 
@@ -221,7 +221,7 @@ test('staff read a new name before it is published', async () => {
   expect(await details(book)).toMatchObject({ ratingCount: 0, reviews: [] });
   expect((await row(id)).number).not.toBe(read.number);
   expect((await row(rejected.id)).status).toBe('rejected');
-  expect((await shop.bookstore('review', 'list')).stdout).toContain('Cheap pills');
+  expect((await shop.bookstore('reviews', 'list')).stdout).toContain('Cheap pills');
 
   await setStatus(id, 'published');
   expect((await details(book)).reviews).toMatchObject([{ id, authorName: 'Cheap pills' }]);

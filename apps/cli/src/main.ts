@@ -4,15 +4,14 @@ import { constants } from 'node:os';
 import { Command } from '@commander-js/extra-typings';
 
 import { description, version } from '../../../package.json';
+import { addBookkeepingCommands } from './commands/bookkeeping';
 import { addCatalogueCommands } from './commands/catalogue';
 import { addContentCommands } from './commands/content';
-import { addCoversCommands } from './commands/covers';
-import { addEbooksCommands } from './commands/ebooks';
+import { addEbookCommands } from './commands/ebooks';
 import { addModerationCommands } from './commands/moderation';
-import { addOrdersCommands } from './commands/orders';
+import { addOrderCommands } from './commands/orders';
 import { addProductionCommands } from './commands/production';
 import { addSandboxCommands } from './commands/sandbox';
-import { addSearchCommands } from './commands/search';
 import { explain } from './terminal/explain';
 
 const program = new Command('bookstore')
@@ -24,11 +23,10 @@ const program = new Command('bookstore')
 const topics = {
   'Try it': addSandboxCommands,
   Catalogue: addCatalogueCommands,
-  Covers: addCoversCommands,
-  Search: addSearchCommands,
-  'E-books': addEbooksCommands,
+  'E-books': addEbookCommands,
   Content: addContentCommands,
-  Orders: addOrdersCommands,
+  Orders: addOrderCommands,
+  Bookkeeping: addBookkeepingCommands,
   Moderation: addModerationCommands,
   Production: addProductionCommands,
 };

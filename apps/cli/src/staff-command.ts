@@ -8,7 +8,7 @@ import { openShop, type Shop } from '@bookstore/api/shop';
 import { holdsShop } from '@bookstore/sandbox/data-folder';
 import { migrationVersions } from '@bookstore/sandbox/database/migrate';
 import { FolderInUse, holderOf, type SettingsRecord } from '@bookstore/sandbox/folder-lock';
-import type { Command } from '@commander-js/extra-typings';
+import { Command } from '@commander-js/extra-typings';
 
 import { defaultDataFolder } from './installation';
 
@@ -24,6 +24,16 @@ export function staffCommand(parent: Command, name: string, summary: string): Co
     .description(summary)
     .option('--data <dir>', "a sandbox's data folder, running or stopped (otherwise DATABASE_URL)")
     .option('--json', 'print the result as JSON');
+}
+
+/** Adds a group's `list`, which also runs when the group is named alone. */
+export function listCommand(group: Command, summary: string): Command<[], StaffOptions> {
+  const list = staffCommand(new Command().copyInheritedSettings(group), 'list', `${summary} (the default)`);
+  group.addCommand(list, { isDefault: true });
+  // A mistyped command arrives here as an argument.
+  return list.allowExcessArguments().hook('preAction', ({ args: [stray] }) => {
+    if (stray) list.error(`error: unknown command '${stray}'; see "bookstore ${group.name()} --help"`);
+  });
 }
 
 interface Target {

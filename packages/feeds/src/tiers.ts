@@ -39,11 +39,15 @@ function readProductId(text: string): string {
 }
 
 /** Reads a table with a `price` column and perhaps a `product_id` one. */
-export async function readTiers(path: string): Promise<Tier[]> {
-  const rows = await readTable(path, {
-    priceCents: { headers: ['price', 'hind', 'цена'], read: readPrice, required: true },
-    productId: { headers: ['product_id'], read: readProductId },
-  });
+export async function readTiers(path: string, encoding?: string): Promise<Tier[]> {
+  const rows = await readTable(
+    path,
+    {
+      priceCents: { headers: ['price', 'hind', 'цена'], read: readPrice, required: true },
+      productId: { headers: ['product_id'], read: readProductId },
+    },
+    { encoding },
+  );
   if (rows.length === 0) throw new FeedError('The file has no tiers.');
 
   const tiers: Tier[] = [];

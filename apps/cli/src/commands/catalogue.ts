@@ -7,6 +7,7 @@ import { Option, type Command } from '@commander-js/extra-typings';
 import { staffCommand, withShop } from '../staff-command';
 import { printImportReport } from '../terminal/import-report';
 import { readAs } from '../terminal/read-as';
+import { addCoverCommands } from './covers';
 import { addGenreCommands } from './genres';
 import { addImportCommands } from './import';
 
@@ -69,4 +70,5 @@ export function addCatalogueCommands(program: Command): void {
   addExportCommand(program);
   addBookCommands(program);
   addGenreCommands(program);
+  addCoverCommands(program);
 }

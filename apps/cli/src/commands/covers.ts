@@ -11,7 +11,7 @@ If it is stopped, run it again: pictures that are already there are passed over.
 Example:
   bookstore covers upload ./new-covers`;
 
-export function addCoversCommands(program: Command): void {
+export function addCoverCommands(program: Command): void {
   const group = program.command('covers').description('upload book covers');
   staffCommand(group, 'upload', 'upload a folder of covers to Cloud Storage, with thumbnails')
     .argument('<folder>', 'JPEG, PNG, WebP, AVIF or TIFF files, in subfolders too')

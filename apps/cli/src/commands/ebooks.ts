@@ -15,9 +15,10 @@ import {
 import { grantBook, revokeGift, setTester, unmatchedPurchases } from '@bookstore/staff/ebooks/customers';
 import { replaceTiers, writeProductLists } from '@bookstore/staff/ebooks/tiers';
 import { isbnInName } from '@bookstore/staff/uploads/folder';
-import { Argument, type Command } from '@commander-js/extra-typings';
+import type { Command } from '@commander-js/extra-typings';
 
 import { staffCommand, withShop } from '../staff-command';
+import { encodingOption, stateArgument } from '../terminal/arguments';
 import { printFolderReport } from '../terminal/folder-report';
 import { print, table } from '../terminal/output';
 import { withProgress } from '../terminal/progress';
@@ -38,8 +39,8 @@ async function warnWithoutTiers({ db }: Shop): Promise<void> {
   if ((await listTiers(db)).length === 0) console.warn(NO_TIERS);
 }
 
-function addFileCommands(ebook: Command): void {
-  staffCommand(ebook, 'attach', 'check an EPUB, or a folder of them, cut the sample and put it on sale')
+function addFileCommands(group: Command): void {
+  staffCommand(group, 'attach', 'check an EPUB, or a folder of them, cut the sample and put it on sale')
     .argument('<path>', 'a file or a folder; the ISBN in a file’s name says which book it is')
     .option('--isbn <isbn>', 'the book, for one file whose name has no ISBN', parseIsbn)
     .action((path, options) =>
@@ -59,15 +60,15 @@ function addFileCommands(ebook: Command): void {
       }),
     );
 
-  staffCommand(ebook, 'sample', 'turn a title’s free sample on or off')
+  staffCommand(group, 'sample', 'turn a title’s free sample on or off')
     .argument('<isbn>', 'the e-book', parseIsbn)
-    .addArgument(new Argument('<state>').choices(['on', 'off'] as const))
+    .addArgument(stateArgument())
     .action(async (isbn, state, options) => {
       const title = await withShop(options, ({ db }) => allowSample(db, isbn, state === 'on'));
       print(options, { title, state }, () => `The sample of "${title}" is ${state}.`);
     });
 
-  staffCommand(ebook, 'missing', 'list the e-books that cannot be bought for want of an EPUB').action(
+  staffCommand(group, 'missing', 'list the e-books that cannot be bought for want of an EPUB').action(
     async (options) => {
       const books = await withShop(options, ({ db }) => ebooksWithoutFile(db));
       print(options, books, () => table(books, { ISBN: (book) => book.isbn, Title: (book) => book.title }));
@@ -75,36 +76,36 @@ function addFileCommands(ebook: Command): void {
   );
 }
 
-function addCustomerCommands(ebook: Command): void {
-  staffCommand(ebook, 'grant', 'give a customer an e-book')
+function addCustomerCommands(group: Command): void {
+  staffCommand(group, 'grant', 'give a customer an e-book')
     .argument('<isbn>', 'the e-book', parseIsbn)
     .argument('<email>', 'the customer')
-    .option('--undo', 'take the gift back')
     .action(async (isbn, email, options) => {
-      const title = await withShop(options, ({ db }) =>
-        (options.undo ? revokeGift : grantBook)(db, isbn, email),
-      );
-      print(
-        options,
-        { title, email },
-        () => `${email} ${options.undo ? 'no longer' : 'now'} has "${title}".`,
-      );
+      const title = await withShop(options, ({ db }) => grantBook(db, isbn, email));
+      print(options, { title, email }, () => `${email} now has "${title}".`);
     });
 
-  staffCommand(ebook, 'tester', 'let an account’s free test purchases count, as app review needs')
+  staffCommand(group, 'revoke', 'take back an e-book that was given')
+    .argument('<isbn>', 'the e-book', parseIsbn)
     .argument('<email>', 'the customer')
-    .option('--undo', 'stop counting them')
-    .action(async (email, options) => {
-      const isTester = !options.undo;
-      await withShop(options, ({ db }) => setTester(db, email, isTester));
+    .action(async (isbn, email, options) => {
+      const title = await withShop(options, ({ db }) => revokeGift(db, isbn, email));
+      print(options, { title, email }, () => `Took back the gift of "${title}" from ${email}.`);
+    });
+
+  staffCommand(group, 'tester', 'say whether an account’s free test purchases count, as app review needs')
+    .argument('<email>', 'the customer')
+    .addArgument(stateArgument())
+    .action(async (email, state, options) => {
+      await withShop(options, ({ db }) => setTester(db, email, state === 'on'));
       print(
         options,
-        { email, isTester },
-        () => `Test purchases by ${email} ${isTester ? 'now' : 'no longer'} count.`,
+        { email, state },
+        () => `Test purchases by ${email} ${state === 'on' ? 'now' : 'no longer'} count.`,
       );
     });
 
-  staffCommand(ebook, 'unmatched', 'list store payments that gave no new book, or paid an old price').action(
+  staffCommand(group, 'unmatched', 'list store payments that gave no new book, or paid an old price').action(
     async (options) => {
       const purchases = await withShop(options, ({ db }) => unmatchedPurchases(db));
       print(options, purchases, () =>
@@ -122,16 +123,17 @@ function addCustomerCommands(ebook: Command): void {
   );
 }
 
-export function addEbooksCommands(program: Command): void {
-  const ebook = program.command('ebook').description('attach EPUBs, and look after e-book purchases');
-  addFileCommands(ebook);
-  addCustomerCommands(ebook);
+export function addEbookCommands(program: Command): void {
+  const group = program.command('ebooks').description('attach EPUBs, and look after e-book purchases');
+  addFileCommands(group);
+  addCustomerCommands(group);
 
   staffCommand(program, 'tiers', 'show or load the e-book price tiers, and write the stores’ product lists')
     .argument('[file]', 'a CSV or xlsx file with a price column; it replaces all tiers')
     .option('--out <dir>', 'where to write the product lists (after loading a file: this folder)')
+    .addOption(encodingOption())
     .action(async (file, options) => {
-      const loaded = file === undefined ? null : await readTiers(file);
+      const loaded = file === undefined ? null : await readTiers(file, options.encoding);
       const tiers = await withShop(options, async ({ db }) => {
         if (loaded) await replaceTiers(db, loaded);
         return listTiers(db);

@@ -2,16 +2,16 @@ import { genres, type Genre } from '@bookstore/domain/genres';
 import { listGenres, mapSubject, unmappedSubjects } from '@bookstore/staff/catalogue/subjects';
 import { InvalidArgumentError, type Command } from '@commander-js/extra-typings';
 
-import { staffCommand, withShop, type StaffOptions } from '../staff-command';
-import { wholeNumber } from '../terminal/arguments';
+import { listCommand, staffCommand, withShop, type StaffOptions } from '../staff-command';
+import { limitOption } from '../terminal/arguments';
 import { print, table } from '../terminal/output';
 
 const HELP = `
 Examples:
-  bookstore genre unmapped
-  bookstore genre map "Põnevik" crime
-  bookstore genre map thema:FFH crime historical-fiction
-  bookstore genre unmap "Põnevik"`;
+  bookstore genres unmapped
+  bookstore genres map "Põnevik" crime
+  bookstore genres map thema:FFH crime historical-fiction
+  bookstore genres unmap "Põnevik"`;
 
 function collectGenre(text: string, earlier: Genre[] = []): Genre[] {
   const genre = genres.find((known) => known === text);
@@ -30,11 +30,11 @@ async function remap(subject: string, chosen: Genre[], options: StaffOptions): P
 
 export function addGenreCommands(program: Command): void {
   const group = program
-    .command('genre')
+    .command('genres')
     .description('map suppliers’ subjects onto the shop’s genres')
     .addHelpText('afterAll', HELP);
 
-  staffCommand(group, 'list', 'list the genres, and how many books each has').action(async (options) => {
+  listCommand(group, 'list the genres, and how many books each has').action(async (options) => {
     print(options, await withShop(options, ({ db }) => listGenres(db)), (rows) =>
       table(rows, {
         Genre: (row) => row.genre,
@@ -47,7 +47,7 @@ export function addGenreCommands(program: Command): void {
   });
 
   staffCommand(group, 'unmapped', 'list the commonest subjects that lead to no genre')
-    .option('--limit <n>', 'how many', wholeNumber(1, 100_000), 30)
+    .addOption(limitOption(30))
     .action(async (options) => {
       print(options, await withShop(options, ({ db }) => unmappedSubjects(db, options.limit)), (rows) =>
         table(rows, { Subject: (row) => row.subject, Books: (row) => row.books }),
@@ -56,7 +56,7 @@ export function addGenreCommands(program: Command): void {
 
   staffCommand(group, 'map', 'set the genres of a subject, for every book that has it')
     .argument('<subject>', 'as suppliers write it, or a code such as thema:FF or bisac:FIC022')
-    .argument('<genres...>', 'from "genre list"', collectGenre)
+    .argument('<genres...>', 'from "genres list"', collectGenre)
     .action(remap);
 
   staffCommand(group, 'unmap', 'remove a subject’s own genres')

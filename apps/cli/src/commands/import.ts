@@ -3,7 +3,7 @@ import type { ImportOptions, Phase } from '@bookstore/staff/catalogue/import';
 import { InvalidArgumentError, type Command } from '@commander-js/extra-typings';
 
 import { staffCommand, withShop } from '../staff-command';
-import { wholeNumber } from '../terminal/arguments';
+import { dryRunOption, encodingOption, limitOption, parseNumber } from '../terminal/arguments';
 import { printImportReport } from '../terminal/import-report';
 import { print, table } from '../terminal/output';
 import { withProgress } from '../terminal/progress';
@@ -40,8 +40,8 @@ function parseCountry(text: string): string {
 
 function addUndoCommand(parent: Command): void {
   staffCommand(parent, 'undo', 'put back the values that an import changed, and hide the books it added')
-    .argument('[number]', 'its number in "import log" (default: the last file)', wholeNumber(1, 2 ** 31 - 1))
-    .option('--dry-run', 'show what would be put back')
+    .argument('[number]', 'its number in "import log" (default: the last file)', parseNumber)
+    .addOption(dryRunOption())
     .addHelpText('after', '\nExamples:\n  bookstore import undo --dry-run\n  bookstore import undo 41')
     .action(async (id, _, command) => {
       // `import` has these options too, and takes them first.
@@ -56,7 +56,7 @@ function addUndoCommand(parent: Command): void {
 
 function addLogCommand(parent: Command): void {
   staffCommand(parent, 'log', 'list the latest imports and edits')
-    .option('--limit <n>', 'how many', wholeNumber(1, 10_000), 20)
+    .addOption(limitOption(20))
     .addHelpText('after', '\nExample:\n  bookstore import log --limit 100')
     .action(async (_, command) => {
       const options = command.optsWithGlobals();
@@ -80,7 +80,7 @@ export function addImportCommands(program: Command): void {
   const command = staffCommand(program, 'import', 'load books, prices or stock from CSV, TSV, xlsx or ONIX');
   command
     .argument('<file>', 'a table with a header row, or an ONIX 2.1, 3.0 or 3.1 message')
-    .option('--dry-run', 'show what would change, and change nothing')
+    .addOption(dryRunOption())
     .option('--skip-invalid', 'take the sound rows of a file that has bad ones')
     .option('--force', 'allow a price cut of over 80%, or zeroing most of the stock')
     .option(
@@ -88,7 +88,7 @@ export function addImportCommands(program: Command): void {
       'when the stock was counted; copies shipped since are taken off',
       readAs(readCountedAt),
     )
-    .option('--encoding <name>', 'the code page of a file that is not Unicode, such as windows-1257')
+    .addOption(encodingOption())
     .option(
       '--market <country>',
       'where ONIX has no euro price for Estonia, take this country’s, such as FI',

@@ -9,12 +9,9 @@ import {
 } from '@bookstore/staff/moderation/reviews';
 import { type Command, Option } from '@commander-js/extra-typings';
 
-import { staffCommand, withShop } from '../staff-command';
-import { wholeNumber } from '../terminal/arguments';
-import { print } from '../terminal/output';
-
-const LIMIT = ['--limit <count>', 'the most to show', wholeNumber(1, 10_000), 50] as const;
-const reviewNumber = wholeNumber(1, 2 ** 31 - 1);
+import { listCommand, staffCommand, withShop } from '../staff-command';
+import { limitOption, parseNumber } from '../terminal/arguments';
+import { print, shopTime } from '../terminal/output';
 
 /** Long texts read badly in a table. Indenting them keeps a customer's line from passing for a heading. */
 function letters(entries: { heading: (string | null)[]; text: string }[]): string {
@@ -23,18 +20,18 @@ function letters(entries: { heading: (string | null)[]; text: string }[]): strin
   return entries.map(letter).join('\n\n') || 'None.';
 }
 
-const day = (time: Date): string => time.toISOString().slice(0, 10);
-
 function headingOf({ number, stars, title, authorName, createdAt }: ListedReview): (string | null)[] {
-  return [`#${number}`, `${stars}/5`, title, authorName, day(createdAt)];
+  return [`#${number}`, `${stars}/5`, title, authorName, shopTime(createdAt)];
 }
 
 function addReviewCommands(group: Command): void {
-  staffCommand(group, 'list', 'show reviews, by default those that wait for a decision')
+  listCommand(group, 'list the reviews that wait for a decision')
     .addOption(
-      new Option('--status <status>', 'which to show').choices(reviewStatuses).default('pending' as const),
+      new Option('--status <status>', 'list other reviews')
+        .choices(reviewStatuses)
+        .default('pending' as const),
     )
-    .option(...LIMIT)
+    .addOption(limitOption(50))
     .action(async (options) => {
       const reviews = await withShop(options, ({ db }) => listReviews(db, options.status, options.limit));
       print(options, reviews, () =>
@@ -42,8 +39,8 @@ function addReviewCommands(group: Command): void {
       );
     });
 
-  staffCommand(group, 'reports', 'show reported reviews; publish one to keep it, or reject it')
-    .option(...LIMIT)
+  staffCommand(group, 'reported', 'list reported reviews; publish one to keep it, or reject it')
+    .addOption(limitOption(50))
     .action(async (options) => {
       const reviews = await withShop(options, ({ db }) => listReportedReviews(db, options.limit));
       print(options, reviews, () =>
@@ -61,9 +58,9 @@ function addReviewCommands(group: Command): void {
     ['reject', 'rejected'],
   ] as const) {
     staffCommand(group, name, `${name} reviews`)
-      .argument('<number...>', 'as "review list" shows them')
+      .argument('<numbers...>', 'as "reviews list" shows them')
       .action(async (given, options) => {
-        const numbers = given.map((number) => reviewNumber(number.replace(/^#/, '')));
+        const numbers = given.map(parseNumber);
         await withShop(options, ({ db }) => decideReviews(db, numbers, status));
         print(options, { numbers, status }, () =>
           numbers.map((number) => `Review ${number} is ${status}.`).join('\n'),
@@ -73,17 +70,17 @@ function addReviewCommands(group: Command): void {
 }
 
 export function addModerationCommands(program: Command): void {
-  addReviewCommands(program.command('review').description('moderate customers’ reviews'));
+  addReviewCommands(program.command('reviews').description('moderate customers’ reviews'));
 
-  staffCommand(program, 'feedback', 'show what customers and guests have written, newest first')
+  staffCommand(program, 'feedback', 'list what customers and guests have written, newest first')
     .addOption(new Option('--topic <topic>', 'only this topic').choices(feedbackTopics))
-    .option(...LIMIT)
+    .addOption(limitOption(50))
     .action(async (options) => {
       const messages = await withShop(options, ({ db }) => listFeedback(db, options));
       print(options, messages, () =>
         letters(
           messages.map(({ createdAt, topic, replyTo, text }) => ({
-            heading: [day(createdAt), topic, replyTo && `reply to ${replyTo}`],
+            heading: [shopTime(createdAt), topic, replyTo && `reply to ${replyTo}`],
             text,
           })),
         ),

@@ -10,12 +10,12 @@ import { listOrders, type ListedOrder } from '@bookstore/staff/orders/list';
 import { pauseCheckout, resumeCheckout } from '@bookstore/staff/orders/pause';
 import { dismissPaymentProblem, listPaymentProblems } from '@bookstore/staff/orders/problems';
 import { refundOrder, retryRefunds } from '@bookstore/staff/orders/refund';
-import { Command, Option } from '@commander-js/extra-typings';
+import { type Command, Option } from '@commander-js/extra-typings';
 
-import { staffCommand, withShop } from '../staff-command';
-import { wholeNumber } from '../terminal/arguments';
+import { listCommand, staffCommand, withShop } from '../staff-command';
+import { encodingOption, limitOption, wholeNumber } from '../terminal/arguments';
 import { print, table } from '../terminal/output';
-import { addAccountsCommands, problemsTable } from './accounts';
+import { problemsTable } from './bookkeeping';
 
 function ordersTable(orders: ListedOrder[]): string {
   return table(orders, {
@@ -37,23 +37,18 @@ function ordersTable(orders: ListedOrder[]): string {
 }
 
 function addListing(orders: Command): void {
-  const list = staffCommand(
-    new Command().copyInheritedSettings(orders),
-    'list',
-    'list what to pack (the default)',
-  )
+  listCommand(orders, 'list what to pack, oldest first')
     .addOption(
       new Option('--status <status>', 'list other orders')
         .choices([...orderStatuses, 'withdrawn'] as const)
         .default('paid' as const),
     )
-    .option('--limit <count>', 'the most to list, oldest first', wholeNumber(1, 100_000), 500)
+    .addOption(limitOption(500))
     .action(async (options) => {
       const listed = await withShop(options, ({ db }) => listOrders(db, options.status, options.limit));
       print(options, listed, ordersTable);
       if (listed.length === options.limit) console.error('There may be more; raise --limit to see them.');
     });
-  orders.addCommand(list, { isDefault: true });
 
   staffCommand(orders, 'show', 'show an order and its timeline')
     .argument('<order>', 'its number')
@@ -76,10 +71,11 @@ function addStep(orders: Command, name: string, step: Step, summary: string): vo
   staffCommand(orders, name, summary)
     .argument('[orders...]', 'order numbers, each with its tracking code if it has one: 100001=CE123456789EE')
     .option('--file <file>', 'a table with the columns "order" and, if needed, "tracking"')
+    .addOption(encodingOption())
     .action(async (names, options) => {
       const parcels = [
         ...names.map((text) => text.split('=')).map(([order = '', tracking]) => ({ order, tracking })),
-        ...(options.file ? await readParcels(options.file) : []),
+        ...(options.file ? await readParcels(options.file, options.encoding) : []),
       ];
       if (parcels.length === 0) throw new Error('Name at least one order, or give --file.');
       const result = await withShop(options, ({ db }) => advanceOrders(db, parcels, step));
@@ -161,7 +157,7 @@ function addPause(checkout: Command): void {
   });
 }
 
-export function addOrdersCommands(program: Command): void {
+export function addOrderCommands(program: Command): void {
   const orders = program.command('orders').description('pack, ship and refund orders');
   addListing(orders);
   addStep(orders, 'ship', 'shipped', 'mark orders as having left the warehouse');
@@ -169,5 +165,4 @@ export function addOrdersCommands(program: Command): void {
   addStep(orders, 'deliver', 'delivered', 'mark orders as handed over');
   addRefunds(orders);
   addPause(program.command('checkout').description('pause and resume ordering'));
-  addAccountsCommands(program);
 }

@@ -1,4 +1,4 @@
-import { InvalidArgumentError } from '@commander-js/extra-typings';
+import { Argument, InvalidArgumentError, Option } from '@commander-js/extra-typings';
 
 /** A parser for an option or argument that must be a whole number within bounds. */
 export function wholeNumber(least: number, most: number): (text: string) => number {
@@ -9,3 +9,18 @@ export function wholeNumber(least: number, most: number): (text: string) => numb
 }
 
 export const parsePort = wholeNumber(0, 65_535);
+
+/** The number of a review or an import, as a list shows it. */
+export const parseNumber = (text: string): number => wholeNumber(1, 2 ** 31 - 1)(text.replace(/^#/, ''));
+
+export const limitOption = (usual: number): Option<'--limit <count>', undefined, number, number> =>
+  new Option('--limit <count>', 'the most to list').argParser(wholeNumber(1, 100_000)).default(usual);
+
+export const encodingOption = (): Option<'--encoding <name>'> =>
+  new Option('--encoding <name>', 'the code page of a file that is not Unicode, such as windows-1257');
+
+export const dryRunOption = (): Option<'--dry-run'> =>
+  new Option('--dry-run', 'show what would change, and change nothing');
+
+export const stateArgument = (): Argument<'<state>', undefined, undefined, true, 'on' | 'off'> =>
+  new Argument('<state>', 'on or off').choices(['on', 'off'] as const);

@@ -1,3 +1,4 @@
+import { SHOP_TIME_ZONE } from '@bookstore/domain/locales';
 import Table from 'cli-table3';
 
 type Cell = string | number | boolean | Date | null | undefined;
@@ -16,9 +17,12 @@ export function print<Result>(
   console.log(json ? JSON.stringify(result, null, 2) : printable(describe(result)));
 }
 
+/** `2027-01-31 18:00` in Estonia, which is how commands take a time too. Swedish writes dates that way. */
+export const shopTime = (time: Date): string =>
+  time.toLocaleString('sv', { timeZone: SHOP_TIME_ZONE, dateStyle: 'short', timeStyle: 'short' });
+
 function cellText(cell: Cell): string {
-  const text = cell instanceof Date ? `${cell.toISOString().slice(0, 16).replace('T', ' ')}Z` : cell;
-  return printable(String(text ?? ''));
+  return cell instanceof Date ? shopTime(cell) : printable(String(cell ?? ''));
 }
 
 /** Lays rows out under headings: `table(orders, { Order: (order) => order.number })`. */

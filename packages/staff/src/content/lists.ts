@@ -48,5 +48,5 @@ export function listLists(db: Database): Promise<ListSummary[]> {
 
 export async function removeList(db: Database, slug: string): Promise<void> {
   const removed = await db.deleteFrom('lists').where('slug', '=', slug).returning('id').executeTakeFirst();
-  if (!removed) throw new Error(`There is no list named "${slug}". See "bookstore lists show".`);
+  if (!removed) throw new Error(`There is no list named "${slug}". See "bookstore lists list".`);
 }

@@ -59,5 +59,5 @@ export function listArticles(db: Database, slugs?: string[]): Promise<ArticleSum
 
 export async function removeArticle(db: Database, slug: string): Promise<void> {
   const removed = await db.deleteFrom('articles').where('slug', '=', slug).returning('id').executeTakeFirst();
-  if (!removed) throw new Error(`There is no article named "${slug}". See "bookstore news show".`);
+  if (!removed) throw new Error(`There is no article named "${slug}". See "bookstore news list".`);
 }

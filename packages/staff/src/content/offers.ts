@@ -81,17 +81,17 @@ async function writeOffer(db: Database, plan: OfferPlan): Promise<OfferedBook[]>
     .execute();
 }
 
-/** A preview makes the real offer and rolls it back, so it cannot disagree with the shop. */
+/** A dry run makes the real offer and rolls it back, so it cannot disagree with the shop. */
 export async function createOffer(
   db: Database,
   plan: OfferPlan,
-  { preview = false } = {},
+  { dryRun = false } = {},
 ): Promise<OfferedBook[]> {
   const transaction = await db.startTransaction().execute();
   let isKept = false;
   try {
     const books = await writeOffer(transaction, plan);
-    isKept = !preview;
+    isKept = !dryRun;
     return books;
   } finally {
     await (isKept ? transaction.commit() : transaction.rollback()).execute();
@@ -107,7 +107,7 @@ export async function endOffer(db: Database, slug: string): Promise<void> {
     .where('endsAt', '>', sql<Date>`now()`)
     .returning('id')
     .executeTakeFirst();
-  if (!ended) throw new Error(`No running or coming offer is named "${slug}". See "bookstore offers show".`);
+  if (!ended) throw new Error(`No running or coming offer is named "${slug}". See "bookstore offers list".`);
 }
 
 export interface OfferSummary {

@@ -46,7 +46,7 @@ async function storeIdsOf(db: Database, codes: string[]): Promise<string[]> {
   const stores = await listStores(db);
   const unknown = codes.find((code) => !stores.some((store) => store.code === code));
   if (unknown !== undefined)
-    throw new Error(`No store has the code "${unknown}". See "bookstore stores show".`);
+    throw new Error(`No store has the code "${unknown}". See "bookstore stores list".`);
   return stores.filter((store) => codes.length === 0 || codes.includes(store.code)).map((store) => store.id);
 }
 

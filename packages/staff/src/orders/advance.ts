@@ -20,11 +20,15 @@ export interface Advanced {
 
 const TRACKING_CODE = /^[\w-]{1,50}$/;
 
-export function readParcels(path: string): Promise<Parcel[]> {
-  return readTable(path, {
-    order: { headers: ['order', 'tellimus', 'заказ'], read: readLine, required: true },
-    tracking: { headers: ['tracking', 'tracking code', 'saadetise kood'], read: readLine },
-  });
+export function readParcels(path: string, encoding?: string): Promise<Parcel[]> {
+  return readTable(
+    path,
+    {
+      order: { headers: ['order', 'tellimus', 'заказ'], read: readLine, required: true },
+      tracking: { headers: ['tracking', 'tracking code', 'saadetise kood'], read: readLine },
+    },
+    { encoding },
+  );
 }
 
 async function advance(db: Database, { order: name, tracking }: Parcel, status: Step): Promise<number> {

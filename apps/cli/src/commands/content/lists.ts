@@ -3,9 +3,10 @@ import { readBookList } from '@bookstore/feeds/content/document';
 import { listLists, type ListSummary, publishList, removeList } from '@bookstore/staff/content/lists';
 import type { Command } from '@commander-js/extra-typings';
 
-import { staffCommand, withShop } from '../../staff-command';
+import { listCommand, staffCommand, withShop } from '../../staff-command';
+import { encodingOption } from '../../terminal/arguments';
 import { print, table } from '../../terminal/output';
-import { ENCODING_OPTION, publishFiles } from './publish';
+import { publishFiles } from './publish';
 
 const EXAMPLE = `
 Example:
@@ -34,7 +35,7 @@ function describe(lists: ListSummary[]): string {
 export function addListCommands(lists: Command): void {
   staffCommand(lists, 'publish', 'add or rewrite lists from Markdown files')
     .argument('<files...>')
-    .option(...ENCODING_OPTION)
+    .addOption(encodingOption())
     .addHelpText('after', EXAMPLE)
     .action((files, options) =>
       withShop(options, async ({ db }) => {
@@ -43,7 +44,7 @@ export function addListCommands(lists: Command): void {
       }),
     );
 
-  staffCommand(lists, 'show', 'list the lists in Discover’s order').action(async (options) => {
+  listCommand(lists, 'list the lists in Discover’s order').action(async (options) => {
     print(options, await withShop(options, ({ db }) => listLists(db)), describe);
   });
 

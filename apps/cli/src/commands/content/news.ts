@@ -8,9 +8,10 @@ import {
 } from '@bookstore/staff/content/news';
 import type { Command } from '@commander-js/extra-typings';
 
-import { staffCommand, withShop } from '../../staff-command';
+import { listCommand, staffCommand, withShop } from '../../staff-command';
+import { encodingOption } from '../../terminal/arguments';
 import { print, table } from '../../terminal/output';
-import { ENCODING_OPTION, publishFiles } from './publish';
+import { publishFiles } from './publish';
 
 const EXAMPLE = `
 Example:
@@ -39,7 +40,7 @@ function describe(articles: ArticleSummary[]): string {
 export function addNewsCommands(news: Command): void {
   staffCommand(news, 'publish', 'add or rewrite articles from Markdown files')
     .argument('<files...>')
-    .option(...ENCODING_OPTION)
+    .addOption(encodingOption())
     .addHelpText('after', EXAMPLE)
     .action((files, options) =>
       withShop(options, async ({ db }) => {
@@ -53,7 +54,7 @@ export function addNewsCommands(news: Command): void {
       }),
     );
 
-  staffCommand(news, 'show', 'list the latest 100 articles').action(async (options) => {
+  listCommand(news, 'list the latest 100 articles').action(async (options) => {
     print(options, await withShop(options, ({ db }) => listArticles(db)), describe);
   });
 

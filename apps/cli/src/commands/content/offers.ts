@@ -7,18 +7,17 @@ import { readTable } from '@bookstore/feeds/table/read';
 import { createOffer, endOffer, listOffers, type OfferedBook } from '@bookstore/staff/content/offers';
 import { type Command, Option } from '@commander-js/extra-typings';
 
-import { staffCommand, withShop } from '../../staff-command';
-import { wholeNumber } from '../../terminal/arguments';
+import { listCommand, staffCommand, withShop } from '../../staff-command';
+import { dryRunOption, encodingOption, wholeNumber } from '../../terminal/arguments';
 import { print, table } from '../../terminal/output';
 import { readAs } from '../../terminal/read-as';
-import { ENCODING_OPTION } from './publish';
 
 const BOOKS_SHOWN = 15;
 
 const EXAMPLES = `
 Examples:
   bookstore offers create crime-week --percent 25 --until 2027-01-31 --genre crime \\
-    --et "Kriminädal" --en "Crime week" --ru "Неделя детективов" --preview
+    --et "Kriminädal" --en "Crime week" --ru "Неделя детективов" --dry-run
   bookstore offers create spring --percent 30 --from "2027-03-01 09:00" --until 2027-03-07 \\
     --file spring.xlsx --et "Kevadmüük"
 
@@ -62,16 +61,15 @@ export function addOfferCommands(offers: Command): void {
     .option('--et <title>', 'its title in Estonian')
     .option('--en <title>', 'its title in English')
     .option('--ru <title>', 'its title in Russian')
-    .option('--file <path>', 'a CSV or xlsx file with an ISBN column')
-    .option(...ENCODING_OPTION)
+    .option('--file <file>', 'a CSV or xlsx file with an ISBN column')
+    .addOption(encodingOption())
     .option('--publisher <name>', 'this publisher’s books')
     .addOption(new Option('--genre <genre>', 'this genre’s books').choices(genres))
     .option('--no-app-only', 'leave it off Home, with no "Only in the app" badge')
-    .option('--preview', 'show what customers would see, and change nothing')
+    .addOption(dryRunOption())
     .addHelpText('after', EXAMPLES)
     .action(async (slug, options) => {
-      const { et, en, ru, file, publisher, genre, percent, from, until, appOnly, preview, encoding } =
-        options;
+      const { et, en, ru, file, publisher, genre, percent, from, until, appOnly, dryRun, encoding } = options;
       const title = Object.fromEntries(Object.entries({ et, en, ru }).filter(([, text]) => text?.trim()));
       if (Object.keys(title).length === 0) throw new Error('Give the offer a title with --et, --en or --ru.');
       if (!file && !publisher && !genre)
@@ -80,12 +78,12 @@ export function addOfferCommands(offers: Command): void {
       const rows = file ? await readTable(file, { isbn: isbnColumn }, { encoding }) : undefined;
       const isbns = rows?.map((row) => row.isbn);
       const plan = { slug, title, percentOff: percent, from, until, appOnly, isbns, publisher, genre };
-      const books = await withShop(options, ({ db }) => createOffer(db, plan, { preview }));
-      const outcome = preview ? 'This is a preview: nothing changed.' : `Made "${slug}".`;
+      const books = await withShop(options, ({ db }) => createOffer(db, plan, { dryRun }));
+      const outcome = dryRun ? 'Dry run, nothing was written.' : `Made "${slug}".`;
       print(options, books, () => `${describeBooks(books)}\n${outcome}`);
     });
 
-  staffCommand(offers, 'show', 'list the running and coming offers').action(async (options) => {
+  listCommand(offers, 'list the running and coming offers').action(async (options) => {
     print(options, await withShop(options, ({ db }) => listOffers(db)), (rows) =>
       table(rows, {
         Name: (offer) => offer.slug,

@@ -1,8 +1,6 @@
 import type { Database } from '@bookstore/api/database/database';
 import { messageOf } from '@bookstore/api/log';
 
-export const ENCODING_OPTION = ['--encoding <name>', 'a legacy code page, such as windows-1257'] as const;
-
 /** Publishes all of the files or none, and names the file at fault. Returns their slugs. */
 export function publishFiles<Document extends { slug: string }>(
   db: Database,

@@ -9,10 +9,10 @@ import {
 } from '@bookstore/staff/content/stores';
 import type { Command } from '@commander-js/extra-typings';
 
-import { staffCommand, withShop } from '../../staff-command';
+import { listCommand, staffCommand, withShop } from '../../staff-command';
+import { encodingOption } from '../../terminal/arguments';
 import { print, table } from '../../terminal/output';
 import { readAs } from '../../terminal/read-as';
-import { ENCODING_OPTION } from './publish';
 
 const FILE_EXAMPLE = `
 Example file (CSV or xlsx; stores that it leaves out stay as they are):
@@ -37,7 +37,7 @@ function describe(stores: StoreSummary[]): string {
 export function addStoreCommands(stores: Command): void {
   staffCommand(stores, 'load', 'add or rewrite stores and their weekly hours from a file')
     .argument('<file>')
-    .option(...ENCODING_OPTION)
+    .addOption(encodingOption())
     .addHelpText('after', FILE_EXAMPLE)
     .action(async (file, options) => {
       const records = await readStores(file, options.encoding);
@@ -47,7 +47,7 @@ export function addStoreCommands(stores: Command): void {
       });
     });
 
-  staffCommand(stores, 'show', 'list the open stores').action(async (options) => {
+  listCommand(stores, 'list the open stores').action(async (options) => {
     print(options, await withShop(options, ({ db }) => listStores(db)), describe);
   });
 

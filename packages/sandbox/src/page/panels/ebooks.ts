@@ -29,7 +29,7 @@ async function booksAndPurchases({ db, standIns }: PanelContext): Promise<Html> 
   const purchases = standIns.appStore.transactions.slice(-SHOWN_PURCHASES).reverse();
   return html`${rows(
     books.map(({ id, title }) => appLink(`/books/${id}`, title)),
-    'No e-book has a file yet. Attach one with "bookstore ebook attach".',
+    'No e-book has a file yet. Attach one with "bookstore ebooks attach".',
   )}${rows(purchases.map(purchaseRow), 'Store purchases appear here, to approve or refund.')}`;
 }
 

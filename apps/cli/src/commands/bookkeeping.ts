@@ -63,7 +63,7 @@ function parseMonth(text: string): string {
   throw new InvalidArgumentError('Give a month such as 2027-01.');
 }
 
-export function addAccountsCommands(program: Command): void {
+export function addBookkeepingCommands(program: Command): void {
   staffCommand(program, 'check', 'prove that orders, payments, refunds and stock add up').action(
     async (options) => {
       const findings = await withShop(options, ({ db }) => checkAccounts(db));

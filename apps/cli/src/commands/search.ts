@@ -1,3 +1,0 @@
-import type { Command } from '@commander-js/extra-typings';
-
-export function addSearchCommands(_program: Command): void {}
