@@ -33,11 +33,15 @@ create table shop.refunds (
   psp_reference text unique,
   due_at timestamptz not null default now(),
   last_error text,
-  created_at timestamptz not null default now()
+  settled_note text check (btrim(settled_note) <> ''),
+  created_at timestamptz not null default now(),
+
+  constraint settled_refunds_stay_paid check (settled_note is null or status = 'succeeded')
 );
 
 comment on column shop.refunds.credit_note_number is 'Null for a payment that bought nothing and had no receipt.';
 comment on column shop.refunds.attempt is 'Goes up when staff retry a failed refund, making it new to Adyen.';
+comment on column shop.refunds.settled_note is 'How staff paid a failed refund back themselves, such as by bank transfer.';
 
 create index refunds_by_order on shop.refunds (order_id);
 create index refunds_by_payment on shop.refunds (payment_reference);

@@ -104,6 +104,20 @@ begin
 end
 $$;
 
+-- Records that staff have paid an order's failed refunds back some other way. Returns how many there were.
+create function shop.settle_refunds(wanted_order uuid, note text) returns integer
+language plpgsql set search_path = '' as $$
+declare
+  settled integer;
+begin
+  perform shop.lock_order(wanted_order);
+  update shop.refunds set status = 'succeeded', settled_note = coalesce(note, '')
+  where order_id = wanted_order and status = 'failed';
+  get diagnostics settled = row_count;
+  return settled;
+end
+$$;
+
 create function shop.follow_refund() returns trigger
 language plpgsql set search_path = '' as $$
 begin

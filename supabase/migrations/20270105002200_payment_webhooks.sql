@@ -80,6 +80,9 @@ begin
     and shop.refund_reference(refund) <> event.merchant_reference then
     -- About an attempt that had already failed.
     return null;
+  elsif refund.settled_note is not null then
+    -- A late failure must not reopen it. A late success may mean that the customer has the money twice.
+    return case when event.success and not is_undone then 'changed_at_adyen' end;
   elsif is_undone = event.success then
     update shop.refunds set status = 'failed', psp_reference = event.psp_reference, last_error = event.reason
     where id = refund.id;

@@ -227,6 +227,25 @@ describe('a refund', () => {
     },
   );
 
+  test('that failed and was paid back by hand closes the order, and no late event reopens it', async () => {
+    adyen.ledger.refundFailures.push('refused');
+    const { order } = await cancelledOrder();
+    const settle = (note: string) =>
+      shop.sql('select shop.settle_refunds($1, $2) as count', [order.id, note]);
+    expect(await settle('Too early')).toEqual([{ count: 0 }]);
+    await shop.runJobs();
+    const [refusal] = adyen.webhooks.take();
+    await adyen.webhooks.post(refusal!);
+
+    await expect(settle(' ')).rejects.toThrow('settled_note');
+    expect(await settle('Bank transfer 1042')).toEqual([{ count: 1 }]);
+    await adyen.webhooks.post({ ...refusal!, eventCode: 'REFUND_FAILED', success: true });
+    expect([await problemsOf(order), (await till.read(mari, order)).status]).toEqual([[], 'refunded']);
+
+    await adyen.webhooks.post({ ...refusal!, success: true });
+    expect(await problemsOf(order)).toEqual(['changed_at_adyen']);
+  });
+
   test('made at Adyen, and a chargeback, show up for staff', async () => {
     const order = await till.buy(mari, [copies(await shop.addBook())]);
     adyen.ledger.refund(order.pspReference, 'by hand', 100);
