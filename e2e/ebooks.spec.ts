@@ -61,7 +61,7 @@ test('acceptance check 10: a bought e-book appears in Library and opens offline 
   await expect(page.getByRole('link', { name: 'Continue reading' })).toContainText(title);
 
   const [purchase] = await shop.sql<{ key: string }>(
-    'select transaction_key as key from shop.store_purchases where customer_id = $1',
+    'select transaction_key as key from shop.ebook_purchases where customer_id = $1',
     [customer.id],
   );
   await shop.standIns.appStore.refund(purchase!.key);

@@ -47,11 +47,12 @@ create type shop.purchase_outcome as enum (
 );
 
 -- Every verified purchase, whether or not it gave anyone a book.
-create table shop.store_purchases (
+create table shop.ebook_purchases (
   store shop.app_store not null,
   transaction_key text not null,
   order_id text,
   outcome shop.purchase_outcome not null,
+  gives_book boolean not null generated always as (outcome in ('granted', 'old_price', 'already_owned')) stored,
   customer_id uuid references shop.customers on delete set null,
   book_id uuid references shop.books on delete restrict,
   product_id text,
@@ -63,22 +64,21 @@ create table shop.store_purchases (
   primary key (store, transaction_key)
 );
 
-comment on column shop.store_purchases.transaction_key is 'Apple''s transaction id, or Google''s purchase token.';
-comment on column shop.store_purchases.order_id is 'What the store''s own console knows the purchase by.';
-comment on column shop.store_purchases.stated_at is 'When the store vouched for `refunded_at`. Older word is ignored.';
+comment on column shop.ebook_purchases.transaction_key is 'Apple''s transaction id, or Google''s purchase token.';
+comment on column shop.ebook_purchases.order_id is 'What the store''s own console knows the purchase by.';
+comment on column shop.ebook_purchases.stated_at is 'When the store vouched for `refunded_at`. Older word is ignored.';
 
-create index store_purchases_by_customer on shop.store_purchases (customer_id, book_id);
-create index store_purchases_by_book on shop.store_purchases (book_id);
-alter table shop.store_purchases enable row level security;
+create index ebook_purchases_by_customer on shop.ebook_purchases (customer_id, book_id);
+create index ebook_purchases_by_book on shop.ebook_purchases (book_id);
+alter table shop.ebook_purchases enable row level security;
 
 -- A book is owned while any payment for it stands, or as a gift. Returns whether one stands.
 create function shop.follow_purchases(customer uuid, book uuid) returns boolean
 language plpgsql set search_path = '' as $$
 begin
   if exists (
-    select from shop.store_purchases
-    where customer_id = customer and book_id = book
-      and outcome in ('granted', 'old_price', 'already_owned') and refunded_at is null
+    select from shop.ebook_purchases
+    where customer_id = customer and book_id = book and gives_book and refunded_at is null
   ) then
     insert into shop.entitlements as held (customer_id, book_id, is_gift) values (customer, book, false)
     on conflict (customer_id, book_id) do update set revoked_at = null, is_gift = false, granted_at = now()
@@ -94,27 +94,31 @@ $$;
 
 -- Records what a store says about a purchase, and makes the buyer's library agree. Receipts, notifications
 -- and polls all come here, any number of times and in any order.
-create function shop.record_store_purchase(
+create function shop.record_ebook_purchase(
   from_store shop.app_store, key text, store_order text, intent_id uuid, product text, test boolean,
   bought timestamptz, refunded timestamptz, stated timestamptz
-) returns shop.store_purchases
+) returns shop.ebook_purchases
 language plpgsql set search_path = '' as $$
 declare
   -- No approval takes longer. A later payment at a price that has since risen gets its book, and staff see it.
   longest_wait constant interval := '7 days';
   intent shop.purchase_intents;
-  purchase shop.store_purchases;
+  purchase shop.ebook_purchases;
 begin
   select * into intent from shop.purchase_intents where id = intent_id;
   -- One customer's purchases take turns, so each sees the others.
   perform from shop.customers
   where id = coalesce(
     intent.customer_id,
-    (select customer_id from shop.store_purchases where store = from_store and transaction_key = key)
+    (select customer_id from shop.ebook_purchases where store = from_store and transaction_key = key)
   )
   for no key update;
 
-  insert into shop.store_purchases as known values (
+  insert into shop.ebook_purchases as known (
+    store, transaction_key, order_id, outcome, customer_id, book_id, product_id, price_cents,
+    is_test, purchased_at, refunded_at, stated_at
+  )
+  values (
     from_store, key, store_order,
     case
       when intent.id is null then 'no_intent'
@@ -158,19 +162,19 @@ create table shop.open_play_tokens (
 alter table shop.open_play_tokens enable row level security;
 
 -- How far each store's refunds have been read. `page_token` continues a reading that ends at `reading_to`.
-create table shop.store_checkpoints (
+create table shop.billing_checkpoints (
   store shop.app_store primary key,
   reading_from timestamptz not null,
   reading_to timestamptz not null,
   page_token text
 );
 
-alter table shop.store_checkpoints enable row level security;
+alter table shop.billing_checkpoints enable row level security;
 
 -- One row a sale and one a refund, at the tier's price with VAT, before the store's commission.
 create view shop.ebook_sales with (security_invoker) as
 select event.at, event.kind, purchase.store, purchase.order_id, purchase.book_id, book.isbn, book.title, event.amount_cents
-from shop.store_purchases purchase
+from shop.ebook_purchases purchase
 left join shop.books book on book.id = purchase.book_id
 cross join lateral (
   values (purchase.purchased_at, 'sale', purchase.price_cents), (purchase.refunded_at, 'refund', -purchase.price_cents)

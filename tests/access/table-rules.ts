@@ -58,8 +58,10 @@ export const openings: Record<string, { anon?: string[]; shop_catalogue?: string
 /** Only jobs, webhooks and staff reach these. */
 export const closedTables = [
   'alert_events',
+  'billing_checkpoints',
   'billing_testers',
   'document_counters',
+  'ebook_purchases',
   'import_changes',
   'import_hidings',
   'imports',
@@ -75,8 +77,6 @@ export const closedTables = [
   'pushes',
   'rate_windows',
   'refund_lines',
-  'store_checkpoints',
-  'store_purchases',
   'subject_genres',
   'tastes',
   'work_fan_counts',

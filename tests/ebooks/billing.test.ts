@@ -287,7 +287,7 @@ test('deleting the account keeps the sale and forgets the buyer', async () => {
   await refund();
   expect(
     await shop.sql(
-      'select customer_id, price_cents, refunded_at is not null as refunded from shop.store_purchases where transaction_key = $1',
+      'select customer_id, price_cents, refunded_at is not null as refunded from shop.ebook_purchases where transaction_key = $1',
       [key],
     ),
   ).toEqual([{ customer_id: null, price_cents: 599, refunded: true }]);
@@ -299,7 +299,7 @@ test('a sale is in the report of the month it was paid in, and its refund in a l
   await mari.call(sendReceipt, { body });
   await refund();
   await shop.sql(
-    `update shop.store_purchases set purchased_at = '2020-03-15', refunded_at = '2020-04-15' where transaction_key = $1`,
+    `update shop.ebook_purchases set purchased_at = '2020-03-15', refunded_at = '2020-04-15' where transaction_key = $1`,
     [key],
   );
   expect(await reportMonth(shop.db, '2020-03')).toMatchObject({

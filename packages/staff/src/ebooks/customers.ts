@@ -69,9 +69,9 @@ export interface UnmatchedPurchase {
 /** Money that has not been refunded, and gave its payer no new book or one at a price long gone. */
 export function unmatchedPurchases(db: Database): Promise<UnmatchedPurchase[]> {
   return db
-    .selectFrom('storePurchases')
-    .leftJoin('customers', 'customers.id', 'storePurchases.customerId')
-    .leftJoin('books', 'books.id', 'storePurchases.bookId')
+    .selectFrom('ebookPurchases')
+    .leftJoin('customers', 'customers.id', 'ebookPurchases.customerId')
+    .leftJoin('books', 'books.id', 'ebookPurchases.bookId')
     .select(['store', 'orderId', 'outcome', 'productId', 'purchasedAt', 'email', 'isbn'])
     .where('outcome', '<>', 'granted')
     .where('isTest', '=', false)

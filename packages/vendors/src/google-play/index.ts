@@ -119,12 +119,13 @@ function connect(config: z.infer<typeof settings>): GooglePlayClient {
       const url = `${base}/products/${productId}/tokens/${token}:consume`;
       await call(NAME, url, (response) => response.text(), { ...(await signed()), method: 'POST' });
     },
-    async changes({ from, to, pageToken }) {
+    async changes({ from, pageToken }) {
       const page = await call(NAME, `${base}/voidedpurchases`, jsonOf(voidedSchema), {
         ...(await signed()),
         searchParams: {
           maxResults: VOIDED_PAGE_SIZE,
-          ...(pageToken ? { token: pageToken } : { startTime: from.getTime(), endTime: to.getTime() }),
+          // With no end it reads up to its own clock. An end that is ahead of that clock would be refused.
+          ...(pageToken ? { token: pageToken } : { startTime: from.getTime() }),
         },
       });
       return {

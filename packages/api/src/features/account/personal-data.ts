@@ -15,7 +15,7 @@ const PERSONAL_TABLES = [
   'mail_outbox',
   'entitlements',
   'purchase_intents',
-  'store_purchases',
+  'ebook_purchases',
   'billing_testers',
   'reading_positions',
   'reading_marks',

@@ -9,8 +9,6 @@ import type { Shop } from '../../shop';
 import { watchPlayToken } from './play-tokens';
 import { type RecordedPurchase, recordPurchase } from './record';
 
-const GIVES_THE_BOOK: RecordedPurchase['outcome'][] = ['granted', 'old_price', 'already_owned'];
-
 type Settled = RecordedPurchase | 'pending' | 'cancelled';
 
 async function settle({ db, vendors }: Shop, store: AppStore, receipt: string): Promise<Settled> {
@@ -35,12 +33,12 @@ export const receiptRoute = routeInSteps(
     if (typeof settled === 'string') return { status: settled, bookId: null };
 
     // The book has gone to whoever made the intent, never to whoever sent the receipt.
-    const { outcome, bookId, isRefunded } = settled;
+    const { outcome, givesBook, bookId, isRefunded } = settled;
     if (settled.customerId !== null && settled.customerId !== customerId) {
       throw new Refusal('receipt_mismatch', { reason: 'other_account' });
     }
     if (isRefunded) return { status: 'cancelled' as const, bookId };
-    if (!GIVES_THE_BOOK.includes(outcome)) throw new Refusal('receipt_mismatch', { reason: outcome });
+    if (!givesBook) throw new Refusal('receipt_mismatch', { reason: outcome });
     return { status: 'granted' as const, bookId };
   },
   { allowance: { most: 120, perSeconds: 600 } },

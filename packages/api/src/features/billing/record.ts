@@ -7,6 +7,7 @@ import type { PurchaseOutcome } from '../../database/generated/schema';
 
 export interface RecordedPurchase {
   outcome: PurchaseOutcome;
+  givesBook: boolean;
   customerId: string | null;
   bookId: string | null;
   isRefunded: boolean;
@@ -21,9 +22,10 @@ export function recordPurchase(db: Database, purchase: StorePurchase): Promise<R
     db,
     sql<RecordedPurchase>`(
       select json_build_object(
-        'outcome', outcome, 'customerId', customer_id, 'bookId', book_id, 'isRefunded', refunded_at is not null
+        'outcome', outcome, 'givesBook', gives_book, 'customerId', customer_id, 'bookId', book_id,
+        'isRefunded', refunded_at is not null
       )
-      from shop.record_store_purchase(
+      from shop.record_ebook_purchase(
         ${store}, ${key}, ${orderId}, ${intentId}, ${productId}, ${isTest},
         ${purchasedAt}, ${refundedAt}, ${statedAt}
       )

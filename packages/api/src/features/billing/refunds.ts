@@ -17,7 +17,7 @@ export function readRefunds(store: AppStore): Job {
     everySeconds: 15 * 60,
     async step({ db, vendors }) {
       const last = await db
-        .selectFrom('storeCheckpoints')
+        .selectFrom('billingCheckpoints')
         .selectAll()
         .where('store', '=', store)
         .executeTakeFirst();
@@ -34,7 +34,7 @@ export function readRefunds(store: AppStore): Job {
       const save = async (readingTo: Date, pageToken: string | null): Promise<void> => {
         const checkpoint = { readingFrom: query.from, readingTo, pageToken };
         await db
-          .insertInto('storeCheckpoints')
+          .insertInto('billingCheckpoints')
           .values({ store, ...checkpoint })
           .onConflict((conflict) => conflict.column('store').doUpdateSet(checkpoint))
           .execute();

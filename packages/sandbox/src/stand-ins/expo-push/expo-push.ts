@@ -32,19 +32,22 @@ export interface ExpoPushStandIn extends StandIn {
   sent: SentPush[];
   /** By push token. */
   phoneFaults: Map<string, PhoneFault>;
+  /** The push tokens that were issued to another Expo project's app. */
+  foreignTokens: Set<string>;
 }
 
 function failure(error: string): object {
   return { status: 'error', message: `The push was not delivered: ${error}.`, details: { error } };
 }
 
-function refuse(c: Context, status: 400 | 401, code: string, message: string): Response {
-  return c.json({ errors: [{ code, message }] }, status);
+function refuse(c: Context, status: 400 | 401, code: string, message: string, details?: object): Response {
+  return c.json({ errors: [{ code, message, details }] }, status);
 }
 
 export function startExpoPush({ url }: StandInContext): ExpoPushStandIn {
   const sent: SentPush[] = [];
   const phoneFaults = new Map<string, PhoneFault>();
+  const foreignTokens = new Set<string>();
   const receipts = new Map<string, object>();
 
   function accept(message: Message): object {
@@ -71,7 +74,14 @@ export function startExpoPush({ url }: StandInContext): ExpoPushStandIn {
       if (messages.length > MOST_MESSAGES) {
         return refuse(c, 400, 'PUSH_TOO_MANY_NOTIFICATIONS', `Send at most ${MOST_MESSAGES} at once.`);
       }
-      return c.json({ data: messages.map(accept) });
+      const tokens = messages.map(({ to }) => to);
+      const foreign = tokens.filter((token) => foreignTokens.has(token));
+      if (foreign.length === 0) return c.json({ data: messages.map(accept) });
+      if (foreign.length === tokens.length) return refuse(c, 401, 'UNAUTHORIZED', 'It is not your project.');
+      return refuse(c, 400, 'PUSH_TOO_MANY_EXPERIENCE_IDS', 'Send to one project at a time.', {
+        '@other/app': foreign,
+        '@sandbox/bookstore': tokens.filter((token) => !foreignTokens.has(token)),
+      });
     })
     .post('/getReceipts', async (c) => {
       const { data, error } = z.object({ ids: z.array(z.string()) }).safeParse(await c.req.json());
@@ -82,5 +92,11 @@ export function startExpoPush({ url }: StandInContext): ExpoPushStandIn {
       return c.json({ data: Object.fromEntries(data.ids.map((id) => [id, receipts.get(id)])) });
     });
 
-  return { settings: { EXPO_PUSH_URL: url, EXPO_ACCESS_TOKEN: ACCESS_TOKEN }, routes, sent, phoneFaults };
+  return {
+    settings: { EXPO_PUSH_URL: url, EXPO_ACCESS_TOKEN: ACCESS_TOKEN },
+    routes,
+    sent,
+    phoneFaults,
+    foreignTokens,
+  };
 }

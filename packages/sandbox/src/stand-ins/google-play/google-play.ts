@@ -96,7 +96,7 @@ export async function startGooglePlay(context: StandInContext): Promise<GooglePl
     .get(`${PURCHASES}/voidedpurchases`, (c) => {
       const query = c.req.query();
       const [from = 0, to = 0, offset = 0] = (
-        query.token?.split('-') ?? [query.startTime, query.endTime]
+        query.token?.split('-') ?? [query.startTime, query.endTime ?? Date.now()]
       ).map(Number);
       if (!(from >= Date.now() - VOIDED_KEPT_MS && to <= Date.now()))
         return refuse(400, 'Invalid time range');
