@@ -31,7 +31,7 @@ grant execute on function shop.fold to shop_catalogue, anon, authenticated;
 -- Length as a person counts it: an accented letter, a flag or a family of emoji is one character.
 -- The app counts with the same two patterns (packages/domain/src/characters.ts).
 create function shop.character_count(original text) returns integer
-language sql immutable strict parallel safe
+language sql immutable strict parallel safe set search_path = ''
 return char_length(regexp_replace(
   regexp_replace(original, '\r\n|[\U0001f1e6-\U0001f1ff]{2}', ' ', 'g'),
   '\u200d[\u2190-\u2bff\U0001f000-\U0001faff]|['
@@ -45,5 +45,8 @@ return char_length(regexp_replace(
 grant execute on function shop.character_count to anon, authenticated;
 
 create function shop.uuid_or_null(candidate text) returns uuid
-language sql stable parallel safe
-return case when pg_input_is_valid(candidate, 'uuid') then candidate::uuid end;
+language plpgsql stable parallel safe set search_path = '' as $$
+begin
+  return case when pg_input_is_valid(candidate, 'uuid') then candidate::uuid end;
+end
+$$;

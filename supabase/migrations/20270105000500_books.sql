@@ -3,7 +3,7 @@ create type shop.age_band as enum ('0-5', '6-9', '10-13', '14-17', 'adult');
 
 -- The shop's genres. Their names in three languages are in packages/domain/src/genres.ts.
 create function shop.genre_slugs() returns text[]
-language sql immutable parallel safe
+language sql immutable parallel safe set search_path = ''
 return array[
   'fiction', 'classics', 'crime', 'fantasy', 'science-fiction', 'horror', 'romance', 'historical-fiction',
   'adventure', 'humour', 'poetry', 'comics', 'children', 'young-adult', 'biography', 'history', 'society',
@@ -20,16 +20,16 @@ create table shop.books (
   authors text[] not null default '{}' check (array_position(authors, null) is null),
   format shop.book_format not null default 'print',
   language text check (language ~ '^[a-z]{2,3}$'),
-  year integer,
+  year integer check (year between -5000 and 2999),
   publisher text,
   pages integer check (pages > 0),
   series text,
-  series_number double precision,
+  series_number double precision check (abs(series_number) < 'infinity'),
   age_band shop.age_band,
   subjects text[] not null default '{}',
   genres text[] not null default '{}' check (genres <@ shop.genre_slugs()),
   description text,
-  quotes text[] not null default '{}',
+  quotes text[] not null default '{}' check (array_position(quotes, null) is null),
   cover_url text,
   popularity integer not null default 0 check (popularity >= 0),
   work text,
@@ -51,11 +51,14 @@ call shop.make_public('shop.books');
 
 -- The feed's own name for the work, or else its title, first author and language. Null with no author.
 create function shop.work_id_of(work text, title text, author text, language text) returns uuid
-language sql immutable parallel safe
-return md5(coalesce(
-  'named|' || nullif(btrim(work), ''),
-  nullif(shop.fold(title), '') || '|' || nullif(shop.fold(author), '') || '|' || coalesce(language, '')
-))::uuid;
+language plpgsql immutable parallel safe set search_path = '' as $$
+begin
+  return md5(coalesce(
+    'named|' || nullif(btrim(work), ''),
+    nullif(shop.fold(title), '') || '|' || nullif(shop.fold(author), '') || '|' || coalesce(language, '')
+  ))::uuid;
+end
+$$;
 
 create function shop.assign_work() returns trigger
 language plpgsql set search_path = '' as $$

@@ -1,8 +1,10 @@
 -- The app stores sell at fixed prices, one product a price.
 create table shop.price_tiers (
   price_cents integer primary key check (price_cents > 0),
-  product_id text not null unique
+  product_id text not null unique check (product_id ~ '^[a-z0-9][a-z0-9_.]{0,99}$')
 );
+
+comment on column shop.price_tiers.product_id is 'In the form that both stores accept.';
 
 call shop.make_public('shop.price_tiers');
 

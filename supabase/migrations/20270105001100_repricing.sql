@@ -118,7 +118,7 @@ deferrable initially deferred for each row execute function shop.reprice_ebooks_
 
 -- For this long, a customer paging through the Sale keeps the order that its first page had.
 create function shop.paging_window() returns interval
-language sql immutable parallel safe
+language sql immutable parallel safe set search_path = ''
 return interval '2 hours';
 
 grant execute on function shop.paging_window to shop_catalogue;

@@ -21,25 +21,33 @@ grant select, update (display_name, locale, notify_wishlist, notify_offers, noti
 on shop.customers to authenticated;
 
 -- The sign-up form's metadata is whatever the caller sent, so nothing in it may fail the insert.
-create function shop.follow_auth_user() returns trigger
-language plpgsql security definer set search_path = '' as $$
-declare
-  form constant jsonb := new.raw_user_meta_data;
+create function shop.copy_auth_user(user_id uuid, address text, form jsonb) returns void
+language plpgsql set search_path = '' as $$
 begin
   insert into shop.customers (id, email, display_name, locale)
   values (
-    new.id,
-    new.email,
+    user_id,
+    address,
     left(btrim(coalesce(form ->> 'displayName', '')), 50),
     case when form ->> 'locale' in ('en', 'ru') then form ->> 'locale' else 'et' end::shop.locale
   )
   on conflict (id) do update set email = excluded.email;
+end
+$$;
+
+create function shop.follow_auth_user() returns trigger
+language plpgsql security definer set search_path = '' as $$
+begin
+  perform shop.copy_auth_user(new.id, new.email, new.raw_user_meta_data);
   return null;
 end
 $$;
 
 create trigger follow_auth_user after insert or update of email on auth.users
 for each row execute function shop.follow_auth_user();
+
+-- Auth may have had users before the shop came.
+select shop.copy_auth_user(id, email, raw_user_meta_data) from auth.users;
 
 -- Request counts are kept under a key that ends in the customer's id.
 create function shop.forget_allowances() returns trigger

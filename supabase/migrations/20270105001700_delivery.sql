@@ -32,7 +32,7 @@ create table shop.lockers (
 call shop.make_public('shop.lockers');
 
 create table shop.checkout_settings (
-  is_the_row boolean primary key default true check (is_the_row),
+  is_only_row boolean primary key default true check (is_only_row),
   book_vat_percent integer not null default 9 check (book_vat_percent between 0 and 100),
   is_paused boolean not null default false,
   pause_notice shop.localised
@@ -43,7 +43,10 @@ insert into shop.checkout_settings default values;
 
 -- The VAT inside a price, rounded half up.
 create function shop.vat_in(gross_cents bigint, percent integer) returns bigint
-language sql immutable parallel safe
-return (2 * gross_cents * percent + 100 + percent) / (2 * (100 + percent));
+language plpgsql immutable parallel safe set search_path = '' as $$
+begin
+  return (2 * gross_cents * percent + 100 + percent) / (2 * (100 + percent));
+end
+$$;
 
 grant execute on function shop.vat_in to authenticated;

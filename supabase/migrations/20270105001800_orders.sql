@@ -39,12 +39,12 @@ create table shop.orders (
   created_at timestamptz not null default now(),
   expires_at timestamptz not null default now() + interval '30 minutes',
   paid_at timestamptz,
-  shipped_at timestamptz,
-  delivered_at timestamptz,
+  shipped_at timestamptz check (isfinite(shipped_at)),
+  delivered_at timestamptz check (isfinite(delivered_at)),
   withdrawn_at timestamptz,
 
   unique (customer_id, checkout_key),
-  check (num_nulls(paid_at, psp_reference, receipt_number) in (0, 3)),
+  constraint payments_have_a_receipt check (num_nulls(paid_at, psp_reference, receipt_number) in (0, 3)),
   constraint paid_orders_have_a_payment
     check (paid_at is not null or status not in ('paid', 'shipped', 'ready', 'delivered'))
 ) with (fillfactor = 90);
@@ -56,6 +56,7 @@ comment on column shop.orders.shipped_at is 'When the copies left the warehouse,
 
 create index orders_by_customer on shop.orders (customer_id, number);
 create index orders_by_store on shop.orders (store_id);
+create unique index orders_one_hold_each on shop.orders (customer_id) where holds_stock;
 create index orders_holding on shop.orders (expires_at) where holds_stock;
 create index orders_open on shop.orders (status, number) where status in ('paid', 'shipped', 'ready');
 create index orders_by_paid_at on shop.orders (paid_at) where paid_at is not null;

@@ -56,12 +56,13 @@ on shop.refunds to authenticated;
 
 create table shop.refund_lines (
   refund_id uuid not null references shop.refunds on delete restrict,
-  book_id uuid not null,
+  book_id uuid not null references shop.stock_claims on delete restrict,
   qty integer not null check (qty > 0),
   is_restocked boolean not null,
   primary key (refund_id, book_id)
 );
 
+create index refund_lines_by_book on shop.refund_lines (book_id);
 alter table shop.refund_lines enable row level security;
 
 create type shop.payment_problem as enum (

@@ -141,20 +141,29 @@ end
 $$;
 
 create function shop.last_day_to_withdraw(delivered_at timestamptz) returns date
-language sql stable parallel safe
-return (delivered_at at time zone 'Europe/Tallinn')::date + 14;
+language plpgsql stable parallel safe set search_path = '' as $$
+begin
+  return (delivered_at at time zone 'Europe/Tallinn')::date + 14;
+end
+$$;
 
 create function shop.can_withdraw(subject shop.orders) returns boolean
-language sql stable
-return subject.withdrawn_at is null
-  and subject.status in ('shipped', 'ready', 'delivered')
-  and coalesce((now() at time zone 'Europe/Tallinn')::date <= shop.last_day_to_withdraw(subject.delivered_at), true);
+language plpgsql stable set search_path = '' as $$
+begin
+  return subject.withdrawn_at is null
+    and subject.status in ('shipped', 'ready', 'delivered')
+    and coalesce((now() at time zone 'Europe/Tallinn')::date <= shop.last_day_to_withdraw(subject.delivered_at), true);
+end
+$$;
 
 grant execute on function shop.last_day_to_withdraw, shop.can_withdraw to authenticated;
 
 create function shop.lock_own_order(order_id uuid) returns shop.orders
-language sql
-return shop.lock_order((select id from shop.orders where id = order_id and customer_id = auth.uid()));
+language plpgsql set search_path = '' as $$
+begin
+  return shop.lock_order((select id from shop.orders where id = order_id and customer_id = auth.uid()));
+end
+$$;
 
 -- The customer's own two steps. Each may be repeated, and returns a refusal's code or null.
 create function shop.cancel_order(order_id uuid) returns text

@@ -58,7 +58,7 @@ $$;
 
 -- What Adyen knows one attempt at a refund by. It is the idempotency key too.
 create function shop.refund_reference(refund shop.refunds) returns text
-language sql immutable parallel safe
+language sql immutable parallel safe set search_path = ''
 return refund.id::text || '/' || refund.attempt::text;
 
 create function shop.apply_refund_result(event shop.payment_events) returns shop.payment_problem

@@ -27,7 +27,9 @@ from shop.books book
 left join shop.stock_claims claims on claims.book_id = book.id
 where book.format = 'print' and not book.hidden;
 
-create function shop.low_stock_qty() returns integer language sql immutable parallel safe return 3;
+create function shop.low_stock_qty() returns integer
+language sql immutable parallel safe set search_path = ''
+return 3;
 
 create function shop.note_price_changes() returns trigger
 language plpgsql security definer set search_path = '' as $$

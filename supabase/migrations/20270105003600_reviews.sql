@@ -12,7 +12,7 @@ create table shop.reviews (
   stars integer not null check (stars between 1 and 5),
   text text not null check (shop.character_count(text) between 10 and 2000 and char_length(text) <= 32000),
   status shop.review_status not null default 'pending',
-  created_at timestamptz not null default now(),
+  created_at timestamptz not null default now() check (isfinite(created_at)),
   unique (customer_id, work_id)
 );
 
@@ -68,31 +68,34 @@ $$;
 create trigger resubmit_review before update of stars, text on shop.reviews
 for each row execute function shop.resubmit_review();
 
-create function shop.follow_review_author() returns trigger
+create function shop.rename_reviews() returns trigger
 language plpgsql security definer set search_path = '' as $$
 begin
-  if tg_op = 'UPDATE' then
-    update shop.reviews set author_name = nullif(new.display_name, '') where customer_id = new.id;
-    -- The name is published with the review, so staff read a new one first.
-    if new.id = auth.uid() then
-      update shop.reviews
-      set number = default, status = case status when 'published' then 'pending' else status end
-      where customer_id = new.id;
-    end if;
-    return new;
+  update shop.reviews set author_name = nullif(new.display_name, '') where customer_id = new.id;
+  -- The name is published with the review, so staff read a new one first.
+  if new.id = auth.uid() then
+    update shop.reviews
+    set number = default, status = case status when 'published' then 'pending' else status end
+    where customer_id = new.id;
   end if;
-  delete from shop.reviews where customer_id = old.id and status <> 'published';
-  update shop.reviews set customer_id = null, author_key = null, author_name = null where customer_id = old.id;
-  delete from shop.author_blocks where author_key = old.author_key;
-  return old;
+  return null;
 end
 $$;
 
 create trigger rename_reviews after update of display_name on shop.customers
-for each row when (new.display_name <> old.display_name) execute function shop.follow_review_author();
+for each row when (new.display_name <> old.display_name) execute function shop.rename_reviews();
+
+create function shop.anonymise_reviews() returns trigger
+language plpgsql security definer set search_path = '' as $$
+begin
+  delete from shop.reviews where customer_id = old.id and status <> 'published';
+  update shop.reviews set customer_id = null, author_key = null, author_name = null where customer_id = old.id;
+  return old;
+end
+$$;
 
 create trigger anonymise_reviews before delete on shop.customers
-for each row execute function shop.follow_review_author();
+for each row execute function shop.anonymise_reviews();
 
 -- The API's Review.
 create view shop.review_cards with (security_invoker) as

@@ -33,3 +33,15 @@ create index author_blocks_by_author on shop.author_blocks (author_key);
 alter table shop.author_blocks enable row level security;
 create policy own_rows on shop.author_blocks to authenticated using (customer_id = (select auth.uid()));
 grant select, delete, insert (customer_id, author_key, author_name) on shop.author_blocks to authenticated;
+
+-- Others' blocks hold the author's name, which goes with the account.
+create function shop.forget_blocked_author() returns trigger
+language plpgsql security definer set search_path = '' as $$
+begin
+  delete from shop.author_blocks where author_key = old.author_key;
+  return null;
+end
+$$;
+
+create trigger forget_blocked_author after delete on shop.customers
+for each row execute function shop.forget_blocked_author();

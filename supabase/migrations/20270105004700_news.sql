@@ -7,7 +7,7 @@ create table shop.articles (
   title shop.localised not null,
   body_md shop.localised not null,
   image_url text,
-  published_at timestamptz not null default now()
+  published_at timestamptz not null default now() check (isfinite(published_at))
 );
 
 comment on column shop.articles.slug is 'The name that staff commands know the article by.';

@@ -5,6 +5,15 @@
 const OURS = `'shop'::regnamespace`;
 const policies = `pg_policies where schemaname = 'shop'`;
 
+/**
+ * The linter names these under rule 0011. They are part of queries' plans or of indexes, and a `search_path` would
+ * stop Postgres inlining them. Their SQL-standard bodies find their names once, so no search path can affect them.
+ */
+const INLINED = [
+  ...['sellable_cents', 'is_readable', 'suits', 'newness', 'discounts_at'],
+  ...['plain_letters', 'rows_matching', 'rows_sampled', 'heading_of', 'passing'],
+];
+
 export const linterRules = {
   '0001 unindexed foreign key': `
     select conrelid::regclass || '.' || conname from pg_constraint
@@ -24,12 +33,10 @@ export const linterRules = {
   '0010 definer view': `
     select oid::regclass::text from pg_class
     where relnamespace = ${OURS} and relkind = 'v' and not coalesce(reloptions::text ~ 'security_invoker=(true|on)', false)`,
-  // The linter also warns of functions with an SQL-standard body. Those find their names once, when they are
-  // created, so no search path can affect them, and setting one would stop Postgres from inlining them.
   '0011 mutable search path': `
     select oid::regprocedure::text from pg_proc
-    where pronamespace = ${OURS} and prokind <> 'a' and (prosqlbody is null or prosecdef)
-      and not coalesce(proconfig::text ~ 'search_path=', false)`,
+    where pronamespace = ${OURS} and prokind <> 'a' and not coalesce(proconfig::text ~ 'search_path=', false)
+      and not (proname = any ('{${INLINED.join()}}') and prosqlbody is not null and not prosecdef)`,
   '0013 row security off': `
     select oid::regclass::text from pg_class where relnamespace = ${OURS} and relkind in ('r', 'p') and not relrowsecurity`,
   '0014 extension in public': `select extname::text from pg_extension where extnamespace = 'public'::regnamespace`,

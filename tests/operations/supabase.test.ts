@@ -103,8 +103,12 @@ test("the schedule calls the function's jobs with the secret from Vault", async 
 });
 
 // Roles belong to the whole server, so this comes last.
-test("on a plain Postgres, migrate makes the roles and sets the catalogue's password from a settings file", async () => {
-  const url = await newProject('plain', 'grant usage on schema auth to postgres with grant option');
+test("on a plain Postgres, migrate makes the roles, sets the catalogue's password and takes in Auth's users", async () => {
+  const url = await newProject(
+    'plain',
+    `grant usage on schema auth to postgres with grant option;
+     insert into auth.users values (gen_random_uuid(), 'early@example.com', '{"locale": "ru"}')`,
+  );
   for (const role of ['anon', 'authenticated', 'shop_catalogue'])
     await query(shop.superuserUrl, `alter role ${role} rename to former_${role}`);
 
@@ -116,6 +120,7 @@ test("on a plain Postgres, migrate makes the roles and sets the catalogue's pass
   writeFileSync(file, `DATABASE_URL="${url}"\nCATALOGUE_DATABASE_URL="${catalogueUrl}"\n`);
   expect(await runBookstore(['--settings', file, 'migrate'])).toMatchObject({ code: 0, stderr: '' });
 
+  expect(await query(url, 'select email, locale from shop.customers')).toEqual(['early@example.com', 'ru']);
   expect(await query(catalogueUrl, 'select title from shop.books')).toEqual([]);
   await expect(query(catalogueUrl, 'select email from shop.customers')).rejects.toThrow('permission denied');
   await expect(
