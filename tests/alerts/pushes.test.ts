@@ -10,7 +10,7 @@ import { addWisher, editorOf, newPushToken } from './wisher';
 
 const shop = await startTestShop();
 const { setPrice, setStock, addOffer } = editorOf(shop);
-const { phoneFaults, sent } = shop.standIns.expoPush;
+const { foreignTokens, phoneFaults, sent } = shop.standIns.expoPush;
 const live = pushRulesFor({ SANDBOX: false });
 afterAll(shop.close);
 afterEach(async () => {
@@ -148,6 +148,19 @@ describe('failures', () => {
     shop.faults.expoPush = null;
     for (let round = 0; round < 2; round++) await skipWaits().then(() => shop.runJobs());
     expect(wisher.pushes()).toHaveLength(1);
+  });
+
+  test('a token of another Expo project holds up no one else’s push', async () => {
+    const [before, stranger, after] = [
+      await wisherOfCheaperBook(),
+      await wisherOfCheaperBook(),
+      await wisherOfCheaperBook(),
+    ];
+    foreignTokens.add(stranger.phone);
+    await shop.runJobs();
+
+    expect([before, stranger, after].map(({ pushes }) => pushes().length)).toEqual([1, 0, 1]);
+    expect(await queued(stranger.phone)).toEqual([{ state: 'waiting', attempts: 1 }]);
   });
 
   describe.each(['ticket', 'receipt'] as const)('in a %s', (where) => {

@@ -1,12 +1,14 @@
 import { z } from 'zod';
 
 import { call, jsonOf } from '../call';
+import { jsonText } from '../json-text';
+import { baseUrl } from '../settings';
 import { defineVendor, VendorError } from '../vendor';
 import { type AdyenEvent, webhookReader } from './webhook';
 
 const settingsSchema = z.object({
   /** Checkout API v72: `https://checkout-test.adyen.com/v72`, or the live address with the account's prefix. */
-  ADYEN_URL: z.url({ protocol: /^https?$/ }),
+  ADYEN_URL: baseUrl,
   ADYEN_API_KEY: z.string(),
   ADYEN_MERCHANT_ACCOUNT: z.string(),
   /** While a key is being replaced, both, with a comma between. */
@@ -42,8 +44,15 @@ interface Adyen {
   readWebhook(body: unknown): Promise<AdyenEvent[] | null>;
 }
 
-/** Adyen's error 704 is a 409 or a 422, yet means only that the same request is still being worked on. */
-const STILL_IN_PROGRESS = /"errorCode"\s*:\s*"704"/;
+const errorSchema = jsonText.pipe(z.object({ errorCode: z.string().regex(/^\w{1,20}$/) }));
+
+/** Adds Adyen's error code, which staff can look up. Its message may repeat what was sent. */
+function withErrorCode(cause: VendorError): VendorError {
+  const code = errorSchema.safeParse(cause.body).data?.errorCode;
+  if (!code) return cause;
+  // 704 comes as a 409 or a 422, yet refuses nothing: the same request is still being worked on.
+  return new VendorError(`${cause.message}, error ${code}`, code === '704' ? null : cause.status, cause.body);
+}
 
 function connect(settings: z.infer<typeof settingsSchema>): Adyen {
   const merchantAccount = settings.ADYEN_MERCHANT_ACCOUNT;
@@ -55,7 +64,7 @@ function connect(settings: z.infer<typeof settingsSchema>): Adyen {
     reply: z.ZodType<Reply>,
   ): Promise<Reply> {
     try {
-      return await call('Adyen', settings.ADYEN_URL.replace(/\/$/, '') + path, jsonOf(reply), {
+      return await call('Adyen', settings.ADYEN_URL + path, jsonOf(reply), {
         method: 'post',
         headers: { 'x-api-key': settings.ADYEN_API_KEY, 'idempotency-key': key },
         json: { merchantAccount, ...body },
@@ -63,8 +72,7 @@ function connect(settings: z.infer<typeof settingsSchema>): Adyen {
         retries: 1,
       });
     } catch (cause) {
-      if (!(cause instanceof VendorError && STILL_IN_PROGRESS.test(cause.body))) throw cause;
-      throw new VendorError('Adyen is still working on the same request', null, '', { cause });
+      throw cause instanceof VendorError ? withErrorCode(cause) : cause;
     }
   }
 

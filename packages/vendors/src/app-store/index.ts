@@ -2,6 +2,7 @@ import { importPKCS8, SignJWT } from 'jose';
 import { z } from 'zod';
 
 import { call, jsonOf } from '../call';
+import { baseUrl } from '../settings';
 import { type Changes, type ChangesQuery, probeChanges } from '../store-purchase';
 import { defineVendor } from '../vendor';
 import { APPLE_ROOT } from './signed-data';
@@ -11,7 +12,7 @@ const NAME = 'App Store';
 
 const settings = z
   .object({
-    APP_STORE_URL: z.url().default('https://api.storekit.apple.com'),
+    APP_STORE_URL: baseUrl.default('https://api.storekit.apple.com'),
     APP_STORE_BUNDLE_ID: z.string(),
     APP_STORE_ISSUER_ID: z.string(),
     APP_STORE_KEY_ID: z.string(),

@@ -1,12 +1,14 @@
 import { z } from 'zod';
 
 import { call, jsonOf } from '../call';
-import { defineVendor } from '../vendor';
+import { jsonText } from '../json-text';
+import { baseUrl } from '../settings';
+import { defineVendor, VendorError } from '../vendor';
 
 const NAME = 'Expo Push';
 
 const settings = z.object({
-  EXPO_PUSH_URL: z.url().default('https://exp.host'),
+  EXPO_PUSH_URL: baseUrl.default('https://exp.host'),
   /** Needed once "enhanced push security" is on for the Expo project, as it should be. */
   EXPO_ACCESS_TOKEN: z.string().min(1),
 });
@@ -34,6 +36,22 @@ const ticketSchema = z.discriminatedUnion('status', [
 ]);
 const receiptSchema = z.discriminatedUnion('status', [z.object({ status: z.literal('ok') }), failureSchema]);
 
+/** Expo refuses a whole request whose tokens belong to several projects, and lists each project's tokens. */
+const mixedProjectsSchema = z.object({
+  errors: z.tuple([
+    z.object({
+      code: z.literal('PUSH_TOO_MANY_EXPERIENCE_IDS'),
+      details: z.record(z.string(), z.array(z.string())),
+    }),
+  ]),
+});
+
+function tokensByProject(cause: unknown): string[][] | undefined {
+  if (!(cause instanceof VendorError)) return undefined;
+  const details = jsonText.pipe(mixedProjectsSchema).safeParse(cause.body).data?.errors[0].details;
+  return details && Object.values(details);
+}
+
 export type PushFailure = z.infer<typeof failureSchema>;
 export type Ticket = z.infer<typeof ticketSchema>;
 export type Receipt = z.infer<typeof receiptSchema>;
@@ -58,8 +76,34 @@ export const expoPush = defineVendor({
       return reply.data;
     }
 
+    const sendTogether = (messages: PushMessage[]): Promise<Ticket[]> =>
+      post('send', messages, z.array(ticketSchema).length(messages.length));
+
+    /** Any phone can register a token of another project, and it must not stop the other customers' pushes. */
+    async function sendApart(messages: PushMessage[], projects: string[][]): Promise<Ticket[]> {
+      const tickets = new Map<PushMessage, Ticket | undefined>();
+      await Promise.allSettled(
+        projects.map(async (tokens) => {
+          const group = messages.filter(({ to }) => tokens.includes(to));
+          const sent = await sendTogether(group);
+          group.forEach((message, index) => tickets.set(message, sent[index]));
+        }),
+      );
+      const refused: Ticket = {
+        status: 'error',
+        message: 'Its project’s request failed',
+        details: { error: 'ProjectRefused' },
+      };
+      return messages.map((message) => tickets.get(message) ?? refused);
+    }
+
     return {
-      send: (messages) => post('send', messages, z.array(ticketSchema).length(messages.length)),
+      send: (messages) =>
+        sendTogether(messages).catch((cause: unknown) => {
+          const projects = tokensByProject(cause);
+          if (!projects) throw cause;
+          return sendApart(messages, projects);
+        }),
       receipts: (ids) => post('getReceipts', { ids }, z.record(z.string(), receiptSchema)),
     };
   },

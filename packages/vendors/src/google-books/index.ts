@@ -3,6 +3,7 @@ import { parseIsbn } from '@bookstore/domain/isbn';
 import { z } from 'zod';
 
 import { call, jsonOf } from '../call';
+import { baseUrl } from '../settings';
 import { defineVendor } from '../vendor';
 
 const NAME = 'Google Books';
@@ -11,7 +12,7 @@ const DEADLINE_MS = 5000;
 const PROBE_ISBN = '9780000000002';
 
 const settings = z.object({
-  GOOGLE_BOOKS_URL: z.url().default('https://www.googleapis.com/books/v1'),
+  GOOGLE_BOOKS_URL: baseUrl.default('https://www.googleapis.com/books/v1'),
   GOOGLE_BOOKS_API_KEY: z.string(),
   GOOGLE_BOOKS_DAILY_CALLS: z.coerce.number().int().min(1).default(900),
 });

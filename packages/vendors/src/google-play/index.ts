@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { type Call, call, jsonOf } from '../call';
 import { serviceAccount, serviceAccountSetting } from '../google/service-account';
+import { baseUrl } from '../settings';
 import {
   type Changes,
   type ChangesQuery,
@@ -19,7 +20,7 @@ const UNKNOWN_TOKEN_STATUSES = [400, 404, 410];
 const VOIDED_PAGE_SIZE = 200;
 
 const settings = z.object({
-  GOOGLE_PLAY_URL: z.url().default('https://androidpublisher.googleapis.com'),
+  GOOGLE_PLAY_URL: baseUrl.default('https://androidpublisher.googleapis.com'),
   GOOGLE_PLAY_PACKAGE: z.string(),
   GOOGLE_PLAY_SERVICE_ACCOUNT: serviceAccountSetting,
 });

@@ -2,6 +2,7 @@ import { importPKCS8, SignJWT } from 'jose';
 import { z } from 'zod';
 
 import { call, jsonOf } from '../call';
+import { jsonText } from '../json-text';
 
 const keyFileSchema = z.object({
   client_email: z.string(),
@@ -12,17 +13,7 @@ const keyFileSchema = z.object({
 export type ServiceAccountKey = z.infer<typeof keyFileSchema>;
 
 /** A setting that holds the text of a service account's JSON key file, as Google Cloud hands it out. */
-export const serviceAccountSetting = z
-  .string()
-  .transform((text, context): unknown => {
-    try {
-      return JSON.parse(text);
-    } catch {
-      context.addIssue({ code: 'custom', message: 'must be the text of a service account’s JSON key file' });
-      return z.NEVER;
-    }
-  })
-  .pipe(keyFileSchema);
+export const serviceAccountSetting = jsonText.pipe(keyFileSchema);
 
 export interface ServiceAccount {
   email: string;

@@ -1,11 +1,13 @@
 import { z } from 'zod';
 
+import { baseUrl } from '../settings';
+
 export const NAME = 'Klevu';
 
 export const settings = z.object({
   /** The account's own host, ending in `/cs/v2/search`. */
   KLEVU_SEARCH_URL: z.url(),
-  KLEVU_INDEXING_URL: z.url().default('https://indexing.ksearchnet.com/v2'),
+  KLEVU_INDEXING_URL: baseUrl.default('https://indexing.ksearchnet.com/v2'),
   /** The public "JS API key". */
   KLEVU_API_KEY: z.string(),
   KLEVU_REST_KEY: z.string(),

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { call, jsonOf, type Call } from '../call';
 import { serviceAccount, serviceAccountSetting } from '../google/service-account';
+import { baseUrl } from '../settings';
 import { defineVendor, VendorError } from '../vendor';
 import { objectUrl, signUrl } from './signed-url';
 
@@ -10,7 +11,7 @@ const SCOPE = 'https://www.googleapis.com/auth/devstorage.read_write';
 const UPLOAD_DEADLINE_MS = 10 * 60_000;
 
 const settings = z.object({
-  STORAGE_URL: z.url().default('https://storage.googleapis.com'),
+  STORAGE_URL: baseUrl.default('https://storage.googleapis.com'),
   STORAGE_SERVICE_ACCOUNT: serviceAccountSetting,
   STORAGE_PUBLIC_BUCKET: z.string().min(1),
   STORAGE_PRIVATE_BUCKET: z.string().min(1),
@@ -40,13 +41,12 @@ export interface Storage {
 }
 
 function connect(config: z.infer<typeof settings>): Storage {
-  const { STORAGE_PUBLIC_BUCKET: publicBucket, STORAGE_PRIVATE_BUCKET: privateBucket } = config;
-  const baseUrl = config.STORAGE_URL.replace(/\/$/, '');
+  const { STORAGE_URL, STORAGE_PUBLIC_BUCKET: publicBucket, STORAGE_PRIVATE_BUCKET: privateBucket } = config;
   const account = serviceAccount(NAME, config.STORAGE_SERVICE_ACCOUNT, SCOPE);
 
   async function request(path: string, options: Call & { headers?: Record<string, string> } = {}) {
     const headers = { ...options.headers, authorization: await account.authorization() };
-    return call(NAME, baseUrl + path, jsonOf(objectSchema), { ...options, headers, retries: 2 });
+    return call(NAME, STORAGE_URL + path, jsonOf(objectSchema), { ...options, headers, retries: 2 });
   }
 
   const bucket = (bucketName: string): Bucket => ({
@@ -78,10 +78,10 @@ function connect(config: z.infer<typeof settings>): Storage {
   });
 
   return {
-    public: { ...bucket(publicBucket), url: (name) => objectUrl(baseUrl, publicBucket, name) },
+    public: { ...bucket(publicBucket), url: (name) => objectUrl(STORAGE_URL, publicBucket, name) },
     private: {
       ...bucket(privateBucket),
-      signedUrl: (name, seconds) => signUrl(account, objectUrl(baseUrl, privateBucket, name), seconds),
+      signedUrl: (name, seconds) => signUrl(account, objectUrl(STORAGE_URL, privateBucket, name), seconds),
     },
   };
 }
