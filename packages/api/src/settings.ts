@@ -1,10 +1,15 @@
-import { type Environment, parseSettings, SettingsError } from '@bookstore/vendors/settings';
+import { baseUrl, type Environment, parseSettings, SettingsError } from '@bookstore/vendors/settings';
 import { vendorsInUse } from '@bookstore/vendors/vendors';
+import { decodeJwt } from 'jose';
 import { z } from 'zod';
 
-const address = z.url({ protocol: /^https?$/ }).transform((url) => url.replace(/\/+$/, ''));
 const databaseUrl = z.url({ protocol: /^postgres(ql)?$/ });
 const secret = z.string().min(32);
+
+/** Supabase's older keys, which self-hosted projects still have, are JWTs that differ only in their role. */
+function isSecretKey(key: string): boolean {
+  return z.jwt().safeParse(key).success ? decodeJwt(key).role !== 'anon' : key.startsWith('sb_secret_');
+}
 
 export const settingsSchema = z.object({
   DATABASE_URL: databaseUrl,
@@ -13,14 +18,14 @@ export const settingsSchema = z.object({
   /** The PEM certificate that the database's own is signed with. With it, connections use TLS. */
   DATABASE_CA: z.string().includes('BEGIN CERTIFICATE').optional(),
   DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(10),
-  SUPABASE_URL: address,
+  SUPABASE_URL: baseUrl,
   SUPABASE_PUBLISHABLE_KEY: z
     .string()
-    .refine((key) => !key.startsWith('sb_secret_'), 'is a secret key, and this one is shown to everyone'),
+    .refine((key) => !isSecretKey(key), 'is a secret key, and this one is shown to everyone'),
   /** Only for an Auth server that signs with a shared secret. Otherwise its JWKS is used. */
   SUPABASE_JWT_SECRET: secret.optional(),
   /** Where the web app is: links in e-mails and the return from the payment page lead there. */
-  PUBLIC_URL: address,
+  PUBLIC_URL: baseUrl,
   JOBS_SECRET: secret.optional(),
   METRICS_TOKEN: secret.optional(),
   MIN_APP_VERSION: z
