@@ -4,6 +4,7 @@ import { join } from 'node:path';
 
 import { sendRefunds } from '@bookstore/api/features/payments/send-refunds';
 import { cancelOrder, placeOrder } from '@bookstore/domain/api/orders';
+import { API_PATH } from '@bookstore/domain/hosting';
 import { toDecimal } from '@bookstore/domain/money';
 import type { WebhookEvent } from '@bookstore/sandbox/stand-ins/adyen/webhooks';
 import { importFile } from '@bookstore/staff/catalogue/import';
@@ -14,18 +15,25 @@ import { sql } from 'kysely';
 import { MersenneTwister19937, Random } from 'random-js';
 import { afterAll, expect, test } from 'vitest';
 
+import { startBookstore } from '../support/command';
 import { startTestShop } from '../support/test-shop';
-import { gatherCrowd } from './crowd';
+import { openAdyenLine } from './adyen-line';
+import { gatherCrowd, type Shopper } from './crowd';
 import { Model, totalOf, type ModelOrder } from './model';
 import { copies, tillOf } from './support';
 
 const ORDERS = Number(process.env.CHECKOUT_ORDERS ?? 80);
 const FIRST_SEED = Number(process.env.CHECKOUT_SEED ?? 1);
 const STEPS_A_RUN = 200;
+/** Starting a process to kill takes as long as a whole run. */
+const RUNS_A_KILL = 20;
 const MS_AN_ORDER = 1000;
 
-const shop = await startTestShop();
-afterAll(shop.close);
+const adyenLine = await openAdyenLine();
+const shop = await startTestShop({
+  settings: ({ settings }) => ({ ADYEN_URL: adyenLine.leadTo(settings.ADYEN_URL!) }),
+});
+afterAll(() => shop.close().finally(adyenLine.close));
 const till = await tillOf(shop);
 const { adyen } = shop.standIns;
 
@@ -35,6 +43,29 @@ const STATUSES: Record<ModelOrder['state'], string[]> = {
   paid: ['paid'],
   shipped: ['shipped'],
   closed: ['cancelled', 'refunded'],
+};
+
+/** A first try at a checkout, which holds the books and opens a session that the customer never hears of. */
+type Mishap = (shopper: Shopper, body: object) => Promise<void>;
+
+const loseAdyensAnswer: Mishap = async (shopper, body) => {
+  const refusal = await adyenLine.broken(() => shopper().refusal(placeOrder, { body }));
+  expect(refusal).toMatchObject({ code: 'payment_unavailable' });
+};
+
+const killTheServer: Mishap = async (shopper, body) => {
+  const server = await startBookstore([
+    'serve',
+    '--port',
+    '0',
+    '--no-web',
+    '--no-jobs',
+    '--data',
+    shop.folder,
+  ]);
+  const kill = () => server.stop('SIGKILL');
+  const request = adyenLine.broken(() => shopper(server.url + API_PATH).send(placeOrder, { body }), kill);
+  await expect(request).rejects.toThrow('fetch failed');
 };
 
 /** One run, on books and customers of its own. Gives the number of orders that it made. */
@@ -57,7 +88,7 @@ async function run(seed: number): Promise<number> {
     return candidates.length > 0 && act(random.pick(candidates));
   };
 
-  async function checkOut() {
+  async function checkOut(mishap?: Mishap) {
     const customer = random.integer(0, customers.length - 1);
     const wanted = random
       .sample(model.books, random.integer(1, 2))
@@ -65,9 +96,14 @@ async function run(seed: number): Promise<number> {
     const expectedTotalCents = totalOf(wanted) - Number(random.bool(0.05));
     const lines = wanted.map(({ book, qty }) => copies(book, qty));
     const body = { key: randomUUID(), lines, delivery: till.pickup, expectedTotalCents };
+    const refusal = model.refusal(customer, wanted, expectedTotalCents);
+    const sessionsBefore = adyen.ledger.sessions.values().length;
+    if (!refusal) await mishap?.(customers[customer]!, body);
+
     const reply = await (await customers[customer]!().send(placeOrder, { body })).json();
-    expect(reply.code).toBe(model.refusal(customer, wanted, expectedTotalCents));
-    if (!reply.code) model.place(customer, wanted, reply);
+    expect(reply.code).toBe(refusal);
+    expect(adyen.ledger.sessions.values()).toHaveLength(sessionsBefore + Number(!refusal));
+    if (!refusal) model.place(customer, wanted, reply);
   }
 
   async function deliver(isDoubled = random.bool(0.3)) {
@@ -145,11 +181,17 @@ async function run(seed: number): Promise<number> {
   /** All fail or none, since a batch reaches Adyen in an order that the seed does not decide. */
   async function sendDueRefunds(failure?: 'refused' | 'bounced') {
     adyen.ledger.refundFailures.splice(0, Infinity, ...(failure ? Array(100).fill(failure) : []));
+    await shop.db
+      .updateTable('refunds')
+      .set({ dueAt: new Date(0) })
+      .where('status', '=', 'pending')
+      .execute();
     while ((await sendRefunds.step(shop.api)) === 'more');
   }
 
   const weighted: [number, () => unknown][] = [
-    [30, checkOut],
+    [27, checkOut],
+    [3, () => checkOut(loseAdyensAnswer)],
     [12, withOrder(['holding'], (order) => adyen.pay(order.paymentUrl))],
     [4, withOrder(['released', 'paid', 'closed'], (order) => adyen.pay(order.paymentUrl))],
     [4, withOrder(['holding', 'paid'], (order) => adyen.pay(order.paymentUrl, 'refused'))],
@@ -160,10 +202,13 @@ async function run(seed: number): Promise<number> {
     [3, withOrder(['paid'], ship)],
     [3, withOrder(['paid', 'shipped'], refund)],
     [3, () => sendDueRefunds(random.pick([undefined, undefined, 'refused', 'bounced'] as const))],
+    [1, () => adyenLine.broken(sendDueRefunds)],
     [2, editPrice],
     [2, importCount],
   ];
   const actions = weighted.flatMap(([weight, action]) => Array.from({ length: weight }, () => action));
+  // While the shelves are full, so that the checkout gets as far as Adyen.
+  if (seed % RUNS_A_KILL === 1) while (model.orders.length === 0) await checkOut(killTheServer);
   for (let step = 0; step < STEPS_A_RUN; step++) await random.pick(actions)();
 
   async function drain() {
