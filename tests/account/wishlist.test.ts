@@ -11,6 +11,7 @@ import {
   MAX_WISHES,
   removeWish,
   revokeGiftLink,
+  updateWish,
 } from '@bookstore/domain/api/wishlist';
 import { afterAll, expect, test } from 'vitest';
 
@@ -79,6 +80,8 @@ test('a gift shows as taken to other friends, never to the owner, and outlives a
   const [mari, friend] = [await addWisher(shop, [gift, other]), await shop.signUp()];
   const { token } = await mari.call(createGiftLink);
   expect(await mari.call(createGiftLink)).toEqual({ token });
+  // From a phone whose clock is far ahead.
+  await mari.call(updateWish, { ...of(gift), body: { addedAt: '2999-01-01T00:00:00Z' } });
   const taken = async (giftToken: string, viewer = shop.guest) =>
     (await viewer.call(getGiftList, { params: { token: giftToken } })).takenIds;
 

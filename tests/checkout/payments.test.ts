@@ -72,6 +72,18 @@ describe('a webhook', () => {
     expect((await till.read(mari, order)).timeline.map(({ kind }) => kind)).toEqual(['created', 'paid']);
   });
 
+  test('leaves the reason for a refusal on record, and nothing of the card', async () => {
+    const { order } = await unpaidOrder();
+    await adyen.webhooks.post({ ...authorisation(order), success: false, reason: 'Expired Card' });
+    await adyen.webhooks.post({ ...authorisation(order), reason: '874574:1935:11/2030' });
+    expect(
+      await shop.sql(
+        'select reason from shop.payment_events where merchant_reference = $1 order by success',
+        [order.id],
+      ),
+    ).toEqual([{ reason: 'Expired Card' }, { reason: null }]);
+  });
+
   test('is refused when signed with another key, changed after signing, or not signed', async () => {
     const { order } = await unpaidOrder();
     const refusal = JSON.stringify(
@@ -294,6 +306,12 @@ describe('after paying', () => {
     const firstMinute = `((now() at time zone 'Europe/Tallinn')::date - ${days})::timestamp at time zone 'Europe/Tallinn'`;
     await setStatus(order, 'delivered', `, delivered_at = ${firstMinute}`);
     expect((await jaan.send(withdrawFromOrder, { params: order })).status).toBe(isPossible ? 200 : 409);
+  });
+
+  test('a parcel that left just after midnight in Estonia counts its days from that day', async () => {
+    const order = await till.buy(jaan, [copies(await shop.addBook())], courier);
+    await setStatus(order, 'shipped', `, shipped_at = '2027-01-05T00:30+02:00'`);
+    expect((await till.read(jaan, order)).arrival).toEqual({ earliest: '2027-01-06', latest: '2027-01-08' });
   });
 
   test('not even the back office can take an order backwards, or skip the money', async () => {

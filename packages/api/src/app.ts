@@ -4,11 +4,6 @@ import { cors } from 'hono/cors';
 
 import type { Feature } from './feature';
 import { features } from './features';
-import { billing } from './features/billing';
-import { cart } from './features/cart';
-import { delivery } from './features/delivery';
-import { operations } from './features/operations';
-import { orders } from './features/orders';
 import type { Connection } from './http/caller';
 import { door } from './http/door';
 import { describeApi } from './http/openapi';
@@ -20,7 +15,7 @@ import type { Shop } from './shop';
 
 export type App = Hono<{ Bindings: Connection }>;
 
-const essential = new Set([billing, cart, delivery, operations, orders].flatMap((feature) => feature.routes));
+const essential = new Set(features.flatMap(({ isEssential, routes }) => (isEssential ? routes : [])));
 
 function importanceOf(route: Route): Importance {
   const { access } = route.endpoint;

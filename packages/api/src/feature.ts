@@ -5,4 +5,6 @@ import type { Job } from './jobs/job';
 export interface Feature {
   routes: Route[];
   jobs?: Job[];
+  /** Its routes are never shed under load. */
+  isEssential?: boolean;
 }

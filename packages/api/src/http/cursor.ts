@@ -2,7 +2,7 @@ import type { Page } from '@bookstore/domain/api/fields';
 import { base64url } from 'jose';
 import type { z } from 'zod';
 
-import { Refusal } from './refusal';
+import { invalidRequest } from './input';
 
 export function writeCursor(position: unknown): string {
   return base64url.encode(JSON.stringify(position));
@@ -17,7 +17,7 @@ export function readCursor<Position>(
   try {
     return schema.parse(JSON.parse(new TextDecoder().decode(base64url.decode(cursor))));
   } catch {
-    throw new Refusal('invalid_request', { detail: 'The cursor is not one that this list gave.' });
+    throw invalidRequest({ field: 'query.cursor', message: 'Is not one that this list gave' });
   }
 }
 

@@ -6,16 +6,18 @@ import { Refusal } from './refusal';
 
 const MOST_FAULTS_LISTED = 10;
 
+export function invalidRequest(...errors: { field: string; message: string }[]): Refusal {
+  const detail = errors.map(({ field, message }) => `${field}: ${message}`).join('; ');
+  return new Refusal('invalid_request', { detail, errors });
+}
+
 export function validated<Value>(part: string, schema: z.ZodType<Value>, value: unknown): Value {
   const result = schema.safeParse(value);
   if (result.success) return result.data;
   const errors = result.error.issues
     .slice(0, MOST_FAULTS_LISTED)
     .map((issue) => ({ field: [part, ...issue.path].join('.'), message: issue.message }));
-  throw new Refusal('invalid_request', {
-    detail: errors.map(({ field, message }) => `${field}: ${message}`).join('; '),
-    errors,
-  });
+  throw invalidRequest(...errors);
 }
 
 export async function jsonBody(request: Context['req']): Promise<unknown> {

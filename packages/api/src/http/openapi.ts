@@ -11,6 +11,7 @@ const SECURITY: Record<Access, RouteConfig['security']> = {
 };
 
 function responsesOf({
+  method,
   reply,
   problems = [],
   access,
@@ -25,6 +26,7 @@ function responsesOf({
   const codes: ProblemCode[] = [...problems];
   if (params ?? query ?? body) codes.push('invalid_request');
   if (access === 'customer') codes.push('not_signed_in');
+  if (method !== 'GET' && access !== 'signed') codes.push('too_many_requests');
   for (const status of new Set(codes.map((code) => problemStatus[code]))) {
     responses[status] = {
       description: codes.filter((code) => problemStatus[code] === status).join(', '),

@@ -11,6 +11,7 @@ import { readRefunds } from './refunds';
 import { listTiers } from './tiers';
 
 export const billing: Feature = {
+  isEssential: true,
   routes: [
     route(getTiers, async ({ db }) => ({ items: await listTiers(db) })),
     intentRoute,

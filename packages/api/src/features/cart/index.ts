@@ -7,6 +7,7 @@ import { route } from '../../http/route';
 import { type PricedCart, toQuote } from './quote';
 
 export const cart: Feature = {
+  isEssential: true,
   routes: [
     route(
       quoteCart,

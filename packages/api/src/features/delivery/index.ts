@@ -5,6 +5,7 @@ import { route } from '../../http/route';
 import { refreshLockers } from './refresh-lockers';
 
 export const delivery: Feature = {
+  isEssential: true,
   routes: [
     route(listLockers, async ({ db }) => ({
       items: await db.selectFrom('lockers').selectAll().orderBy('id').execute(),

@@ -1,7 +1,7 @@
 import { sendFeedback } from '@bookstore/domain/api/feedback';
 
 import type { Feature } from '../../feature';
-import { Refusal } from '../../http/refusal';
+import { invalidRequest } from '../../http/input';
 import { route } from '../../http/route';
 
 export const feedback: Feature = {
@@ -11,9 +11,7 @@ export const feedback: Feature = {
       async ({ db, customerId, body: { email, ...message } }) => {
         const guestEmail = customerId === null && message.wantsReply ? email : null;
         if (guestEmail === undefined) {
-          throw new Refusal('invalid_request', {
-            detail: 'body.email: A guest who wants a reply must give one',
-          });
+          throw invalidRequest({ field: 'body.email', message: 'A guest who wants a reply must give one' });
         }
         await db
           .insertInto('feedback')

@@ -54,4 +54,8 @@ const forgetRateWindows: Job = {
   },
 };
 
-export const operations: Feature = { routes: [health, metrics], jobs: [forgetRateWindows] };
+export const operations: Feature = {
+  isEssential: true,
+  routes: [health, metrics],
+  jobs: [forgetRateWindows],
+};

@@ -1,5 +1,6 @@
 import type { Order } from '@bookstore/domain/api/orders';
 import { arrivalWindow, type Transit } from '@bookstore/domain/arrival';
+import { shopClock } from '@bookstore/domain/opening-hours';
 import { sql } from 'kysely';
 
 import { type Database, valueOf } from '../../database/database';
@@ -10,7 +11,7 @@ export type StoredOrder = Omit<Order, 'arrival'> & Transit & { shippedAt: string
 
 export function toOrder({ minDays, maxDays, shippedAt, ...order }: StoredOrder): Order {
   // A parcel that has left counts from the morning of that day: it cannot miss the cut-off any more.
-  const start = shippedAt?.slice(0, 10) ?? order.paidAt;
+  const start = shippedAt ? shopClock(new Date(shippedAt)).date : order.paidAt;
   const isUnderWay = start !== null && (order.status === 'paid' || order.status === 'shipped');
   return { ...order, arrival: isUnderWay ? arrivalWindow(new Date(start), { minDays, maxDays }) : null };
 }

@@ -29,6 +29,7 @@ async function takeStep(
 }
 
 export const orders: Feature = {
+  isEssential: true,
   routes: [
     placeOrderRoute,
     route(getOrder, ({ db, params }) => readOrder(db, params.id)),

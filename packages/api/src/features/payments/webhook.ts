@@ -9,6 +9,8 @@ import { signedRoute } from '../../http/route';
 const MOST_REASON_LENGTH = 500;
 
 function toRow(event: AdyenEvent): object {
+  // For a payment that went through, Adyen puts the card's last digits and expiry date here.
+  const reason = event.eventCode === 'AUTHORISATION' && event.success === 'true' ? null : event.reason;
   return {
     psp_reference: event.pspReference,
     event_code: event.eventCode,
@@ -18,7 +20,7 @@ function toRow(event: AdyenEvent): object {
     merchant_reference: event.merchantReference ?? '',
     amount_cents: event.amount.value,
     currency: event.amount.currency,
-    reason: event.reason?.slice(0, MOST_REASON_LENGTH).replace(/\p{C}/gu, ' '),
+    reason: reason?.slice(0, MOST_REASON_LENGTH).replace(/\p{C}/gu, ' '),
   };
 }
 

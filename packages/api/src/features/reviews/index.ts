@@ -28,9 +28,7 @@ export const reviews: Feature = {
     route(
       writeReview,
       ({ db, customerId, params, body }) => saveReview(db, customerId, params.bookId, body),
-      {
-        allowance,
-      },
+      { allowance },
     ),
 
     route(deleteReview, async ({ db, customerId, params }) => {

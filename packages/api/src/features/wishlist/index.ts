@@ -31,7 +31,8 @@ export const wishlist: Feature = {
     route(updateWish, async ({ db, customerId, params, body }) => {
       const { numUpdatedRows } = await db
         .updateTable('wishItems')
-        .set(body)
+        // From a phone whose clock is ahead, a wish would never show as taken to friends.
+        .set({ ...body, addedAt: body.addedAt && sql`least(${body.addedAt}, now())` })
         .where('customerId', '=', customerId)
         .where('bookId', '=', params.bookId)
         .executeTakeFirstOrThrow();
