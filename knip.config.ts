@@ -27,7 +27,7 @@ const config: KnipConfig = {
       ],
     },
     'apps/mobile': {
-      entry: ['public/*.js', 'src/**/*.web.{ts,tsx}', 'test/__mocks__/**'],
+      entry: ['before-app.ts', 'public/*.js', 'src/**/*.web.{ts,tsx}', 'test/__mocks__/**'],
       // Expo's own modules need the first two, and jest-expo brings the last.
       ignoreDependencies: ['expo-asset', 'expo-constants', 'babel-jest'],
     },

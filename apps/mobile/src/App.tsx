@@ -1,19 +1,20 @@
 import { QueryClientProvider, useQuery } from '@tanstack/react-query';
 import { useLocales } from 'expo-localization';
-import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { startTransition, useEffect, useState, type ReactNode } from 'react';
+import { startTransition, useEffect, useLayoutEffect, useState, type ReactNode } from 'react';
 import { Platform, useColorScheme, View } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { loadConfig } from '@/api/config';
 import { watchConnection } from '@/api/connection';
 import { PUBLIC, queryClient } from '@/api/query-client';
-import { followLocale } from '@/i18n/i18n';
+import { followLocale, localeChoice } from '@/i18n/i18n';
 import { useI18n } from '@/i18n/use-i18n';
 import { CrashBoundary } from '@/navigation/CrashBoundary';
 import { Navigation } from '@/navigation/Navigation';
 import { loadFonts } from '@/platform/fonts';
+import { forgetSplash, hideSplash, holdSplash } from '@/platform/splash';
+import { storedAccount } from '@/storage/stored';
 import { darkTheme, lightTheme, ThemeContext } from '@/theme/theme';
 import { ConfirmDialog } from '@/ui/ConfirmDialog';
 import { ErrorState } from '@/ui/ErrorState';
@@ -21,7 +22,10 @@ import { ErrorState } from '@/ui/ErrorState';
 import { Backgrounds } from './Backgrounds';
 import { UpdateNotice } from './UpdateNotice';
 
-void SplashScreen.preventAutoHideAsync();
+holdSplash();
+// On the web it shows the last visit's Home, with that account's books and in that language.
+storedAccount.subscribe(forgetSplash);
+localeChoice.subscribe(forgetSplash);
 
 function Shop(): ReactNode {
   // The first screen is drawn before the work behind it starts.
@@ -44,11 +48,17 @@ function Start(): ReactNode {
     queryFn: () => Promise.all([loadConfig(), loadFonts()]),
     staleTime: 'static',
   });
-  useEffect(() => {
-    if (!isPending) SplashScreen.hide();
+  useLayoutEffect(() => {
+    if (!isPending) hideSplash();
   }, [isPending]);
 
-  if (data) return <Shop />;
+  if (data) {
+    return (
+      <CrashBoundary frame={(message) => message}>
+        <Shop />
+      </CrashBoundary>
+    );
+  }
   return error && <ErrorState error={error} onRetry={() => void refetch()} />;
 }
 
@@ -68,9 +78,7 @@ export function App(): ReactNode {
         <QueryClientProvider client={queryClient}>
           <StatusBar style="auto" />
           <View style={{ flex: 1, backgroundColor: theme.colors.background }}>
-            <CrashBoundary frame={(message) => message}>
-              <Start />
-            </CrashBoundary>
+            <Start />
           </View>
         </QueryClientProvider>
       </ThemeContext>

@@ -37,7 +37,7 @@ export function buildWebApp(): Promise<string> {
       );
       process.once('exit', () => exporting.child.kill());
       await exporting;
-      finishWebBuild(folder);
+      await finishWebBuild(folder);
     },
   });
 }

@@ -1,10 +1,6 @@
 import { brand } from '@bookstore/domain/brand';
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import {
-  createNativeStackNavigator,
-  type NativeStackNavigationOptions,
-} from '@react-navigation/native-stack';
+import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
 import { memo, useMemo, type ReactNode } from 'react';
 
 import { useTheme } from '@/theme/theme';
@@ -12,15 +8,12 @@ import { useReducedMotion } from '@/ui/use-reduced-motion';
 
 import { linking } from './linking';
 import { navigationRef, onNavigated, onNavigatorReady, routeOptions } from './navigate';
+import { BottomTabs, Stack } from './navigators';
 import type { Route } from './route';
 import { routes } from './routes';
-import { Scene, sceneOptions } from './Scene';
 import { ScreenFrame } from './ScreenFrame';
 import { TabBar } from './TabBar';
-import { isTab, stackOf, tabs, TABS_ROUTE, type Tab } from './tabs';
-
-const Stack = createNativeStackNavigator();
-const BottomTabs = createBottomTabNavigator();
+import { IsOverTabBar, isTab, stackOf, tabs, TABS_ROUTE, type Tab } from './tabs';
 
 const all: [string, Route][] = Object.entries(routes);
 for (const [name, route] of all) routeOptions.set(name, route);
@@ -37,17 +30,13 @@ function screensWhere(belongs: (name: string, route: Route) => boolean): ReactNo
           ...(route.modal && { animation: 'slide_from_bottom' }),
         }}
       >
-        {({ route: { params } }) => (
-          <Scene>
-            <ScreenFrame route={route} params={params} />
-          </Scene>
-        )}
+        {({ route: { params } }) => <ScreenFrame route={route} params={params} />}
       </Stack.Screen>
     ));
 }
 
 function useStackOptions(): NativeStackNavigationOptions {
-  return { ...sceneOptions, headerShown: false, animation: useReducedMotion() ? 'fade' : 'default' };
+  return { headerShown: false, animation: useReducedMotion() ? 'fade' : 'default' };
 }
 
 const TabStack = memo(function TabStack({ tab }: { tab: Tab }): ReactNode {
@@ -60,7 +49,7 @@ const TabStack = memo(function TabStack({ tab }: { tab: Tab }): ReactNode {
 
 function Tabs(): ReactNode {
   return (
-    <Scene>
+    <IsOverTabBar value>
       <BottomTabs.Navigator
         backBehavior="history"
         screenOptions={{ headerShown: false }}
@@ -72,7 +61,7 @@ function Tabs(): ReactNode {
           </BottomTabs.Screen>
         ))}
       </BottomTabs.Navigator>
-    </Scene>
+    </IsOverTabBar>
   );
 }
 

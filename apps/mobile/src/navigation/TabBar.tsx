@@ -1,4 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { StackActions } from '@react-navigation/native';
 import type { LucideIcon } from 'lucide-react-native';
 import Compass from 'lucide-react-native/icons/compass';
 import Heart from 'lucide-react-native/icons/heart';
@@ -7,6 +8,7 @@ import Search from 'lucide-react-native/icons/search';
 import User from 'lucide-react-native/icons/user';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useI18n } from '@/i18n/use-i18n';
 import { makeStyles } from '@/theme/theme';
@@ -15,6 +17,7 @@ import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
 import { Touchable } from '@/ui/Touchable';
 
+import { navigationRef } from './navigate';
 import { tabs, type Tab } from './tabs';
 
 const icons: Record<Tab, LucideIcon> = {
@@ -47,15 +50,22 @@ const TabFace = memo(function TabFace({ tab, isOpen }: { tab: Tab; isOpen: boole
   );
 });
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+export interface TabBarProps {
+  state: BottomTabBarProps['state'];
+  navigation: Pick<BottomTabBarProps['navigation'], 'emit' | 'navigate'>;
+}
+
+export function TabBar({ state, navigation }: TabBarProps): ReactNode {
+  const insets = useSafeAreaInsets();
   const styles = useStyles();
 
   function press(index: number): void {
     const route = state.routes[index];
     if (!route) return;
-    // On the open tab, this event returns its stack to the first screen and scrolls that to the top.
-    navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
     if (index !== state.index) navigation.navigate(route.name);
+    else if (route.state?.index) navigationRef.dispatch(StackActions.popToTop());
+    // The tab's first screen scrolls to its top on this event.
+    else navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
   }
 
   return (

@@ -55,3 +55,10 @@ test('what a guest tapped is forgotten if they turn back', async () => {
   expect(currentScreen()).toBe('Home');
   expect(tapped).not.toHaveBeenCalled();
 });
+
+test('a tap on the open tab returns to its first screen', async () => {
+  await renderApp({ path: '/sale' });
+  act(() => open('NewReleases'));
+  fireEvent.press(screen.getByRole('tab', { name: 'Home' }));
+  expect(currentScreen()).toBe('Home');
+});

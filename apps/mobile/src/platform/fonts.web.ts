@@ -25,8 +25,13 @@ const faces = [
 
 /** Only declares the faces: the browser fetches each when a page first shows it. `scripts/fonts.ts` makes the files. */
 export function loadFonts(): Promise<void> {
-  for (const { family, file, ...look } of faces) {
-    document.fonts.add(new FontFace(family, `url("${file}")`, { ...look, display: 'swap' }));
-  }
+  const sheet = document.createElement('style');
+  sheet.append(
+    ...faces.map(
+      ({ family, weight, style = 'normal', file }) =>
+        `@font-face{font-family:${family};font-weight:${weight};font-style:${style};font-display:swap;src:url("${file}")}`,
+    ),
+  );
+  document.head.append(sheet);
   return Promise.resolve();
 }

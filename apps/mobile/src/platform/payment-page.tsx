@@ -1,4 +1,4 @@
-import { paymentReturnPath } from '@bookstore/domain/api/orders';
+import { paymentReturnPath } from '@bookstore/domain/payment-return';
 import { brand } from '@bookstore/domain/brand';
 import { openAuthSessionAsync } from 'expo-web-browser';
 import { useState, type ReactNode } from 'react';

@@ -1,9 +1,9 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useIsFocused, useNavigation, useScrollToTop } from '@react-navigation/native';
 import { use, useLayoutEffect, useRef, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { IsOverTabBar } from '@/navigation/tabs';
 import { makeStyles } from '@/theme/theme';
 import { GUTTER, maxWidth, space } from '@/theme/tokens';
 
@@ -66,7 +66,7 @@ export function Screen({
   const styles = useStyles();
   const navigation = useNavigation();
   const { top, bottom, left, right } = useSafeAreaInsets();
-  const isOverTabBar = use(BottomTabBarHeightContext) !== undefined;
+  const isOverTabBar = use(IsOverTabBar);
   const limit = wide ? maxWidth.wide : maxWidth.readable;
   const column = [styles.column, { maxWidth: limit }];
 

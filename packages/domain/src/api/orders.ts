@@ -86,9 +86,6 @@ export type Order = z.infer<typeof orderSchema>;
 
 export const vatOf = (order: Order): number => order.vat.reduce((sum, rate) => sum + rate.cents, 0);
 
-/** Where the payment page sends the customer afterwards, in the phone app and on the web alike. */
-export const paymentReturnPath = (orderId: string): string => `checkout/${orderId}`;
-
 export const placeOrder = endpoint({
   method: 'POST',
   path: '/orders',

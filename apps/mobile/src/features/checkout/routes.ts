@@ -1,4 +1,4 @@
-import { paymentReturnPath } from '@bookstore/domain/api/orders';
+import { paymentReturnPath } from '@bookstore/domain/payment-return';
 
 import { route } from '@/navigation/route';
 

@@ -34,6 +34,7 @@ import { useIsDrawn } from '@/ui/use-is-drawn';
 import { useNow } from '@/ui/use-now';
 
 import { useHome, useNewsFeed } from './queries';
+import { useAsSplash } from './use-as-splash';
 
 const NEWS_MIN_WIDTH = 300;
 /** Roughly, in points: the bars and buttons around the shelves, and one shelf with its title. */
@@ -80,6 +81,7 @@ function Shelves({ home, onlyInSight }: { home: Home; onlyInSight: boolean }): R
 function Feed(): ReactNode {
   const { t } = useI18n();
   const home = useHome();
+  useAsSplash(home.data);
   // The app starts with what is in sight. The rest follows in the background.
   const isDrawn = useIsDrawn();
   const news = isDrawn ? home.data?.news : undefined;

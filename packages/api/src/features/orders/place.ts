@@ -1,4 +1,5 @@
-import { type OrderStatus, paymentReturnPath, placeOrder } from '@bookstore/domain/api/orders';
+import { type OrderStatus, placeOrder } from '@bookstore/domain/api/orders';
+import { paymentReturnPath } from '@bookstore/domain/payment-return';
 import type { ProblemCode } from '@bookstore/domain/api/problems';
 import { brand } from '@bookstore/domain/brand';
 import type { Locale, Localised } from '@bookstore/domain/locales';
