@@ -58,6 +58,13 @@ export interface Piece {
   next: number | null;
 }
 
+/** What the page knows of the zip before it asks for anything. */
+export interface Shipment {
+  sizes: [name: string, size: number][];
+  /** The whole of the few small entries that are read first. */
+  pieces: (readonly [name: string, piece: Piece | null])[];
+}
+
 export interface Opening {
   settings: Settings;
   cfi: string | null;
@@ -76,9 +83,7 @@ export type Command =
   | { type: 'deselect' };
 
 export type ToPage =
-  | Command
-  | ({ type: 'open'; sizes: [name: string, size: number][] } & Opening)
-  | { type: 'piece'; id: number; piece: Piece | null };
+  Command | ({ type: 'open' } & Shipment & Opening) | { type: 'piece'; id: number; piece: Piece | null };
 
 export type ReaderEvent =
   | { type: 'location'; location: Location; cause: Cause }

@@ -38,14 +38,6 @@ const host: TestHost = (window.host = {
     host.events = [];
     host.bytesRead = 0;
     host.connection = connect({
-      file: {
-        size: file.size,
-        async read(offset, length) {
-          host.bytesRead += length;
-          return new Uint8Array(await file.slice(offset, offset + length).arrayBuffer());
-        },
-      },
-      opening: () => opening,
       post(message) {
         host.longestMessage = Math.max(host.longestMessage, message.length);
         frame.contentWindow?.postMessage(message, '*');
@@ -55,6 +47,11 @@ const host: TestHost = (window.host = {
         arrivals.dispatchEvent(new Event(event.type));
       },
     });
+    const read = async (offset: number, length: number) => {
+      host.bytesRead += length;
+      return new Uint8Array(await file.slice(offset, offset + length).arrayBuffer());
+    };
+    host.connection.open({ size: file.size, read }, () => opening);
     window.onmessage = (event) =>
       event.source === frame.contentWindow && host.connection?.receive(event.data);
     document.querySelector('main')!.replaceChildren(frame);

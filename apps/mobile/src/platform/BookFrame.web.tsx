@@ -40,7 +40,6 @@ export function BookFrame({ ref, title, onMessage, onKey }: BookFrameProps): Rea
       srcDoc={readerHtml}
       sandbox="allow-scripts allow-same-origin"
       style={STYLE}
-      onLoad={() => frame.current?.contentWindow?.focus()}
     />
   );
 }

@@ -6,7 +6,7 @@ export interface BookFrameHandle {
 
 export interface BookFrameProps {
   ref: Ref<BookFrameHandle>;
-  title: string;
+  title: string | undefined;
   onMessage: (message: string) => void;
   /** A page-turning key, pressed while the focus was outside the frame. */
   onKey: (key: string) => void;

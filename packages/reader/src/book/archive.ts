@@ -1,5 +1,5 @@
 import { BookError } from '../failure';
-import type { Piece } from '../messages';
+import type { Piece, Shipment } from '../messages';
 import { decode } from './paths';
 
 const MAX_ENTRY_BYTES = 64 * 1024 * 1024;
@@ -26,13 +26,17 @@ function encodingOf(bytes: Uint8Array): string {
 
 /** The book's files, fetched from the app one at a time. */
 export class Archive {
+  private readonly sizes: Map<string, number>;
+  private readonly shipped: Map<string, Piece | null>;
   private readonly looseNames: Map<string, string>;
 
   constructor(
-    private readonly sizes: Map<string, number>,
+    { sizes, pieces }: Shipment,
     private readonly readPiece: ReadPiece,
   ) {
-    this.looseNames = new Map(Array.from(sizes.keys(), (name) => [loosely(name), name]));
+    this.sizes = new Map(sizes);
+    this.shipped = new Map(pieces);
+    this.looseNames = new Map(sizes.map(([name]) => [loosely(name), name]));
   }
 
   /** The entry that a path means: decoded, else as written, else in another case or Unicode form. */
@@ -74,7 +78,7 @@ export class Archive {
       if (!piece) throw new BookError('damaged', `${name} cannot be read`);
       return piece;
     };
-    let piece = await read(0);
+    let piece = this.shipped.get(name) ?? (await read(0));
     const packed = new ReadableStream<Uint8Array<ArrayBuffer>>({
       async pull(controller) {
         controller.enqueue(fromBase64(piece.base64));

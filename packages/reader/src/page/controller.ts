@@ -1,4 +1,4 @@
-import { Archive } from '../book/archive';
+import type { Archive } from '../book/archive';
 import { Book } from '../book/book';
 import { Contents } from '../book/contents';
 import { footnoteText } from '../book/footnotes';
@@ -9,7 +9,7 @@ import type { Command, Opening } from '../messages';
 import { pageColours, type Settings } from '../settings';
 import { FixedView } from '../view/fixed-view';
 import { Frame } from '../view/frame';
-import { post, readPiece } from './bridge';
+import { post } from './bridge';
 import { debounce } from './debounce';
 import { type Gestures, type Side, watchGestures } from './gestures';
 import { Reading } from './reading';
@@ -29,6 +29,7 @@ export class Controller implements Gestures {
   private readonly textFrame: Frame;
   private reading: Reading | null = null;
   private queue = Promise.resolve();
+  private isOpened = false;
   private title = '';
   private searches = 0;
   private readonly restSoon = debounce(() => this.run((reading) => reading.rest()), SETTLE_MILLISECONDS);
@@ -37,16 +38,19 @@ export class Controller implements Gestures {
     this.textFrame = this.createTextFrame();
     window.addEventListener('resize', () => {
       this.zoom.close();
-      this.enqueue((reading) => reading.reflow());
+      this.enqueue((reading) => reading.fitScreen());
     });
     watchGestures(document, this);
   }
 
-  open(sizes: Map<string, number>, opening: Opening): void {
+  open(archive: Archive, opening: Opening): void {
+    // A page that restarts just as a book is opened can be told twice.
+    if (this.isOpened) return;
+    this.isOpened = true;
     this.textFrame.element.title = this.title = opening.labels.book;
     this.zoom.closeLabel = opening.labels.close;
     paint(opening.settings);
-    this.queue = Book.open(new Archive(sizes, readPiece))
+    this.queue = Book.open(archive)
       .then(async (book) => {
         const reading = new Reading(book, opening, this.textFrame, {
           text: () => this.createTextFrame(),
@@ -55,7 +59,9 @@ export class Controller implements Gestures {
         await whenSized();
         await reading.open(opening.cfi);
         this.reading = reading;
-        // After the first page, which does not need them.
+        window.focus();
+        // The first page does not need the contents.
+        await whenPainted();
         reading.setContents(await Contents.read(book));
         this.restSoon();
       })
@@ -183,6 +189,10 @@ async function whenSized(): Promise<void> {
     await new Promise((resolve) => window.addEventListener('resize', resolve, { once: true }));
   }
 }
+
+/** A frame's callbacks run before it is painted, so this waits for the one after. */
+const whenPainted = (): Promise<unknown> =>
+  new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve)));
 
 function paint({ theme }: Settings): void {
   const { paper, ink } = pageColours[theme];

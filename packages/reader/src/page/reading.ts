@@ -16,6 +16,8 @@ import { type FrameMaker, Stage } from './stage';
 
 const EXCERPT_LENGTH = 140;
 
+const screenSize = (): string => `${window.innerWidth}×${window.innerHeight}`;
+
 /** An open book and the reader's place in it. Its methods must be called one at a time. */
 export class Reading implements Scene {
   readonly stage: Stage;
@@ -27,6 +29,7 @@ export class Reading implements Scene {
   private anchor!: Place;
   /** What a jump aimed at, which may be a chapter that starts halfway down the page. */
   private aim = 0;
+  private fittedTo = '';
 
   constructor(
     readonly book: Book,
@@ -56,6 +59,7 @@ export class Reading implements Scene {
 
   async open(cfi: string | null): Promise<void> {
     this.anchor = await this.book.placeOfCfi(cfi);
+    this.fittedTo = screenSize();
     await this.show(this.anchor, this.anchor.offset);
     this.report('layout');
   }
@@ -66,7 +70,14 @@ export class Reading implements Scene {
     this.report('layout');
   }
 
-  async reflow(settings = this.settings): Promise<void> {
+  /** A page that waited out of sight hears of its size only after it has been laid out for it. */
+  async fitScreen(): Promise<void> {
+    if (this.fittedTo === screenSize()) return;
+    this.fittedTo = screenSize();
+    await this.reflow(this.settings);
+  }
+
+  async reflow(settings: Settings): Promise<void> {
     const { section, offset } = this.anchor;
     const onlyColours = settings !== this.settings && sameLayout(settings, this.settings);
     this.settings = settings;

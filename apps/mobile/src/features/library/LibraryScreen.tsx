@@ -8,6 +8,7 @@ import { type ReactNode, useState } from 'react';
 import { RestoreButton } from '@/features/billing/RestoreButton';
 import { BookRowsSkeleton } from '@/features/book/BookRow';
 import { useReadingProgress } from '@/features/reader/progress';
+import { useWarmReader } from '@/features/reader/warm-up';
 import { useI18n } from '@/i18n/use-i18n';
 import { open } from '@/navigation/navigate';
 import { EmptyState } from '@/ui/EmptyState';
@@ -65,6 +66,7 @@ export function LibraryScreen(): ReactNode {
   const library = useLibrary({ fresh: true });
   const readings = useReadingProgress();
   const [menuBook, setMenuBook] = useState<OwnedBook>();
+  useWarmReader(!!library.data?.items.length);
 
   const skeleton = (
     <Inset>

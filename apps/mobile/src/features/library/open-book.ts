@@ -14,15 +14,19 @@ export interface OpenBook extends Pick<Copy, 'title' | 'authors' | 'language' | 
   file: Omit<OpenFile, 'close'>;
 }
 
-/** Opens the phone's copy, and downloads one if there is none. A whole book always wins over its sample. */
-export function useOpenBook(id: string, wanted: Kind): { book?: OpenBook; isOnPhone: boolean } {
-  const whole = useStored(copies.book)[id];
-  const sample = useStored(copies.sample)[id];
+/**
+ * Opens the phone's copy, and downloads one if there is none. A whole book always wins over its sample.
+ * `fileName` is known as soon as there is a copy, and `book` once its file is open.
+ */
+export function useOpenBook(id: string | undefined, wanted: Kind): { book?: OpenBook; fileName?: string } {
+  const whole = useStored(copies.book)[id ?? ''];
+  const sample = useStored(copies.sample)[id ?? ''];
   const kind = whole ? 'book' : wanted;
   const fileName = (kind === 'book' ? whole : sample)?.fileName;
   const [book, setBook] = useState<OpenBook>();
 
   useEffect(() => {
+    if (!id) return;
     const copy = copies[kind].get()[id];
     if (!copy) return void download(kind, id);
 
@@ -41,5 +45,5 @@ export function useOpenBook(id: string, wanted: Kind): { book?: OpenBook; isOnPh
     };
   }, [id, kind, fileName]);
 
-  return { book, isOnPhone: fileName !== undefined };
+  return { book: book?.fileName === fileName ? book : undefined, fileName };
 }

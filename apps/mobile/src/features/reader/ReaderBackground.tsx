@@ -2,12 +2,9 @@ import { useEffect, type ReactNode } from 'react';
 import { AppState } from 'react-native';
 
 import { onReconnect } from '@/api/connection';
-import { copies } from '@/features/library/copies';
 import { useAccount } from '@/session/account';
 import { useSignOutHook } from '@/session/sign-out';
-import { useStored } from '@/storage/stored';
 
-import { loadReaderScreen } from './LazyReaderScreen';
 import { booksWithUnsentMarks } from './sync/marks';
 import { accountPositions, adoptGuestPositions } from './sync/positions';
 import { hasUnsentReading, sync } from './sync/sync';
@@ -20,12 +17,6 @@ const RETRY_MS = 60_000;
 export function ReaderBackground(): ReactNode {
   const accountId = useAccount()?.id;
   useSignOutHook({ hasUnsynced: hasUnsentReading, before: sync });
-
-  const hasBooks = Object.keys(useStored(copies.book)).length > 0;
-  useEffect(() => {
-    // Ahead of the tap. If it fails, opening a book tries again and reports it.
-    if (hasBooks) loadReaderScreen().catch(() => undefined);
-  }, [hasBooks]);
 
   useEffect(() => {
     if (!accountId) return;

@@ -1,3 +1,4 @@
+import type { Mark } from '@bookstore/domain/api/reading';
 import type { Failure } from '@bookstore/reader/failure';
 import { connect, type Host } from '@bookstore/reader/host/connection';
 import type {
@@ -5,14 +6,14 @@ import type {
   Command,
   ContentsEntry,
   Location,
-  Opening,
+  PaintedHighlight,
   Passage,
   ReaderEvent,
   SearchHit,
   Target,
 } from '@bookstore/reader/messages';
-import { createContext, use } from 'react';
-import { createStore, useStore, type StoreApi } from 'zustand';
+import type { Settings } from '@bookstore/reader/settings';
+import { createStore, type StoreApi } from 'zustand';
 
 import type { OpenBook } from '@/features/library/open-book';
 import { currentI18n } from '@/i18n/use-i18n';
@@ -31,9 +32,13 @@ type Panel =
   | { name: 'footnote'; text: string; href: string }
   | { name: 'highlight'; id: string };
 
-interface ReaderState {
+export interface ReaderState {
+  /** Null while the page waits for one. */
+  book: OpenBook | null;
   location: Location | null;
   contents: ContentsEntry[];
+  /** The first page is on the screen and the contents are read, so other work delays neither. */
+  isSettled: boolean;
   rightToLeft: boolean;
   failure: Failure | null;
   showsControls: boolean;
@@ -46,10 +51,12 @@ interface ReaderState {
   isPastEnd: boolean;
 }
 
-/** One open book: what the page has reported, and what the controls can ask of it. */
+/** One page and the one book that it shows: what the page has reported, and what the controls can ask of it. */
 export interface Session {
-  book: OpenBook;
   store: StoreApi<ReaderState>;
+  open: (book: OpenBook) => void;
+  restyle: (settings: Settings) => void;
+  paint: (marks: Mark[]) => void;
   receive: (message: string) => void;
   send: (command: Command) => void;
   showPanel: (panel: Panel | null) => void;
@@ -65,29 +72,32 @@ async function offerLink(url: string): Promise<void> {
   }
 }
 
-export function createSession(book: OpenBook, post: Host['post'], look: () => Omit<Opening, 'cfi'>): Session {
-  const { at, left } = placeToOpen(book.id);
+export function createSession(firstSettings: Settings, post: Host['post']): Session {
   const store = createStore<ReaderState>(() => ({
+    book: null,
     location: null,
     contents: [],
+    isSettled: false,
     rightToLeft: false,
     failure: null,
     showsControls: true,
     panel: null,
     selection: null,
-    trail: left ? [left] : [],
+    trail: [],
     search: { query: '', hits: [], state: 'complete' },
     isPastEnd: false,
   }));
   const { getState, setState } = store;
-  let cfi = at?.cfi ?? null;
+  let settings = firstSettings;
+  let highlights: PaintedHighlight[] = [];
+  let cfi: string | null = null;
   let movedAt = Date.now();
   let turnsSinceJump = 0;
   let isGoingBack = false;
 
   function arrive(location: Location, cause: Cause): void {
-    const { location: last, trail, showsControls } = getState();
-    if (cause === 'layout') return setState({ location });
+    const { book, location: last, trail, showsControls } = getState();
+    if (!book || cause === 'layout') return setState({ location });
 
     cfi = location.cfi;
     stampPosition(book.id, cfi, location.progress * (book.sampleShare ?? 1));
@@ -113,11 +123,11 @@ export function createSession(book: OpenBook, post: Host['post'], look: () => Om
       case 'location':
         return arrive(event.location, event.cause);
       case 'contents':
-        return setState({ contents: event.entries, rightToLeft: event.rightToLeft });
+        return setState({ contents: event.entries, rightToLeft: event.rightToLeft, isSettled: true });
       case 'tap':
         return setState(({ showsControls }) => ({ showsControls: !showsControls }));
       case 'past-end':
-        if (book.sampleShare === null) toast(currentI18n().t('reader.theEnd'));
+        if (getState().book?.sampleShare === null) toast(currentI18n().t('reader.theEnd'));
         return setState({ showsControls: true, isPastEnd: true });
       case 'footnote':
         return setState({ panel: { name: 'footnote', text: event.text, href: event.href } });
@@ -138,7 +148,7 @@ export function createSession(book: OpenBook, post: Host['post'], look: () => Om
     }
   }
 
-  const { receive, send } = connect({ file: book.file, opening: () => ({ ...look(), cfi }), post, onEvent });
+  const { open, receive, send } = connect({ post, onEvent });
 
   function go(target: Target): void {
     setState({ panel: null });
@@ -146,8 +156,25 @@ export function createSession(book: OpenBook, post: Host['post'], look: () => Om
   }
 
   return {
-    book,
     store,
+    open(book) {
+      const { at, left } = placeToOpen(book.id);
+      cfi = at?.cfi ?? null;
+      movedAt = Date.now();
+      setState({ book, trail: left ? [left] : [] });
+      const labels = { book: book.title, close: currentI18n().t('common.close') };
+      open(book.file, () => ({ settings, highlights, labels, cfi }));
+    },
+    restyle(chosen) {
+      settings = chosen;
+      send({ type: 'settings', settings });
+    },
+    paint(marks) {
+      highlights = marks.flatMap(({ id, cfi, endCfi, colour, note }) =>
+        endCfi ? [{ id, cfi, endCfi, colour, hasNote: note !== '' }] : [],
+      );
+      send({ type: 'highlights', highlights });
+    },
     receive,
     send,
     go,
@@ -166,16 +193,4 @@ export function createSession(book: OpenBook, post: Host['post'], look: () => Om
       send({ type: 'search', query });
     },
   };
-}
-
-export const SessionContext = createContext<Session | null>(null);
-
-export function useSession(): Session {
-  const session = use(SessionContext);
-  if (!session) throw new Error('No book is open');
-  return session;
-}
-
-export function useReader<Part>(select: (state: ReaderState) => Part): Part {
-  return useStore(useSession().store, select);
 }

@@ -14,14 +14,13 @@ import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/Text';
 
 import { minutesToRead } from '../pace';
-import { useReader, useSession } from '../session';
+import { useReader, useSession, useShownPage, WithPage } from '../session-context';
 import { chapterAt, percent } from '../wording';
 
 const CAPTION_HEIGHT = 20;
 const MAX_CAPTION_SCALE = 1.4;
 
-// The buttons are memoised because the bar around them changes at every page turn.
-const TurnButton = memo(function TurnButton({ side }: { side: 'left' | 'right' }): ReactNode {
+function TurnButton({ side }: { side: 'left' | 'right' }): ReactNode {
   const { t } = useI18n();
   const { send } = useSession();
   const step = (side === 'left') === useReader((state) => state.rightToLeft) ? 1 : -1;
@@ -33,9 +32,9 @@ const TurnButton = memo(function TurnButton({ side }: { side: 'left' | 'right' }
       onPress={() => send({ type: 'turn', step })}
     />
   );
-});
+}
 
-const WayBack = memo(function WayBack(): ReactNode {
+function WayBack(): ReactNode {
   const { t } = useI18n();
   const { goBack } = useSession();
   const left = useReader((state) => state.trail.at(-1));
@@ -51,59 +50,84 @@ const WayBack = memo(function WayBack(): ReactNode {
       onPress={goBack}
     />
   );
-});
+}
 
-/** Progress and time left, and with the controls, the slider. Its height is fixed, so the page never moves. */
-export function BottomBar(): ReactNode {
+/** `aim` is where the slider is being held, which the captions preview. */
+interface Aiming {
+  aim: number | null;
+}
+
+function Scrubber({ aim, onAim }: Aiming & { onAim: (aim: number | null) => void }): ReactNode {
   const { t } = useI18n();
-  const { book, go } = useSession();
-  const { location, contents, rightToLeft, showsControls } = useReader((state) => state);
+  const { go } = useSession();
+  const { location } = useShownPage();
+  const rightToLeft = useReader((state) => state.rightToLeft);
+  const showsControls = useReader((state) => state.showsControls);
   const isSpoken = useScreenReader();
-  const { fontScale } = useWindowDimensions();
-  const [aim, setAim] = useState<number | null>(null);
-  useEffect(() => setAim(null), [location]);
-
-  const bar = [styles.bar, { height: TARGET + CAPTION_HEIGHT * Math.min(fontScale, MAX_CAPTION_SCALE) }];
-  if (!location) return <Column style={bar} />;
+  useEffect(() => onAim(null), [onAim, location]);
 
   const progress = aim ?? location.progress;
+  return (
+    (showsControls || isSpoken) && (
+      <Slider
+        label={t('reader.position')}
+        value={progress}
+        valueText={percent(progress)}
+        inverted={rightToLeft}
+        onSlide={onAim}
+        onRelease={(value) => go({ progress: value })}
+      />
+    )
+  );
+}
+
+function Captions({ aim }: Aiming): ReactNode {
+  const { t } = useI18n();
+  const { book, location } = useShownPage();
+  const contents = useReader((state) => state.contents);
+
+  const read = percent(aim ?? location.progress);
   const minutes = minutesToRead(location.charactersLeftInChapter);
   const timeLeft =
     minutes < 60
       ? t('reader.minutesLeft', { minutes })
       : t('reader.hoursLeft', { hours: Math.floor(minutes / 60), minutes: minutes % 60 });
-  const remark = aim === null ? location.layout === 'reflowable' && timeLeft : chapterAt(contents, aim);
+  return (
+    <>
+      <Text preset="caption" color="muted" maxFontSizeMultiplier={MAX_CAPTION_SCALE} style={styles.percent}>
+        {book.sampleShare === null ? read : t('reader.ofSample', { percent: read })}
+      </Text>
+      <Text preset="caption" color="muted" maxFontSizeMultiplier={MAX_CAPTION_SCALE} numberOfLines={1}>
+        {aim === null ? location.layout === 'reflowable' && timeLeft : chapterAt(contents, aim)}
+      </Text>
+    </>
+  );
+}
+
+/** Progress and time left, and with the controls, the slider. Its height is fixed, so the page never moves. */
+export const BottomBar = memo(function BottomBar(): ReactNode {
+  const { fontScale } = useWindowDimensions();
+  const [aim, setAim] = useState<number | null>(null);
+  const height = CAPTION_HEIGHT * Math.min(fontScale, MAX_CAPTION_SCALE);
 
   return (
-    <Column justify="flex-end" style={bar}>
-      <Row justify="space-between">
+    <Column style={styles.bar}>
+      <Row justify="space-between" style={styles.buttons}>
         <TurnButton side="left" />
-        <WayBack />
-        {(showsControls || isSpoken) && (
-          <Slider
-            label={t('reader.position')}
-            value={progress}
-            valueText={percent(progress)}
-            inverted={rightToLeft}
-            onSlide={setAim}
-            onRelease={(value) => go({ progress: value })}
-          />
-        )}
+        <WithPage>
+          <WayBack />
+          <Scrubber aim={aim} onAim={setAim} />
+        </WithPage>
         <TurnButton side="right" />
       </Row>
-      <Row justify="space-between" gap="lg" style={styles.captions}>
-        <Text preset="caption" color="muted" maxFontSizeMultiplier={MAX_CAPTION_SCALE} style={styles.percent}>
-          {book.sampleShare === null
-            ? percent(progress)
-            : t('reader.ofSample', { percent: percent(progress) })}
-        </Text>
-        <Text preset="caption" color="muted" maxFontSizeMultiplier={MAX_CAPTION_SCALE} numberOfLines={1}>
-          {remark}
-        </Text>
+      <Row justify="space-between" gap="lg" style={[styles.captions, { height }]}>
+        <WithPage>
+          <Captions aim={aim} />
+        </WithPage>
       </Row>
     </Column>
   );
-}
+});
 
 const styles = StyleSheet.create({
   bar: {
@@ -113,6 +137,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.sm,
     marginBottom: space.sm,
   },
+  buttons: { height: TARGET },
   captions: { paddingHorizontal: space.lg },
   percent: { flexShrink: 0 },
 });

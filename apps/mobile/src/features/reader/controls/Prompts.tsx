@@ -15,7 +15,7 @@ import { IconButton } from '@/ui/IconButton';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/Text';
 
-import { useReader, useSession } from '../session';
+import { useReader, useSession, useShownPage } from '../session-context';
 import { addMark } from '../sync/marks';
 import { answerOffers, furtherOn, usePositions } from '../sync/positions';
 import { percent } from '../wording';
@@ -39,7 +39,8 @@ function SelectionActions({
   progress: number;
 }): ReactNode {
   const { t } = useI18n();
-  const { book, store, send, showPanel } = useSession();
+  const { store, send, showPanel } = useSession();
+  const { book } = useShownPage();
 
   const highlight = (colour: HighlightColour, then?: (id: string) => void): void =>
     withAccount(() => {
@@ -68,10 +69,11 @@ function SelectionActions({
 export function Prompts({ scrolls }: { scrolls: boolean }): ReactNode {
   const { t } = useI18n();
   const styles = useStyles();
-  const { book, store, send, go } = useSession();
-  const { location, selection, isPastEnd } = useReader((state) => state);
+  const { store, send, go } = useSession();
+  const { book, location } = useShownPage();
+  const selection = useReader((state) => state.selection);
+  const isPastEnd = useReader((state) => state.isPastEnd);
   const positions = usePositions();
-  if (!location) return null;
 
   const further = furtherOn(positions, book.id, location.lastCfi);
   const next = { label: t('reader.nextChapter'), onPress: () => send({ type: 'turn', step: 1 }) };

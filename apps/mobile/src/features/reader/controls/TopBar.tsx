@@ -1,11 +1,10 @@
-import type { Mark } from '@bookstore/domain/api/reading';
 import { compareCfi } from '@bookstore/reader/cfi';
 import ALargeSmall from 'lucide-react-native/icons/a-large-small';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ListIcon from 'lucide-react-native/icons/list';
 import Search from 'lucide-react-native/icons/search';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useI18n } from '@/i18n/use-i18n';
@@ -17,14 +16,13 @@ import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/Text';
 import { Touchable } from '@/ui/Touchable';
 
-import { useReader, useSession } from '../session';
-import { addMark, editMark } from '../sync/marks';
+import { useReader, useSession, useShownPage, WithPage } from '../session-context';
+import { addMark, editMark, useMarks } from '../sync/marks';
 
-function BookmarkButton({ marks, hidesUnlessSet }: { marks: Mark[]; hidesUnlessSet: boolean }): ReactNode {
+function BookmarkButton({ hidesUnlessSet }: { hidesUnlessSet: boolean }): ReactNode {
   const { t } = useI18n();
-  const { book } = useSession();
-  const location = useReader((state) => state.location);
-  if (!location) return null;
+  const { book, location } = useShownPage();
+  const marks = useMarks(book.id);
 
   const { cfi, lastCfi, excerpt } = location;
   const here = marks.filter(
@@ -47,12 +45,14 @@ function BookmarkButton({ marks, hidesUnlessSet }: { marks: Mark[]; hidesUnlessS
 }
 
 /** The controls, or while reading, the chapter's name. Both take the same room, so the page never moves. */
-export function TopBar({ marks }: { marks: Mark[] }): ReactNode {
+export const TopBar = memo(function TopBar(): ReactNode {
   const { t } = useI18n();
-  const { book, store, showPanel } = useSession();
+  const { store, showPanel } = useSession();
   const isSpoken = useScreenReader();
   const showsControls = useReader((state) => state.showsControls) || isSpoken;
-  const chapter = useReader(({ contents, location }) => contents[location?.chapter ?? -1]?.label);
+  const runningHead = useReader(({ book, contents, location, showsControls }) =>
+    showsControls ? '' : contents[location?.chapter ?? -1]?.label || book?.title,
+  );
 
   if (!showsControls) {
     return (
@@ -63,11 +63,13 @@ export function TopBar({ marks }: { marks: Mark[] }): ReactNode {
           style={styles.runningHead}
         >
           <Text preset="overline" color="muted" align="center" numberOfLines={1}>
-            {chapter || book.title}
+            {runningHead}
           </Text>
         </Touchable>
         <Column style={styles.corner}>
-          <BookmarkButton marks={marks} hidesUnlessSet />
+          <WithPage>
+            <BookmarkButton hidesUnlessSet />
+          </WithPage>
         </Column>
       </Row>
     );
@@ -83,7 +85,9 @@ export function TopBar({ marks }: { marks: Mark[] }): ReactNode {
         onPress={() => showPanel({ name: 'search' })}
       />
       <Column style={styles.slot}>
-        <BookmarkButton marks={marks} hidesUnlessSet={false} />
+        <WithPage>
+          <BookmarkButton hidesUnlessSet={false} />
+        </WithPage>
       </Column>
       <IconButton
         icon={ListIcon}
@@ -97,7 +101,7 @@ export function TopBar({ marks }: { marks: Mark[] }): ReactNode {
       />
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   bar: { height: TARGET + space.xs, paddingHorizontal: space.sm },

@@ -11,7 +11,7 @@ import { Text } from '@/ui/Text';
 import { Touchable } from '@/ui/Touchable';
 
 import { choose, FONT_SIZES, LINE_HEIGHTS, MARGINS } from '../preferences';
-import { useReader } from '../session';
+import { useReader } from '../session-context';
 
 /** The step grows with the size, so that each tap makes about the same difference. */
 const LARGE_FONT = 20;

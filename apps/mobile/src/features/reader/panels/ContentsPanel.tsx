@@ -1,4 +1,3 @@
-import type { Mark } from '@bookstore/domain/api/reading';
 import ListIcon from 'lucide-react-native/icons/list';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -12,7 +11,7 @@ import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
 import { Touchable } from '@/ui/Touchable';
 
-import { useReader, useSession } from '../session';
+import { useReader, useSession } from '../session-context';
 import { percent } from '../wording';
 import { MarkList } from './MarkList';
 import { PanelList } from './PanelList';
@@ -56,7 +55,7 @@ function Chapters(): ReactNode {
   );
 }
 
-export function ContentsPanel({ marks, onClose }: { marks: Mark[]; onClose: () => void }): ReactNode {
+export function ContentsPanel({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useI18n();
   const [tab, setTab] = useState<(typeof TABS)[number]>('chapters');
   const title = t('reader.contents.title');
@@ -71,7 +70,7 @@ export function ContentsPanel({ marks, onClose }: { marks: Mark[]; onClose: () =
           onChange={setTab}
         />
       </Inset>
-      {tab === 'chapters' ? <Chapters /> : <MarkList key={tab} kind={tab} marks={marks} />}
+      {tab === 'chapters' ? <Chapters /> : <MarkList key={tab} kind={tab} />}
     </Sheet>
   );
 }

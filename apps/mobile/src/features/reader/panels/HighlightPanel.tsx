@@ -1,4 +1,4 @@
-import { MAX_NOTE_LENGTH, type Mark } from '@bookstore/domain/api/reading';
+import { MAX_NOTE_LENGTH } from '@bookstore/domain/api/reading';
 import { storable } from '@bookstore/domain/reading';
 import { useState, type ReactNode } from 'react';
 
@@ -10,18 +10,14 @@ import { Text } from '@/ui/Text';
 import { TextField } from '@/ui/TextField';
 
 import { ColourChoice } from '../controls/ColourChoice';
-import { editMark } from '../sync/marks';
+import { useShownPage } from '../session-context';
+import { editMark, useMarks } from '../sync/marks';
 import { removeMark } from './remove-mark';
 
 /** The note is saved as it is typed, so no way of leaving loses it. */
-export function HighlightPanel({
-  mark: current,
-  onClose,
-}: {
-  mark: Mark | undefined;
-  onClose: () => void;
-}): ReactNode {
+export function HighlightPanel({ id, onClose }: { id: string; onClose: () => void }): ReactNode {
   const { t } = useI18n();
+  const current = useMarks(useShownPage().book.id).find((mark) => mark.id === id);
   // Another device may remove the highlight while its note is open here. Typing then brings it back.
   const [opened] = useState(current);
   const mark = current ?? opened;

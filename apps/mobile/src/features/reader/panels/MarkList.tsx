@@ -14,14 +14,16 @@ import { Text } from '@/ui/Text';
 import { Touchable } from '@/ui/Touchable';
 
 import { useHighlightColours } from '../controls/ColourChoice';
-import { useReader, useSession } from '../session';
+import { useReader, useSession, useShownPage } from '../session-context';
+import { useMarks } from '../sync/marks';
 import { placeName } from '../wording';
 import { PanelList } from './PanelList';
 import { removeMark } from './remove-mark';
 
 function MarkRow({ mark }: { mark: Mark }): ReactNode {
   const { t } = useI18n();
-  const { book, go } = useSession();
+  const { go } = useSession();
+  const { book } = useShownPage();
   const contents = useReader((state) => state.contents);
   const colours = useHighlightColours();
   const { cfi, endCfi, excerpt, note, colour } = mark;
@@ -49,8 +51,9 @@ function MarkRow({ mark }: { mark: Mark }): ReactNode {
   );
 }
 
-export function MarkList({ kind, marks }: { kind: 'bookmarks' | 'highlights'; marks: Mark[] }): ReactNode {
+export function MarkList({ kind }: { kind: 'bookmarks' | 'highlights' }): ReactNode {
   const { t } = useI18n();
+  const marks = useMarks(useShownPage().book.id);
   const shown = marks.filter(({ endCfi }) => (endCfi === null) === (kind === 'bookmarks'));
   if (shown.length === 0) {
     return (

@@ -1,4 +1,3 @@
-import type { Mark } from '@bookstore/domain/api/reading';
 import type { Settings } from '@bookstore/reader/settings';
 import type { ReactNode } from 'react';
 
@@ -7,13 +6,13 @@ import { Button } from '@/ui/Button';
 import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
 
-import { useReader, useSession } from '../session';
+import { useReader, useSession } from '../session-context';
 import { AppearancePanel } from './AppearancePanel';
 import { ContentsPanel } from './ContentsPanel';
 import { HighlightPanel } from './HighlightPanel';
 import { SearchPanel } from './SearchPanel';
 
-export function Panels({ settings, marks }: { settings: Settings; marks: Mark[] }): ReactNode {
+export function Panels({ settings }: { settings: Settings }): ReactNode {
   const { t } = useI18n();
   const { showPanel, go } = useSession();
   const panel = useReader((state) => state.panel);
@@ -23,11 +22,11 @@ export function Panels({ settings, marks }: { settings: Settings; marks: Mark[] 
     case 'appearance':
       return <AppearancePanel settings={settings} onClose={close} />;
     case 'contents':
-      return <ContentsPanel marks={marks} onClose={close} />;
+      return <ContentsPanel onClose={close} />;
     case 'search':
       return <SearchPanel onClose={close} />;
     case 'highlight':
-      return <HighlightPanel mark={marks.find(({ id }) => id === panel.id)} onClose={close} />;
+      return <HighlightPanel id={panel.id} onClose={close} />;
     case 'footnote':
       return (
         <Sheet open title={t('reader.footnote.title')} onClose={close}>

@@ -11,7 +11,7 @@ import { TextField } from '@/ui/TextField';
 import { Touchable } from '@/ui/Touchable';
 
 import { useHighlightColours } from '../controls/ColourChoice';
-import { useReader, useSession } from '../session';
+import { useReader, useSession } from '../session-context';
 import { placeName } from '../wording';
 import { PanelList } from './PanelList';
 

@@ -1,8 +1,8 @@
 import { positionSchema, type Position } from '@bookstore/domain/api/reading';
 import { compareCfi } from '@bookstore/reader/cfi';
-import { useIsFocused } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
-import { useSyncExternalStore } from 'react';
+import { useCallback, useSyncExternalStore } from 'react';
 import { z } from 'zod';
 
 import { useAccount, currentAccount } from '@/session/account';
@@ -36,12 +36,21 @@ function withRow(rows: SavedPosition[], row: SavedPosition): SavedPosition[] {
   return [...rows.filter((other) => !isSameRow(other, row)), row];
 }
 
-const ignoreChanges = (): (() => void) => () => undefined;
-
 /** A covered screen catches up when it is shown again, so that Library is not redrawn at every page turn. */
 export function usePositions(): SavedPosition[] {
   const { subscribe, get } = useAccount() ? accountPositions : guestPositions;
-  return useSyncExternalStore(useIsFocused() ? subscribe : ignoreChanges, get);
+  const navigation = useNavigation();
+  const whileFocused = useCallback(
+    (redraw: () => void) => {
+      const stops = [
+        subscribe(() => navigation.isFocused() && redraw()),
+        navigation.addListener('focus', redraw),
+      ];
+      return () => stops.forEach((stop) => stop());
+    },
+    [subscribe, navigation],
+  );
+  return useSyncExternalStore(whileFocused, get);
 }
 
 /** Only for the reader's own page turns and jumps. */

@@ -1,7 +1,7 @@
 import BookLock from 'lucide-react-native/icons/book-lock';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import Download from 'lucide-react-native/icons/download';
-import { Fragment, type ReactNode, useEffect } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { View } from 'react-native';
 
 import { onReconnect } from '@/api/connection';
@@ -17,7 +17,6 @@ import { Screen } from '@/ui/Screen';
 import type { Kind } from './copies';
 import { cancelDownload, download, useTransfer } from './downloads';
 import { failureOf } from './failure';
-import { type OpenBook, useOpenBook } from './open-book';
 
 interface Source {
   bookId: string;
@@ -49,11 +48,8 @@ function Failure({ bookId, kind, error }: Source & { error: unknown }): ReactNod
   );
 }
 
-function Arriving({ bookId, kind }: Source): ReactNode {
+function Progress({ bookId, kind, fraction }: Source & { fraction: number }): ReactNode {
   const { t } = useI18n();
-  const transfer = useTransfer(kind, bookId);
-  if (transfer?.state === 'failed') return <Failure bookId={bookId} kind={kind} error={transfer.error} />;
-
   const title = t(kind === 'sample' ? 'library.gettingSample' : 'library.gettingBook');
   const cancel = (): void => {
     cancelDownload(kind, bookId);
@@ -62,29 +58,23 @@ function Arriving({ bookId, kind }: Source): ReactNode {
   return (
     <EmptyState icon={Download} title={title}>
       <View style={{ width: '70%' }}>
-        <ProgressBar value={transfer?.fraction ?? 0} label={title} />
+        <ProgressBar value={fraction} label={title} />
       </View>
       <Button label={t('common.cancel')} variant="quiet" onPress={cancel} />
     </EmptyState>
   );
 }
 
-interface Props {
-  bookId: string;
-  sample?: boolean;
-  children: (book: OpenBook) => ReactNode;
-}
-
-/** Hands its child a book from the phone's disk, and stands in for it while the book is on its way. */
-export function BookGate({ bookId, sample, children }: Props): ReactNode {
-  const kind = sample ? 'sample' : 'book';
-  const { book, isOnPhone } = useOpenBook(bookId, kind);
-  if (book) return <Fragment key={book.fileName}>{children(book)}</Fragment>;
+/** Stands in for a book while it is on its way to the phone. */
+export function Arriving(source: Source): ReactNode {
+  const transfer = useTransfer(source.kind, source.bookId);
   return (
-    !isOnPhone && (
-      <Screen>
-        <Arriving bookId={bookId} kind={kind} />
-      </Screen>
-    )
+    <Screen>
+      {transfer?.state === 'failed' ? (
+        <Failure {...source} error={transfer.error} />
+      ) : (
+        <Progress {...source} fraction={transfer?.fraction ?? 0} />
+      )}
+    </Screen>
   );
 }
