@@ -81,7 +81,7 @@ export function routeRules(has: Belongings): Record<string, Rule> {
     'POST /library/{bookId}/download': ['forbidden', { params: { bookId: has.ebook.id } }],
     'POST /receipts': ['claimed', { body: { store: 'google_play', receipt: has.receipt } }],
     'POST /reading/sync': ['own', { body: { since: 0, positions: [], marks: [] } }],
-    'POST /purchases': ['own', { body: { bookId: has.unownedEbook.id, productId: has.productId } }],
+    'POST /purchase-intents': ['own', { body: { bookId: has.unownedEbook.id, productId: has.productId } }],
     'POST /orders': [
       'own',
       { body: { key: randomUUID(), lines, delivery: has.pickup, expectedTotalCents: has.book.priceCents } },

@@ -22,7 +22,7 @@ export const getTiers = endpoint({
 
 export const intendPurchase = endpoint({
   method: 'POST',
-  path: '/purchases',
+  path: '/purchase-intents',
   summary: 'Record which e-book the next store purchase is for',
   access: 'customer',
   body: z.object({ bookId: id, productId: text(150).describe('The product whose price the customer saw.') }),

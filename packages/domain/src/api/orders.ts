@@ -89,7 +89,7 @@ export const vatOf = (order: Order): number => order.vat.reduce((sum, rate) => s
 export const placeOrder = endpoint({
   method: 'POST',
   path: '/orders',
-  summary: 'Holds the books and opens a payment page. Repeating a key gives the same order',
+  summary: 'Hold the books and open a payment page. Repeating a key gives the same order',
   access: 'customer',
   body: z.object({
     key: id,
@@ -134,7 +134,7 @@ export const getOrder = endpoint({
 export const cancelOrder = endpoint({
   method: 'POST',
   path: '/orders/{id}/cancel',
-  summary: 'Cancels an order that has not been shipped, and refunds what was paid',
+  summary: 'Cancel an order that has not been shipped, and refund what was paid',
   access: 'customer',
   params: idParams,
   reply: orderSchema,
@@ -144,7 +144,7 @@ export const cancelOrder = endpoint({
 export const withdrawFromOrder = endpoint({
   method: 'POST',
   path: '/orders/{id}/withdraw',
-  summary: 'Withdraws from a shipped order, up to 14 days after its delivery',
+  summary: 'Withdraw from a shipped order, up to 14 days after its delivery',
   access: 'customer',
   params: idParams,
   reply: orderSchema,

@@ -6,7 +6,6 @@ export const problemStatus = {
   malformed_request: 400,
   not_signed_in: 401,
   bad_signature: 401,
-  forbidden: 403,
   not_found: 404,
   too_large: 413,
   app_too_old: 426,
