@@ -23,7 +23,8 @@ begin
           limit 12
         )) as editions,
         array(
-          select store_id from shop.store_stock join shop.stores on stores.id = store_id
+          select json_build_object('id', store_id, 'name', name, 'town', town, 'lat', lat, 'lng', lng)
+          from shop.store_stock join shop.stores on stores.id = store_id
           where book_id = book and qty > 0 and not stores.hidden
         ) as shelves,
         shop.articles_about(more.work_id) as articles,

@@ -177,7 +177,8 @@ test('a genre and the new releases show each work once', async () => {
 });
 
 test('a book names the open stores that have it on the shelf', async () => {
-  const [stocked, bare, closed] = idsOf((await guest.call(listStores)).items);
+  const { items: stores } = await guest.call(listStores);
+  const [stocked, bare, closed] = idsOf(stores);
   const book = await shop.addBook();
   await shop.sql('insert into shop.store_stock values ($1, $2, 2), ($1, $3, 0), ($1, $4, 1)', [
     book.id,
@@ -186,7 +187,10 @@ test('a book names the open stores that have it on the shelf', async () => {
     closed,
   ]);
   await shop.sql('update shop.stores set hidden = true where id = $1', [closed]);
-  expect((await guest.call(getBook, { params: { id: book.id } })).shelves).toEqual([stocked]);
+  const { id, name, town, lat, lng } = stores[0]!;
+  expect((await guest.call(getBook, { params: { id: book.id } })).shelves).toEqual([
+    { id, name, town, lat, lng },
+  ]);
   expect(idsOf((await guest.call(listStores)).items)).not.toContain(closed);
 });
 

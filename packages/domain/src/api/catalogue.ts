@@ -6,6 +6,7 @@ import { endpoint } from './endpoint';
 import { cents, id, idParams, instant, staffText } from './fields';
 import { ebookOfferSchema } from './library';
 import { reviewSchema } from './reviews';
+import { storePlaceSchema } from './stores';
 
 /** One edition in one format, as every list shows it. */
 export const bookSchema = z
@@ -51,7 +52,7 @@ export const bookDetailsSchema = bookSchema
     offer: z.object({ id, endsAt: instant, appOnly: z.boolean() }).nullable(),
     ebook: ebookOfferSchema.nullable().describe('Null unless this is an e-book with a file.'),
     editions: z.array(bookSchema).describe('The other formats and editions of the same work.'),
-    shelves: z.array(id).describe('The stores that have it on the shelf.'),
+    shelves: z.array(storePlaceSchema).describe('The stores that have it on the shelf.'),
     articles: z.array(articleLinkSchema).describe('What the editors have written about the work.'),
     reviews: z.array(reviewSchema).describe('The newest three.'),
     alsoBought: z.array(bookSchema),

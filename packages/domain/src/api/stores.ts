@@ -5,15 +5,18 @@ import { id } from './fields';
 
 const clockTime = z.string().describe('HH:MM, Estonian time.');
 
-const storeSchema = z
-  .object({
-    id,
-    name: z.string(),
-    town: z.string(),
+export const storePlaceSchema = z.object({
+  id,
+  name: z.string(),
+  town: z.string(),
+  lat: z.number(),
+  lng: z.number(),
+});
+
+const storeSchema = storePlaceSchema
+  .extend({
     addressLine: z.string(),
     phone: z.string().nullable(),
-    lat: z.number(),
-    lng: z.number(),
     hours: z
       .array(z.object({ day: z.int(), open: clockTime, close: clockTime }))
       .describe('Day 1 is Monday. A day that is not listed is closed.'),

@@ -1,7 +1,7 @@
 import type { BookDetails } from '@bookstore/domain/api/catalogue';
 import { inLocale } from '@bookstore/domain/locales';
 import Newspaper from 'lucide-react-native/icons/newspaper';
-import { useDeferredValue, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { ReviewsSection } from '@/features/reviews/ReviewsSection';
@@ -15,6 +15,7 @@ import { ListRow } from '@/ui/ListRow';
 import { Quote } from '@/ui/Quote';
 import { Section } from '@/ui/Section';
 import { Text } from '@/ui/Text';
+import { useIsDrawn } from '@/ui/use-is-drawn';
 
 import { BookFacts } from './BookFacts';
 import { BookShelf } from './BookShelf';
@@ -74,7 +75,7 @@ function Further({ book }: { book: BookDetails }): ReactNode {
 
 export function BookAbout({ book }: { book: BookDetails }): ReactNode {
   // What starts below the fold is drawn a moment later, so that the screen opens sooner.
-  const isSettled = useDeferredValue(true, false);
+  const isDrawn = useIsDrawn();
   return (
     <Column gap="xxl">
       <Column gap="xl">
@@ -88,7 +89,7 @@ export function BookAbout({ book }: { book: BookDetails }): ReactNode {
           </Quote>
         ))}
       </Column>
-      {isSettled && <Further book={book} />}
+      {isDrawn && <Further book={book} />}
     </Column>
   );
 }

@@ -21,14 +21,16 @@ export function OnTheShelf({ book }: { book: BookDetails }): ReactNode {
   const { t, locale, distance } = i18n;
   const now = useNow();
   const { position } = usePosition();
-  const stocked = useStores().data?.filter(({ id }) => book.shelves.includes(id)) ?? [];
-  const stores = nearestFirst(stocked, position, locale);
+  const stores = nearestFirst(book.shelves, position, locale);
   const [nearest] = stores;
+  // The hours are not worth a second request, so they show if the phone has them.
+  const known = useStores({ enabled: false }).data?.find(({ id }) => id === nearest?.id);
+  const hours = known ? `\n${openingText(openingAt(known, now), i18n)}` : '';
   const towns = [...new Set(stores.map(({ town }) => town))];
 
   const detail =
     nearest && nearest.km !== null
-      ? `${t('stores.nearest', { name: nearest.name, distance: distance(nearest.km) })}\n${openingText(openingAt(nearest, now), i18n)}`
+      ? t('stores.nearest', { name: nearest.name, distance: distance(nearest.km) }) + hours
       : towns.slice(0, MOST_TOWNS).join(', ') + (towns.length > MOST_TOWNS ? '…' : '');
 
   return (
@@ -37,7 +39,7 @@ export function OnTheShelf({ book }: { book: BookDetails }): ReactNode {
         icon={Store}
         iconColor="success"
         title={t('stores.onShelf', { count: book.shelves.length })}
-        detail={detail || t('stores.seeWhich')}
+        detail={detail}
         onPress={() => open('Stores', { bookId: book.id })}
       />
     </Card>
