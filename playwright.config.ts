@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 import { defineConfig } from '@playwright/test';
 
 import { ensureBrowser, launchOptions, phone } from './e2e/support/browser';
@@ -8,7 +10,8 @@ export default defineConfig({
   testDir: 'e2e',
   globalSetup: './e2e/support/global-setup.ts',
   forbidOnly: Boolean(process.env.CI),
-  workers: '50%',
+  // A worker waits for the browser or the shop much of the time, so even two cores have room for two.
+  workers: Math.max(2, Math.floor(availableParallelism() / 2)),
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: 'list',

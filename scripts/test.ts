@@ -7,9 +7,10 @@ const generated: Steps = {
   'reader page': 'npm run -s build -w @bookstore/reader',
 };
 
-/** Each of these keeps one core busy. The slowest come first. */
+/** Each of these keeps about one core busy. The slowest come first, so that the cores finish together. */
 const checks: Steps = {
   components: 'cd apps/mobile && jest --runInBand',
+  server: 'vitest run --project unit --project shop',
   lint: 'eslint . --max-warnings 0',
   types: 'tsc -p . && tsc -p apps/mobile && tsc -p packages/reader',
   format: 'prettier --check --log-level warn .',
@@ -17,11 +18,8 @@ const checks: Steps = {
   unused: 'knip',
 };
 
-/** These use all the cores themselves. */
-const suites: Steps = {
-  server: 'vitest run --project unit --project shop',
-  browser: 'playwright test',
-};
+/** This uses all the cores itself. */
+const suites: Steps = { browser: 'playwright test' };
 
 const wanted = process.argv.slice(2);
 const unknown = wanted.find((name) => !(name in checks || name in suites));

@@ -117,7 +117,8 @@ test('stores come from a spreadsheet, with a holiday of their own', async () => 
     'Kood;Nimi;Linn;Aadress;Lat;Lng;Mon;Tue;Wed;Thu;Fri;Sat;Sun\nelva;Elva;Elva;Kesk 1;58,22;26,42;9.30–18;-;-;-;-;10-14;suletud';
   await json('stores', 'load', file('stores.csv', rows));
   const date = new Date(Date.now() + 3 * 86_400_000).toISOString().slice(0, 10);
-  await json('stores', 'holiday', date, 'closed', 'elva');
+  await json('stores', 'holiday', date, 'closed', 'Elva');
+  expect((await shop.bookstore('stores', 'holiday', '2020-06-24', 'closed')).stderr).toContain('in the past');
 
   const elva = (await guest.call(listStores)).items.find((store) => store.name === 'Elva');
   expect(elva).toMatchObject({ lat: 58.22, lng: 26.42, holidays: [{ date, open: null, close: null }] });

@@ -1,6 +1,7 @@
 import { getHome } from '@bookstore/domain/api/home';
 import { renewDemo } from '@bookstore/sandbox/demo/renew';
 import { endOffer } from '@bookstore/staff/content/offers';
+import { checkAccounts } from '@bookstore/staff/orders/check';
 import { afterAll, expect, test } from 'vitest';
 
 import { startTestShop } from '../support/test-shop';
@@ -27,6 +28,26 @@ test('a demo shop that was left for weeks starts with the same discounts and fre
   await renewDemo(shop.databaseUrl);
   expect(await offered()).toEqual(before);
   expect(Date.parse((await home()).news.items[0]!.publishedAt)).toBeGreaterThan(Date.now() - 86_400_000);
+});
+
+test('its bestsellers and holidays come back too, and its accounts still add up', async () => {
+  const dated = async () => {
+    await shop.sql('select shop.count_bestsellers()');
+    return shop.sql(`select
+      (select count(*) from shop.bestsellers)::integer as bestsellers,
+      (select count(*) from shop.store_holidays)::integer as holidays`);
+  };
+  const before = await dated();
+  await shop.sql(`
+    update shop.orders set paid_at = paid_at - interval '45 days';
+    update shop.order_events set at = at - interval '45 days';
+    delete from shop.store_holidays`);
+  expect(await dated()).toEqual([{ bestsellers: 0, holidays: 0 }]);
+
+  await renewDemo(shop.databaseUrl);
+  expect(await dated()).toEqual(before);
+  expect(await shop.sql('select from shop.order_events where at > now()')).toEqual([]);
+  expect(await checkAccounts(shop.db)).toMatchObject({ addsUp: true });
 });
 
 test('the next start changes nothing, and an offer that staff ended stays ended', async () => {

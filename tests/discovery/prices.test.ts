@@ -137,7 +137,9 @@ describe('an offer', () => {
 });
 
 const addTiers = () =>
-  shop.sql(`insert into shop.price_tiers values (299, 'a'), (599, 'b'), (999, 'c') on conflict do nothing`);
+  shop.sql(
+    `delete from shop.price_tiers; insert into shop.price_tiers values (299, 'a'), (599, 'b'), (999, 'c')`,
+  );
 
 test('an e-book goes to the dearest tier not above its price, or to the cheapest', async () => {
   const ebook = (cents, oldPriceCents?) => bookAt(cents, { format: 'ebook', oldPriceCents });

@@ -116,6 +116,12 @@ describe('a table', () => {
     expect(notes).toEqual([expect.stringContaining(`or none, for ${uncut.isbn}:`)]);
   });
 
+  it('says when an old price is not above the price', async () => {
+    const { isbn } = await shop.addBook({ priceCents: 2000 });
+    const { notes } = await load(['isbn,price,old_price', `${isbn},20,15`]);
+    expect(notes).toEqual([expect.stringContaining(`no old price for ${isbn}`)]);
+  });
+
   it('is applied whole or not at all, unless told to skip its bad rows', async () => {
     const [sound, twice, other] = [await shop.addBook(), await shop.addBook(), await shop.addBook()];
     const lines = [

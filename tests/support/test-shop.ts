@@ -52,7 +52,7 @@ interface SignUpForm {
 export interface TestShopOptions extends Partial<
   Pick<LocalShopOptions, 'settings' | 'jobTimer' | 'confirmEmails' | 'port' | 'disposable'>
 > {
-  /** `empty` has the stores and delivery prices, and no books. */
+  /** `empty` has the stores, delivery prices and e-book tiers, and no books. */
   size?: DemoSize;
   /** Where the API runs. `npm run test:edge` makes `edge` the default. */
   host?: 'node' | 'edge';

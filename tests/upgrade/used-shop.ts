@@ -11,6 +11,7 @@ import type { TestShop } from '../support/test-shop';
 
 /** Nothing here ends before 2999, so that it reads the same on any later day. */
 const BACK_OFFICE = `
+  delete from shop.price_tiers;
   insert into shop.price_tiers values (499, 'ebook_499');
   insert into shop.articles (title, body_md) values ('{"et": "Uudis", "ru": "Новость"}', '{"et": "**Tere!**"}');
   insert into shop.lists (title) values ('{"en": "Classics"}');

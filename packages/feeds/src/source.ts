@@ -11,6 +11,8 @@ export interface ReadOptions {
   encoding?: string;
   /** Told how much of the file has been read, from 0 to 1. */
   onProgress?: (share: number) => void;
+  /** Told of what the file holds that is not read, or is read in a way that may surprise. */
+  onNote?: (note: string) => void;
 }
 
 /** A file, recognised by its first bytes, since names say little: `.xls` and `.txt` hold anything. */
@@ -34,6 +36,14 @@ function decoderFor(encoding: string, fatal: boolean) {
   }
 }
 
+function encodingOf(head: Buffer, userEncoding?: string): string {
+  return getEncoding(head, { userEncoding, defaultEncoding: 'utf-8', maxBytes: DECLARATION_BYTES });
+}
+
+export function decodeWhole(bytes: Buffer): string {
+  return decoderFor(encodingOf(bytes), false).decode(bytes);
+}
+
 export async function openSource(path: string, options: ReadOptions = {}): Promise<Source> {
   const stats = await stat(path).catch(() => null);
   if (!stats) throw new FeedError(`There is no file at ${path}.`);
@@ -46,16 +56,12 @@ export async function openSource(path: string, options: ReadOptions = {}): Promi
     throw new FeedError('This is an old .xls file, or one with a password. Save it as .xlsx or CSV UTF-8.');
   }
 
-  const encoding = getEncoding(head, {
-    userEncoding: options.encoding && decoderFor(options.encoding, false).encoding,
-    defaultEncoding: 'utf-8',
-    maxBytes: DECLARATION_BYTES,
-  });
+  const encoding = encodingOf(head, options.encoding && decoderFor(options.encoding, false).encoding);
   const start = decoderFor(encoding, false).decode(head, { stream: true });
   const kind = magic === ZIP ? 'xlsx' : start.trimStart().startsWith('<') ? 'xml' : 'text';
   if (kind !== 'xlsx' && start.includes('\0')) {
     throw new FeedError(
-      'This is not a CSV, xlsx or ONIX file. If it is UTF-16 text with no byte-order mark, add --encoding utf-16le.',
+      'This is neither text nor an .xlsx workbook. If it is UTF-16 with no byte-order mark, add --encoding utf-16le.',
     );
   }
   return { ...options, path, size: stats.size, kind, encoding };
@@ -89,7 +95,7 @@ export async function* readText(source: Source): AsyncGenerator<string> {
     if ((error as NodeJS.ErrnoException).code !== 'ERR_ENCODING_INVALID_ENCODED_DATA') throw error;
     throw new FeedError(
       `Line ${await firstUndecodableLine(source)} is not ${decoder.encoding.toUpperCase()} text, so the file is probably in a legacy code page. ` +
-        'Save it as CSV UTF-8, or add --encoding windows-1257 (Estonian), windows-1251 (Russian) or windows-1252 (Western).',
+        'Save it as UTF-8, or add --encoding windows-1257 (Estonian), windows-1251 (Russian) or windows-1252 (Western).',
     );
   }
 }

@@ -3,6 +3,7 @@ import { type Localised, locales } from '@bookstore/domain/locales';
 import { toDecimal } from '@bookstore/domain/money';
 
 import { FeedError, ValueError } from './problems';
+import type { ReadOptions } from './source';
 import { readTable } from './table/read';
 import { toCsv } from './table/write';
 import { readCents } from './values/numbers';
@@ -39,14 +40,14 @@ function readProductId(text: string): string {
 }
 
 /** Reads a table with a `price` column and perhaps a `product_id` one. */
-export async function readTiers(path: string, encoding?: string): Promise<Tier[]> {
+export async function readTiers(path: string, options?: ReadOptions): Promise<Tier[]> {
   const rows = await readTable(
     path,
     {
       priceCents: { headers: ['price', 'hind', 'цена'], read: readPrice, required: true },
       productId: { headers: ['product_id'], read: readProductId },
     },
-    { encoding },
+    options,
   );
   if (rows.length === 0) throw new FeedError('The file has no tiers.');
 

@@ -1,12 +1,12 @@
-import { existsSync } from 'node:fs';
-import { dirname, join } from 'node:path';
-import { fileURLToPath } from 'node:url';
+import { dirname } from 'node:path';
 
-function findRoot(folder: string): string {
-  if (existsSync(join(folder, 'supabase', 'migrations'))) return folder;
-  if (dirname(folder) === folder) throw new Error('The installation is damaged: it has no migrations.');
-  return findRoot(dirname(folder));
-}
+import { findUpSync } from 'find-up-simple';
+
+const migrations = findUpSync('supabase/migrations', {
+  cwd: new URL('.', import.meta.url),
+  type: 'directory',
+});
+if (!migrations) throw new Error('The installation is damaged: it has no migrations.');
 
 /** The checkout or the installed package. This code runs at another depth in each. */
-export const packageRoot = findRoot(dirname(fileURLToPath(import.meta.url)));
+export const packageRoot = dirname(dirname(migrations));

@@ -116,9 +116,10 @@ async function assemble(
     const { objects } = standIns.storage;
     await seedShop({ ...options.demo, databaseUrl, objects, settings: { ...options.env, ...settings } });
   }
-  if (!data.isNew && options.demo) {
-    const { renewDemo } = await import('./demo/renew');
-    await renewDemo(databaseUrl);
+  if (options.demo) {
+    const { renewDemo, renewDemoHourly } = await import('./demo/renew');
+    if (!data.isNew) await renewDemo(databaseUrl);
+    onClose(renewDemoHourly(databaseUrl));
   }
   if (data.isNew) data.markComplete();
 

@@ -1,24 +1,15 @@
 import { toDecimal } from '@bookstore/domain/money';
 import { checkAccounts, type Findings } from '@bookstore/staff/orders/check';
-import type { PaymentProblem } from '@bookstore/staff/orders/problems';
 import { reportAsCsv, reportMonth, type MonthReport } from '@bookstore/staff/orders/report';
 import { InvalidArgumentError, type Command } from '@commander-js/extra-typings';
 
-import { staffCommand, withShop } from '../staff-command';
+import { staffCommand } from '../staff-command';
+import { withShop } from '../target-shop';
+import { excelOption } from '../terminal/arguments';
 import { print, table } from '../terminal/output';
+import { problemsTable } from './refunds';
 
 const MOST_SUBJECTS_SHOWN = 20;
-
-export function problemsTable(problems: PaymentProblem[]): string {
-  return table(problems, {
-    Since: ({ since }) => since,
-    Problem: ({ kind }) => kind.replaceAll('_', ' '),
-    Order: ({ order }) => order,
-    Reference: ({ pspReference }) => pspReference,
-    Amount: ({ amountCents, currency }) => `${toDecimal(amountCents)} ${currency}`,
-    Detail: ({ detail }) => detail,
-  });
-}
 
 function describeFindings({ rules, shortages, problems, withdrawn }: Findings): string {
   const verdicts = rules.map(({ rule, brokenBy }) =>
@@ -75,8 +66,10 @@ export function addBookkeepingCommands(program: Command): void {
   staffCommand(program, 'report', 'export a month’s receipts and credit notes as CSV, in Estonian time')
     .requiredOption('--month <month>', 'such as 2027-01', parseMonth)
     .option('--summary', 'show the totals by VAT rate instead')
+    .addOption(excelOption())
     .action(async (options) => {
       const report = await withShop(options, ({ db }) => reportMonth(db, options.month));
-      print(options, report, options.summary ? describeTotals : () => reportAsCsv(report).trimEnd());
+      const asCsv = () => reportAsCsv(report, options.excel ? 'excel' : 'standard').trimEnd();
+      print(options, report, options.summary ? describeTotals : asCsv);
     });
 }

@@ -1,6 +1,7 @@
 import type { Command } from '@commander-js/extra-typings';
 
-import { staffCommand, withShop } from '../staff-command';
+import { staffCommand } from '../staff-command';
+import { withShop } from '../target-shop';
 import { printFolderReport } from '../terminal/folder-report';
 import { withProgress } from '../terminal/progress';
 

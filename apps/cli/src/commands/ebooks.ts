@@ -1,9 +1,6 @@
 import { statSync } from 'node:fs';
 
-import { listTiers } from '@bookstore/api/features/billing/tiers';
-import type { Shop } from '@bookstore/api/shop';
-import { toDecimal } from '@bookstore/domain/money';
-import { readTiers } from '@bookstore/feeds/tiers';
+import { messageOf } from '@bookstore/api/log';
 import { readIsbn } from '@bookstore/feeds/values/isbn';
 import {
   allowSample,
@@ -13,18 +10,24 @@ import {
   ebooksWithoutFile,
 } from '@bookstore/staff/ebooks/attach';
 import { grantBook, revokeGift, setTester, unmatchedPurchases } from '@bookstore/staff/ebooks/customers';
-import { replaceTiers, writeProductLists } from '@bookstore/staff/ebooks/tiers';
+import { checkTiers } from '@bookstore/staff/ebooks/tiers';
 import { isbnInName } from '@bookstore/staff/uploads/folder';
 import type { Command } from '@commander-js/extra-typings';
 
-import { staffCommand, withShop } from '../staff-command';
-import { encodingOption, stateArgument } from '../terminal/arguments';
+import { staffCommand } from '../staff-command';
+import { withShop } from '../target-shop';
+import { stateArgument } from '../terminal/arguments';
 import { printFolderReport } from '../terminal/folder-report';
-import { print, table } from '../terminal/output';
+import { print, table, warn } from '../terminal/output';
 import { withProgress } from '../terminal/progress';
-import { readAs } from '../terminal/read-as';
+import { readAs } from '../terminal/reading';
 
-const NO_TIERS = 'No e-book can be bought until price tiers are loaded: see "bookstore tiers --help".';
+const HELP = `
+Examples:
+  bookstore ebooks attach ./new-ebooks
+  bookstore ebooks attach kevade.epub --isbn 9789949000005
+  bookstore ebooks sample 9789949000005 off
+  bookstore ebooks grant 9789949000005 mari@example.com`;
 
 const parseIsbn = readAs(readIsbn);
 
@@ -35,17 +38,13 @@ function describeAttached({ title, outcome, sampleShare }: Attached): string {
     : `Attached to "${title}", with ${Math.round(sampleShare * 100)}% of it as the sample.`;
 }
 
-async function warnWithoutTiers({ db }: Shop): Promise<void> {
-  if ((await listTiers(db)).length === 0) console.warn(NO_TIERS);
-}
-
 function addFileCommands(group: Command): void {
   staffCommand(group, 'attach', 'check an EPUB, or a folder of them, cut the sample and put it on sale')
     .argument('<path>', 'a file or a folder; the ISBN in a file’s name says which book it is')
     .option('--isbn <isbn>', 'the book, for one file whose name has no ISBN', parseIsbn)
     .action((path, options) =>
       withShop(options, async (shop) => {
-        if (!options.isbn && statSync(path, { throwIfNoEntry: false })?.isDirectory()) {
+        if (!options.isbn && statSync(path).isDirectory()) {
           const report = await withProgress((progress) =>
             attachFolder(shop, path, (done, total) => progress('Attaching', done / total)),
           );
@@ -56,7 +55,7 @@ function addFileCommands(group: Command): void {
             throw new Error(`${path} is not a folder, and its name has no ISBN. Give one with --isbn.`);
           print(options, await attachEpub(shop, isbn, path), describeAttached);
         }
-        await warnWithoutTiers(shop);
+        await checkTiers(shop.db).catch((fault) => warn(messageOf(fault)));
       }),
     );
 
@@ -124,30 +123,10 @@ function addCustomerCommands(group: Command): void {
 }
 
 export function addEbookCommands(program: Command): void {
-  const group = program.command('ebooks').description('attach EPUBs, and look after e-book purchases');
+  const group = program
+    .command('ebooks')
+    .description('attach EPUBs, and look after e-book purchases')
+    .addHelpText('afterAll', HELP);
   addFileCommands(group);
   addCustomerCommands(group);
-
-  staffCommand(program, 'tiers', 'show or load the e-book price tiers, and write the stores’ product lists')
-    .argument('[file]', 'a CSV or xlsx file with a price column; it replaces all tiers')
-    .option('--out <dir>', 'where to write the product lists (after loading a file: this folder)')
-    .addOption(encodingOption())
-    .action(async (file, options) => {
-      const loaded = file === undefined ? null : await readTiers(file, options.encoding);
-      const tiers = await withShop(options, async ({ db }) => {
-        if (loaded) await replaceTiers(db, loaded);
-        return listTiers(db);
-      });
-      const files = loaded || options.out ? await writeProductLists(tiers, options.out ?? '.') : [];
-      print(options, { tiers, files }, () =>
-        [
-          table(
-            tiers,
-            { Price: (tier) => toDecimal(tier.priceCents), Product: (tier) => tier.productId },
-            NO_TIERS,
-          ),
-          ...files.map((path) => `Wrote ${path}`),
-        ].join('\n'),
-      );
-    });
 }

@@ -2,8 +2,9 @@ import { genres, type Genre } from '@bookstore/domain/genres';
 import { listGenres, mapSubject, unmappedSubjects } from '@bookstore/staff/catalogue/subjects';
 import { InvalidArgumentError, type Command } from '@commander-js/extra-typings';
 
-import { listCommand, staffCommand, withShop, type StaffOptions } from '../staff-command';
-import { limitOption } from '../terminal/arguments';
+import { listCommand, staffCommand, type StaffOptions } from '../staff-command';
+import { withShop } from '../target-shop';
+import { eachOf, limitOption } from '../terminal/arguments';
 import { print, table } from '../terminal/output';
 
 const HELP = `
@@ -13,10 +14,10 @@ Examples:
   bookstore genres map thema:FFH crime historical-fiction
   bookstore genres unmap "Põnevik"`;
 
-function collectGenre(text: string, earlier: Genre[] = []): Genre[] {
+function parseGenre(text: string): Genre {
   const genre = genres.find((known) => known === text);
   if (!genre) throw new InvalidArgumentError(`The genres are: ${genres.join(', ')}.`);
-  return [...earlier, genre];
+  return genre;
 }
 
 async function remap(subject: string, chosen: Genre[], options: StaffOptions): Promise<void> {
@@ -56,10 +57,10 @@ export function addGenreCommands(program: Command): void {
 
   staffCommand(group, 'map', 'set the genres of a subject, for every book that has it')
     .argument('<subject>', 'as suppliers write it, or a code such as thema:FF or bisac:FIC022')
-    .argument('<genres...>', 'from "genres list"', collectGenre)
+    .argument('<genres...>', 'as "genres list" shows them', eachOf(parseGenre))
     .action(remap);
 
   staffCommand(group, 'unmap', 'remove a subject’s own genres')
-    .argument('<subject>')
+    .argument('<subject>', 'as it was mapped')
     .action((subject, options) => remap(subject, [], options));
 }

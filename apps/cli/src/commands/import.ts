@@ -2,12 +2,13 @@ import { countedInstant, readCountedAt } from '@bookstore/staff/catalogue/counte
 import type { ImportOptions, Phase } from '@bookstore/staff/catalogue/import';
 import { InvalidArgumentError, type Command } from '@commander-js/extra-typings';
 
-import { staffCommand, withShop } from '../staff-command';
-import { dryRunOption, encodingOption, limitOption, parseNumber } from '../terminal/arguments';
+import { staffCommand } from '../staff-command';
+import { withShop } from '../target-shop';
+import { dryRunOption, limitOption, parseNumber } from '../terminal/arguments';
 import { printImportReport } from '../terminal/import-report';
 import { print, table } from '../terminal/output';
 import { withProgress } from '../terminal/progress';
-import { readAs } from '../terminal/read-as';
+import { encodingOption, readAs } from '../terminal/reading';
 
 const PHASES: Record<Phase, string> = {
   reading: 'Reading the file',

@@ -9,7 +9,8 @@ import { examine } from '../host/doctor';
 import { webAppFolder } from '../installation';
 import { writeSite, writeSupabaseProject } from '../site/bundle';
 import { siteSettingsSchema } from '../site/site';
-import { openSandbox, runningSandbox, staffCommand } from '../staff-command';
+import { staffCommand } from '../staff-command';
+import { openSandbox, runningSandbox } from '../target-shop';
 import { parsePort } from '../terminal/arguments';
 import { print } from '../terminal/output';
 

@@ -4,6 +4,7 @@ import { errorsOnly } from '@bookstore/api/log';
 import { readServerSettings, readSettingsOnUse } from '@bookstore/api/settings';
 import { openShop, type Shop } from '@bookstore/api/shop';
 import { migrationVersions } from '@bookstore/sandbox/database/migrate';
+import { checkTiers } from '@bookstore/staff/ebooks/tiers';
 import { call, jsonOf } from '@bookstore/vendors/call';
 import type { Environment } from '@bookstore/vendors/settings';
 import { vendorsInUse } from '@bookstore/vendors/vendors';
@@ -47,6 +48,7 @@ export async function examine(env: Environment, allowSandbox: boolean): Promise<
     ['Settings', () => readServerSettings(env, { also: siteSettingsSchema, allowSandbox })],
     ['Database', () => checkSchema(shop.db, migrationVersions())],
     ['Catalogue role', () => checkCatalogueRole(shop)],
+    ['E-book tiers', () => checkTiers(shop.db)],
     ['Auth', () => checkAuth(shop)],
     ...vendorsInUse(env).map(([key, vendor]): [string, () => unknown] => [
       vendor.name,

@@ -2,7 +2,6 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { settingsSchema } from '@bookstore/api/settings';
-
 import { brand } from '@bookstore/domain/brand';
 import { API_PATH } from '@bookstore/domain/hosting';
 import { z } from 'zod';

@@ -1,3 +1,4 @@
+import { locales, type StaffText } from '@bookstore/domain/locales';
 import { Argument, InvalidArgumentError, Option } from '@commander-js/extra-typings';
 
 /** A parser for an option or argument that must be a whole number within bounds. */
@@ -16,11 +17,22 @@ export const parseNumber = (text: string): number => wholeNumber(1, 2 ** 31 - 1)
 export const limitOption = (usual: number): Option<'--limit <count>', undefined, number, number> =>
   new Option('--limit <count>', 'the most to list').argParser(wholeNumber(1, 100_000)).default(usual);
 
-export const encodingOption = (): Option<'--encoding <name>'> =>
-  new Option('--encoding <name>', 'the code page of a file that is not Unicode, such as windows-1257');
+export const excelOption = (): Option<'--excel'> =>
+  new Option('--excel', 'for Excel in Estonian or Russian: semicolons, decimal commas').conflicts('json');
 
 export const dryRunOption = (): Option<'--dry-run'> =>
   new Option('--dry-run', 'show what would change, and change nothing');
 
 export const stateArgument = (): Argument<'<state>', undefined, undefined, true, 'on' | 'off'> =>
   new Argument('<state>', 'on or off').choices(['on', 'off'] as const);
+
+/** A parser for an argument that may be given many times. */
+export function eachOf<Value>(parse: (text: string) => Value): (text: string, earlier?: Value[]) => Value[] {
+  return (text, earlier = []) => [...earlier, parse(text)];
+}
+
+/** What `--et`, `--en` and `--ru` say, or null when they say nothing. */
+export function givenText(options: StaffText): StaffText | null {
+  const given = locales.filter((locale) => options[locale]?.trim());
+  return given.length > 0 ? Object.fromEntries(given.map((locale) => [locale, options[locale]])) : null;
+}

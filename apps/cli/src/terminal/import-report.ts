@@ -1,7 +1,7 @@
 import { describeProblem } from '@bookstore/feeds/problems';
 import type { ImportReport } from '@bookstore/staff/catalogue/report';
 
-import { print, printable, table } from './output';
+import { print, table, warn } from './output';
 
 const CHANGES_SHOWN = 20;
 const PROBLEMS_SHOWN = 100;
@@ -83,5 +83,5 @@ export function printImportReport(options: { json?: boolean; dryRun?: boolean },
     ...describeOutcome(report),
   ];
   if (options.json || lines.length > 0) print(options, report, () => lines.join('\n'));
-  if (!options.json) for (const line of describeObstacles(report)) console.error(printable(line));
+  if (!options.json) describeObstacles(report).forEach(warn);
 }

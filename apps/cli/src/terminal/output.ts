@@ -8,6 +8,9 @@ const CONTROL_CHARACTERS = /[^\P{Cc}\n\t]|\p{Bidi_Control}/gu;
 
 export const printable = (text: string): string => text.replace(CONTROL_CHARACTERS, '\ufffd');
 
+/** Standard output is kept for the result. */
+export const warn = (text: string): void => console.error(printable(text));
+
 /** Prints a command's result: as JSON under `--json`, and otherwise in the words that `describe` gives. */
 export function print<Result>(
   { json }: { json?: boolean },

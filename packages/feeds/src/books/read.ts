@@ -7,25 +7,35 @@ import type { BookFeed, FeedRecord } from './record';
 
 const columns = { isbn: isbnColumn, store: storeColumn, ...fieldColumns };
 
-async function* recordsOf({ rows }: Table<typeof columns>): AsyncGenerator<FeedRecord> {
-  for await (const row of rows) {
+async function* recordsOf(table: Table<typeof columns>, notes: string[]): AsyncGenerator<FeedRecord> {
+  let countsWithoutStore = 0;
+  for await (const row of table.rows) {
     if ('problems' in row) yield row;
     else {
       const { isbn, store, ...fields } = row.values;
+      if (!store && fields.stockQty !== undefined) countsWithoutStore += 1;
       yield { line: row.line, isbn, store, fields };
     }
+  }
+  // A report that names each store only on its first row would otherwise overwrite the warehouse unseen.
+  if (table.columns.includes('store') && countsWithoutStore > 0) {
+    notes.push(`Rows with no store, whose stock is taken as the warehouse’s: ${countsWithoutStore}.`);
   }
 }
 
 /** Opens a CSV, TSV, xlsx or ONIX file of books as a stream of records. */
-export async function openBookFeed(path: string, options: ReadOptions & OnixOptions): Promise<BookFeed> {
-  const source = await openSource(path, options);
-  if (source.kind === 'xml') return { kind: 'onix', notes: [], records: readOnix(source, options) };
+export async function openBookFeed(
+  path: string,
+  options: Omit<ReadOptions, 'onNote'> & OnixOptions,
+): Promise<BookFeed> {
+  const notes: string[] = [];
+  const source = await openSource(path, { ...options, onNote: (note) => notes.push(note) });
+  if (source.kind === 'xml') return { kind: 'onix', notes, records: readOnix(source, options) };
 
   const table = await openTable(source, columns);
   if (!bookFields.some((field) => table.columns.includes(field))) {
     const known = `The columns that can be imported are: ${bookFields.map(columnName).join(', ')}.`;
-    throw new FeedError(['The file has ISBNs and nothing to change.', ...table.notes, known].join(' '));
+    throw new FeedError(['The file has ISBNs and nothing to change.', ...notes, known].join(' '));
   }
-  return { kind: 'table', notes: table.notes, records: recordsOf(table) };
+  return { kind: 'table', notes, records: recordsOf(table, notes) };
 }

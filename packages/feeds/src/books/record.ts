@@ -47,6 +47,7 @@ export type FeedRecord = BookRecord | PassedOver | { problems: Problem[] };
 export interface BookFeed {
   /** A table describes each book once; ONIX is a run of messages, where a later one amends an earlier. */
   kind: 'table' | 'onix';
+  /** Complete once the records have been read. */
   notes: string[];
   records: AsyncIterable<FeedRecord>;
 }

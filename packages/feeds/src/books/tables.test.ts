@@ -1,3 +1,5 @@
+import { Readable } from 'node:stream';
+
 import { parse } from 'csv-parse/sync';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
@@ -36,6 +38,7 @@ describe('a table as people save it', () => {
     ['spaces after commas', CLEAN.replace(/,(?! )/g, ', ')],
     ['a delimiter after each row', CLEAN.replace(/(\d)\n/g, '$1,\n')],
     ['a repeated header', CLEAN.replace('3\n', '3\nisbn,title,price,stock\n')],
+    ['numbers in scientific format', CLEAN.replace('12.95', '1.295E+01').replace('1299.00', '"1,299E+03"')],
     ['decomposed letters', CLEAN.normalize('NFD')],
     [
       'a workbook',
@@ -62,6 +65,17 @@ describe('a table as people save it', () => {
   it('says what it did not read, and never takes another price for ours', async () => {
     const feed = await openBookFeed(saved('isbn;stock;Price (USD);Hind km-ta\n'), { vatPercent: 9 });
     expect(feed.notes).toEqual(['Columns not read: "Price (USD)", "Hind km-ta".']);
+  });
+
+  it('says when rows with no store count as the warehouse’s, and when hidden rows are read', async () => {
+    const row = (store: string, attributes = '') =>
+      `<row ${attributes}>${['2253002690', store, '3'].map(text).join('')}</row>`;
+    const file = saved(
+      workbook({ A: header('isbn', 'store', 'stock') + row('tartu') + row('', 'hidden="1"') }),
+    );
+    const feed = await openBookFeed(file, { vatPercent: 9 });
+    expect(await Readable.from(feed.records).toArray()).toHaveLength(2);
+    expect(feed.notes).toEqual([expect.stringMatching(/hides.*: 1/), expect.stringMatching(/no store.*: 1/)]);
   });
 
   it('reads a legacy code page only when told which', async () => {

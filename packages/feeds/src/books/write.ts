@@ -1,15 +1,12 @@
 import { toDecimal } from '@bookstore/domain/money';
 
-import { toCsv, type Cell } from '../table/write';
+import { csvHeading, decimalText, toCsv, type Dialect } from '../table/write';
 import { writeList } from '../values/text';
 import { bookFields, columnName } from './columns';
 import type { BookFields } from './record';
 
 export type FieldValue = Required<BookFields>[keyof BookFields];
 export type WrittenBook = { isbn: string } & { [Field in keyof BookFields]?: BookFields[Field] | null };
-
-/** `excel` is what Excel opens rightly on an Estonian or Russian computer. */
-export type Dialect = 'standard' | 'excel';
 
 /** A field as the import format writes it. */
 export function fieldText(field: keyof BookFields, value: FieldValue | undefined): string {
@@ -25,14 +22,6 @@ export interface StoreStock {
   stock: number;
 }
 
-function tableText(rows: Cell[][], dialect: Dialect): string {
-  return toCsv(rows, dialect === 'excel' ? ';' : ',');
-}
-
-function headerText(names: string[], dialect: Dialect): string {
-  return (dialect === 'excel' ? '\ufeff' : '') + tableText([names], dialect);
-}
-
 /** A hyphen keeps Excel from rounding the ISBN. */
 function isbnText(isbn: string, dialect: Dialect): string {
   return dialect === 'excel' ? `${isbn.slice(0, 3)}-${isbn.slice(3)}` : isbn;
@@ -40,13 +29,13 @@ function isbnText(isbn: string, dialect: Dialect): string {
 
 function excelText(field: keyof BookFields, value: FieldValue | undefined): string {
   const text = fieldText(field, value);
-  if (typeof value === 'number') return text.replace('.', ',');
+  if (typeof value === 'number') return decimalText(text, 'excel');
   // With a hyphen, 6-9 would become a date.
   return field === 'ageBand' ? text.replace('-', '…') : text;
 }
 
 export function csvHeader(dialect: Dialect): string {
-  return headerText(['isbn', ...bookFields.map(columnName)], dialect);
+  return csvHeading(['isbn', ...bookFields.map(columnName)], dialect);
 }
 
 export function csvRows(books: WrittenBook[], dialect: Dialect): string {
@@ -56,14 +45,14 @@ export function csvRows(books: WrittenBook[], dialect: Dialect): string {
     // Most cells are empty, and null spares them the checks that text gets.
     ...bookFields.map((field) => write(field, book[field]) || null),
   ]);
-  return tableText(rows, dialect);
+  return toCsv(rows, dialect);
 }
 
 export function stockHeader(dialect: Dialect): string {
-  return headerText(['isbn', 'store', 'stock'], dialect);
+  return csvHeading(['isbn', 'store', 'stock'], dialect);
 }
 
 export function stockRows(counts: StoreStock[], dialect: Dialect): string {
   const rows = counts.map(({ isbn, store, stock }) => [isbnText(isbn, dialect), store, stock]);
-  return tableText(rows, dialect);
+  return toCsv(rows, dialect);
 }

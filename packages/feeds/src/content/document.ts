@@ -2,15 +2,15 @@ import { basename } from 'node:path';
 import { text as collect } from 'node:stream/consumers';
 
 import { type Locale, locales } from '@bookstore/domain/locales';
-import { parse } from 'yaml';
+import { isScalar, parseDocument } from 'yaml';
 import { z } from 'zod';
 
 import { FeedError, quoted, ValueError } from '../problems';
-import { openSource, readText } from '../source';
+import { openSource, readText, type ReadOptions } from '../source';
 import { readIsbn } from '../values/isbn';
 import { readInteger } from '../values/numbers';
 import { readLine, readUrl, tidy } from '../values/text';
-import { readMoment } from './values';
+import { readMoment } from '../values/time';
 
 const MAX_DOCUMENT_BYTES = 500_000;
 const FRONT_MATTER = /^---[ \t]*\n([\s\S]*?)\n---[ \t]*(?:\n([\s\S]*))?$/;
@@ -33,7 +33,7 @@ const common = z.strictObject({
   image: field(readUrl).optional(),
   books: z
     .preprocess(
-      (books) => (typeof books === 'string' ? books.split(/\s*,\s*/) : books),
+      (books) => (typeof books === 'string' ? books.split(/\s*[,;]\s*/) : books),
       z.array(field(readIsbn)),
     )
     .optional(),
@@ -55,15 +55,23 @@ interface Document {
 export type ArticleDocument = Document & z.output<typeof articleFields>;
 export type ListDocument = Document & z.output<typeof listFields>;
 
+const QUOTE_THE_TITLE = 'Put quotation marks around a title with a colon, a # or a bracket.';
+
 function readFrontMatter(yaml: string): unknown {
+  // The failsafe schema keeps an ISBN or a title such as 1984 as text. Pasted text brings no-break spaces.
+  const heading = parseDocument(`\n${yaml.replaceAll('\u00a0', ' ')}`, { schema: 'failsafe' });
+  const [error] = heading.errors;
+  if (error)
+    throw new FeedError(`The heading cannot be read: ${error.message.split(':\n')[0]}. ${QUOTE_THE_TITLE}`);
+
+  const title = heading.get('title', true) ?? heading.get('Title', true);
+  if (isScalar(title) && title.type === 'PLAIN' && title.comment) {
+    throw new FeedError(`The title would end at its #. ${QUOTE_THE_TITLE}`);
+  }
   try {
-    // The failsafe schema keeps an ISBN or a title such as 1984 as text.
-    return parse(`\n${yaml}`, { schema: 'failsafe' });
-  } catch (error) {
-    const [cause] = (error as Error).message.split(':\n');
-    throw new FeedError(
-      `The heading cannot be read: ${cause}. Put quotation marks around a title with a colon.`,
-    );
+    return heading.toJS();
+  } catch (cause) {
+    throw new FeedError(`A value in the heading starts with *. Put quotation marks around it.`, { cause });
   }
 }
 
@@ -77,9 +85,11 @@ function givenFields(heading: unknown): unknown {
 async function readDocument<Fields extends { language?: Locale }>(
   path: string,
   fields: z.ZodType<Fields>,
-  encoding?: string,
+  options?: ReadOptions,
 ): Promise<Document & Fields> {
-  const source = await openSource(path, { encoding });
+  const source = await openSource(path, options);
+  if (source.kind === 'xlsx')
+    throw new FeedError('This is a workbook or a Word file. Save the text as Markdown.');
   if (source.size > MAX_DOCUMENT_BYTES)
     throw new FeedError('The file is over 500 kB. Link pictures by address.');
 
@@ -104,10 +114,10 @@ async function readDocument<Fields extends { language?: Locale }>(
   return { ...result.data, slug, language: result.data.language ?? named ?? 'et', body: body.trim() };
 }
 
-export function readArticle(path: string, encoding?: string): Promise<ArticleDocument> {
-  return readDocument(path, articleFields, encoding);
+export function readArticle(path: string, options?: ReadOptions): Promise<ArticleDocument> {
+  return readDocument(path, articleFields, options);
 }
 
-export function readBookList(path: string, encoding?: string): Promise<ListDocument> {
-  return readDocument(path, listFields, encoding);
+export function readBookList(path: string, options?: ReadOptions): Promise<ListDocument> {
+  return readDocument(path, listFields, options);
 }

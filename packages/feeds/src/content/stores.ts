@@ -1,8 +1,9 @@
 import { FeedError, quoted } from '../problems';
+import type { ReadOptions } from '../source';
 import { readTable } from '../table/read';
 import { readDecimal } from '../values/numbers';
 import { readLine } from '../values/text';
-import { type Hours, readHours } from './values';
+import { type Hours, readHours } from '../values/time';
 
 const required = <Value>(read: (text: string) => Value, ...headers: [string, ...string[]]) =>
   ({ read, headers, required: true }) as const;
@@ -39,8 +40,8 @@ export interface StoreRecord {
 
 const isInEstonia = (lat: number, lng: number) => lat > 57 && lat < 60 && lng > 21 && lng < 29;
 
-export async function readStores(path: string, encoding?: string): Promise<StoreRecord[]> {
-  const rows = await readTable(path, columns, { encoding });
+export async function readStores(path: string, options?: ReadOptions): Promise<StoreRecord[]> {
+  const rows = await readTable(path, columns, options);
   const codes = new Set<string>();
   return rows.map(({ line, mon, tue, wed, thu, fri, sat, sun, ...store }) => {
     if (isInEstonia(store.lng, store.lat))

@@ -1,10 +1,11 @@
 import { decodeXML } from 'entities';
 import { Parser } from 'htmlparser2';
 
+import { decodeWhole } from '../source';
 import { EpubError } from './epub-error';
 
 const MAX_DEPTH = 1000;
-const DECLARED_ENCODING = /^(<\?xml[^>]*?encoding\s*=\s*["'])([\w-]+)/;
+const DECLARED_ENCODING = /^(<\?xml[^>]*?encoding\s*=\s*["'])[\w-]+/;
 
 export interface Span {
   start: number;
@@ -38,19 +39,9 @@ export interface Edit extends Span {
   replacement?: string;
 }
 
-function decode(bytes: Buffer): string {
-  const byteOrder = { fffe: 'utf-16le', feff: 'utf-16be' }[bytes.toString('hex', 0, 2)];
-  const encoding = byteOrder ?? DECLARED_ENCODING.exec(bytes.toString('latin1', 0, 200))?.[2] ?? 'utf-8';
-  try {
-    return new TextDecoder(encoding).decode(bytes).replace(DECLARED_ENCODING, '$1UTF-8');
-  } catch (cause) {
-    throw new EpubError('damaged', `The book uses an unknown text encoding, ${encoding}.`, { cause });
-  }
-}
-
 /** Forgives broken markup, as reading systems do. */
 export function parseMarkup(bytes: Buffer): Markup {
-  const source = decode(bytes);
+  const source = decodeWhole(bytes).replace(DECLARED_ENCODING, '$1UTF-8');
   const root: Element = { tag: '', name: '', attributes: {}, children: [], start: 0, end: source.length };
   const open = [root];
   const span = (): Span => ({ start: parser.startIndex, end: parser.endIndex + 1 });

@@ -17,8 +17,6 @@ export type Row<Spec extends Columns> = { line: number; values: Values<Spec> } |
 
 export interface Table<Spec extends Columns> {
   columns: (keyof Spec)[];
-  /** What the file holds that is not read. */
-  notes: string[];
   rows: AsyncIterable<Row<Spec>>;
 }
 
@@ -65,7 +63,11 @@ function readRow<Spec extends Columns>({ line, cells }: RawRow, header: Header):
   return problems.length > 0 ? { problems } : { line, values: values as Values<Spec> };
 }
 
-async function* readRows<Spec extends Columns>(header: Header): AsyncGenerator<Row<Spec>> {
+async function* readRows<Spec extends Columns>(
+  header: Header,
+  { onNote }: Source,
+): AsyncGenerator<Row<Spec>> {
+  let hiddenRows = 0;
   let rowsAbove = header.offset + 1;
   let fewestCells: number | undefined;
   for await (const row of header.sheet.rows()) {
@@ -73,12 +75,14 @@ async function* readRows<Spec extends Columns>(header: Header): AsyncGenerator<R
     // Files that were joined together, or paged for printing, repeat their header.
     if (header.found.every(({ index }) => row.cells[index]?.trim() === header.cells[index]?.trim())) continue;
 
+    if (row.isHidden) hiddenRows += 1;
     const isCutShort = row.isUnfinished && row.cells.length < (fewestCells ?? 0);
     fewestCells = Math.min(fewestCells ?? header.cells.length, row.cells.length);
     yield isCutShort
       ? { problems: [{ line: row.line, column: '', reason: CUT_SHORT }] }
       : readRow(row, header);
   }
+  if (hiddenRows > 0) onNote?.(`Rows that the sheet hides or filters out were read too: ${hiddenRows}.`);
 }
 
 /** Streams a CSV, TSV or xlsx table, giving each row's values or its problems. */
@@ -92,11 +96,11 @@ export async function openTable<Spec extends Columns>(source: Source, columns: S
       .filter((sheet) => sheet !== header.sheet && sheet.firstRows.length > 0)
       .map(({ name }) => name),
   };
-  const notes = Object.entries(unread).flatMap(([what, all]) => {
+  for (const [what, all] of Object.entries(unread)) {
     const names = all.flatMap((name) => (name?.trim() ? [quoted(name.trim())] : []));
-    return names.length > 0 ? [`${what} not read: ${names.join(', ')}.`] : [];
-  });
-  return { columns: header.found.map(({ key }) => key), notes, rows: readRows(header) };
+    if (names.length > 0) source.onNote?.(`${what} not read: ${names.join(', ')}.`);
+  }
+  return { columns: header.found.map(({ key }) => key), rows: readRows(header, source) };
 }
 
 const MOST_PROBLEMS_LISTED = 50;

@@ -4,6 +4,7 @@ export interface RawRow {
   cells: string[];
   /** The text stops in this row, with no line break after it. */
   isUnfinished?: boolean;
+  isHidden?: boolean;
 }
 
 /** A grid of text that may hold a table: a workbook's sheet, or a text file split one way. */

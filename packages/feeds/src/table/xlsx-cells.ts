@@ -38,8 +38,11 @@ function dateText(days: number, epoch: number): string {
   return Number.isInteger(days) ? day : `${day} ${time.slice(0, 5)}`;
 }
 
-/** A spreadsheet shows 15 digits. Those past them are noise from binary fractions. */
-const shown = (value: number) => String(Number(value.toPrecision(15)));
+/** A spreadsheet keeps 15 digits. Those past them are noise from binary fractions, or zeros for lost ones. */
+function shown(value: number): string {
+  const kept = Number(value.toPrecision(15));
+  return Math.abs(kept) < 1e15 ? String(kept) : kept.toExponential();
+}
 
 export function cellText(cell: XmlElement, { strings, styles, epoch }: Workbook): string {
   const child = (name: string) => childrenOf(cell).find((element) => element.name === name);

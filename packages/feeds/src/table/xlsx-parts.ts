@@ -1,18 +1,13 @@
-import { promisify } from 'node:util';
-
-import yauzl, { type Entry, type Options, type ZipFile } from 'yauzl';
+import { openPromise, type Entry, type ZipFile } from 'yauzl';
 
 import { FeedError } from '../problems';
 import { readElements, type XmlElement } from '../xml';
 
-const openZip = promisify<string, Options, ZipFile>(yauzl.open);
-
-function findEntry(zip: ZipFile, name: string): Promise<Entry | null> {
-  return new Promise((resolve, reject) => {
-    zip.on('error', reject).on('end', () => resolve(null));
-    zip.on('entry', (entry: Entry) => (entry.fileName === name ? resolve(entry) : zip.readEntry()));
-    zip.readEntry();
-  });
+async function findEntry(zip: ZipFile, name: string): Promise<Entry> {
+  for await (const entry of zip.eachEntry()) if (entry.fileName === name) return entry;
+  throw new FeedError(
+    `This is not an .xlsx workbook: it has no ${name}. Unpack it, or save the sheet as .xlsx.`,
+  );
 }
 
 interface PartOptions {
@@ -21,16 +16,15 @@ interface PartOptions {
 }
 
 async function* partText(path: string, part: string, { maxBytes = Infinity, onProgress }: PartOptions) {
-  const zip = await openZip(path, { lazyEntries: true, autoClose: false });
+  const zip = await openPromise(path, { autoClose: false });
   try {
     const entry = await findEntry(zip, part);
-    if (!entry) throw new FeedError(`This zip has no ${part}. Unpack it, or save the sheet as .xlsx.`);
     if (entry.uncompressedSize > maxBytes) {
       throw new FeedError(`The workbook holds over ${maxBytes / 1e6} MB of text. Save it as CSV UTF-8.`);
     }
     const decoder = new TextDecoder();
     let bytesRead = 0;
-    const stream = await promisify(zip.openReadStream.bind(zip))(entry);
+    const stream = await zip.openReadStreamPromise(entry);
     for await (const bytes of stream as AsyncIterable<Buffer>) {
       yield decoder.decode(bytes, { stream: true });
       onProgress?.((bytesRead += bytes.length) / entry.uncompressedSize);

@@ -1,5 +1,6 @@
-// A workbook is read straight from its zip and XML, with yauzl and saxes. SheetJS and read-excel-file give a
-// whole sheet at once, and exceljs's streaming reader fails on some orders of the zip's entries (exceljs#3064).
+// A workbook is read straight from its zip and XML, with yauzl and saxes, as no library both streams and reads
+// all that spreadsheets save. SheetJS and read-excel-file hold a whole sheet, exceljs's streaming reader fails
+// on LibreOffice's order of the zip's entries, and xlstream on a formula with no value.
 import { posix } from 'node:path';
 
 import type { Source } from '../source';
@@ -10,6 +11,8 @@ import { readPart } from './xlsx-parts';
 
 /** Cells refer to shared strings in any order, so these alone are held in memory. */
 const MAX_STRINGS_BYTES = 150_000_000;
+
+const isTrue = (attribute?: string): boolean => attribute === '1' || attribute === 'true';
 
 async function collect<Item, Value>(
   items: AsyncIterable<Item>,
@@ -44,7 +47,7 @@ async function* readRows(rows: AsyncIterable<XmlElement>, workbook: Workbook): A
     for (const cell of childrenOf(row)) {
       cells[columnIndex(cell.attributes.r) ?? cells.length] = cellText(cell, workbook);
     }
-    yield { line, cells: Array.from(cells, (cell = '') => cell) };
+    yield { line, cells: Array.from(cells, (cell = '') => cell), isHidden: isTrue(row.attributes.hidden) };
   }
 }
 
@@ -67,7 +70,7 @@ export async function xlsxSheets({ path, onProgress }: Source): Promise<Sheet[]>
       ? await collect(readPart(path, strings.name, 'si', { maxBytes: MAX_STRINGS_BYTES }), richText)
       : [],
     styles: styles ? await readStyles(path, styles.name) : [],
-    epoch: /^(1|true)$/.test(properties?.date1904 ?? '') ? Date.UTC(1904, 0, 1) : Date.UTC(1899, 11, 30),
+    epoch: isTrue(properties?.date1904) ? Date.UTC(1904, 0, 1) : Date.UTC(1899, 11, 30),
   };
 
   const visible: Sheet[] = [];

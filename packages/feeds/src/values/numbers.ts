@@ -8,6 +8,7 @@ const DATE = /^\d{4}-\d\d-\d\d|^\d\d?([./])\d\d?\1\d{2,4}$|^\d\d?[.-]\s?\p{L}{3,
 /** Digits grouped in threes, then perhaps a fraction after another mark than the groups'. */
 const GROUPED = /^(-?[1-9]\d{0,2}([ .,'’])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d+))?$/;
 const UNGROUPED = /^(-?)(\d*)(?:[.,](\d+))?$/;
+const EXPONENT = /^-?\d(?:[.,]\d+)?e[+-]\d\d?$/i;
 /** One point or comma and three digits: thousands in one country, decimals in the next. */
 const TWO_WAYS = /^-?[1-9]\d{0,2}[.,]\d{3}$/;
 
@@ -23,6 +24,7 @@ function parseNumber(text: string, what: string): number {
   const [, sign, whole = '', fraction = ''] = UNGROUPED.exec(text) ?? [];
   if (whole || fraction) return Number(`${sign}${whole || 0}.${fraction || 0}`);
 
+  if (EXPONENT.test(text)) return Number(text.replace(',', '.'));
   const grouped = GROUPED.exec(text);
   if (grouped) return Number(`${grouped[1]?.replace(/[^\d-]/g, '')}.${grouped[3] ?? 0}`);
   if (DATE.test(text)) {

@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 
 import { locales } from '@bookstore/domain/locales';
 
@@ -10,17 +10,17 @@ import { estonianStory } from './stories/estonian';
 import { russianStory } from './stories/russian';
 
 /** Gives the object's name, size and hash. */
-async function store({ objects }: Demo, name: string, bytes: Uint8Array): Promise<[string, number, string]> {
-  await objects.put({ bucket: buckets.private, name, contentType: 'application/epub+zip' }, bytes);
-  return [name, bytes.length, createHash('md5').update(bytes).digest('hex')];
+function store({ objects }: Demo, name: string, bytes: Uint8Array): [string, number, string] {
+  objects.put({ bucket: buckets.private, name, contentType: 'application/epub+zip' }, bytes);
+  return [name, bytes.length, hash('md5', bytes)];
 }
 
 /** All e-books of one language share a file, and the demo account owns one in each language. */
 export async function seedEbooks(demo: Demo): Promise<void> {
   for (const story of [estonianStory, englishStory, russianStory]) {
     const { opening, share } = openingOf(story);
-    const book = await store(demo, `ebooks/demo-${story.language}.epub`, bindEpub(story));
-    const sample = await store(demo, `samples/demo-${story.language}.epub`, bindEpub(opening));
+    const book = store(demo, `ebooks/demo-${story.language}.epub`, bindEpub(story));
+    const sample = store(demo, `samples/demo-${story.language}.epub`, bindEpub(opening));
     await demo.db.query(
       `insert into shop.ebook_files
          (book_id, object_name, size_bytes, md5, sample_object_name, sample_size_bytes, sample_md5, sample_share)

@@ -1,5 +1,7 @@
-import { STAND_INS_PATH } from '../stand-ins/start';
+import type pg from 'pg';
+
 import { MERCHANT_ACCOUNT } from '../stand-ins/adyen/webhooks';
+import { STAND_INS_PATH } from '../stand-ins/start';
 import { daysFromNow, type Demo, type DemoBook } from './demo';
 
 interface PastOrder {
@@ -114,4 +116,27 @@ export async function seedOrders(demo: Demo): Promise<void> {
     body: JSON.stringify(payments),
   });
   if (!response.ok) throw new Error(`The Adyen stand-in answered ${response.status} to the demo's payments.`);
+}
+
+/** Moves the history forward by the whole days since its last step, or the bestsellers would run out in a month. */
+export async function renewOrders(db: pg.Client): Promise<void> {
+  await db.query(`
+    with untouched as (
+      select id from shop.orders
+      where psp_reference like 'DEMO%' and not exists (
+        select from shop.order_events where order_id = orders.id and (is_announced or refund_id is not null)
+      )
+    ),
+    aged as (
+      select id, gap from untouched, (
+        select date_trunc('day', now() - max(at)) from shop.order_events where order_id in (select id from untouched)
+      ) since (gap)
+      where gap >= '2 days'
+    ),
+    events as (update shop.order_events set at = at + gap from aged where order_id = aged.id),
+    payments as (update shop.payments set received_at = received_at + gap from aged where order_id = aged.id)
+    update shop.orders
+    set created_at = created_at + gap, expires_at = expires_at + gap, paid_at = paid_at + gap,
+      shipped_at = shipped_at + gap, delivered_at = delivered_at + gap
+    from aged where orders.id = aged.id`);
 }

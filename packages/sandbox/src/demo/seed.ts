@@ -1,6 +1,7 @@
-import pg from 'pg';
+import type pg from 'pg';
 import { MersenneTwister19937, Random } from 'random-js';
 
+import { withClient } from '../database/client';
 import { seedInventedBooks, seedKnownBooks, seedTiers } from './catalogue';
 import { seedReaders, signUpDemoAccount } from './customers';
 import type { Demo, DemoSize } from './demo';
@@ -26,10 +27,10 @@ export interface SeedOptions {
 
 async function fillShop(db: pg.Client, { size, settings, objects, onProgress }: SeedOptions): Promise<void> {
   await seedStores(db);
+  await seedTiers(db);
   if (size === 'empty') return;
 
   const random = new Random(MersenneTwister19937.seed(SEED));
-  await seedTiers(db);
   const press = new Press(random);
   const knownBooks = await seedKnownBooks(db, press);
   await seedInventedBooks(db, press, COUNTS[size].works, (fraction) =>
@@ -59,12 +60,6 @@ async function fillShop(db: pg.Client, { size, settings, objects, onProgress }: 
 }
 
 /** Fills a newly migrated database with the demo shop. It is the same every time, with dates around today. */
-export async function seedShop(options: SeedOptions): Promise<void> {
-  const db = new pg.Client(options.databaseUrl);
-  await db.connect();
-  try {
-    await fillShop(db, options);
-  } finally {
-    await db.end();
-  }
+export function seedShop(options: SeedOptions): Promise<void> {
+  return withClient(options.databaseUrl, (db) => fillShop(db, options));
 }

@@ -46,15 +46,25 @@ export async function seedStores(db: pg.Client): Promise<void> {
      where day < 7 or closes > '18:00'`,
     [STORES.map((store) => store[0]), STORES.map((store) => store[6])],
   );
+  await renewHolidays(db);
+}
 
-  await db.query(`
-    insert into shop.store_holidays (store_id, date, opens, closes)
-    select id, make_date(extract(year from now())::integer + ahead, month, day), opens::time, closes::time
-    from shop.stores, generate_series(0, 1) as ahead, (values
-      (1, 1, null, null), (2, 24, '10:00', '15:00'), (6, 23, '10:00', '15:00'), (6, 24, null, null),
-      (12, 24, '10:00', '14:00'), (12, 25, null, null), (12, 31, '10:00', '16:00')
-    ) as holidays (month, day, opens, closes)
-  `);
+/** Gives the demo's stores the holidays of a year that has none yet. */
+async function addHolidays(db: pg.Client, yearsAhead: number): Promise<void> {
+  await db.query(
+    `insert into shop.store_holidays (store_id, date, opens, closes)
+     select id, make_date(year, month, day), opens::time, closes::time
+     from shop.stores, cast(extract(year from now()) + $1 as integer) as year, (values
+       (1, 1, null, null), (2, 24, '10:00', '15:00'), (6, 23, '10:00', '15:00'), (6, 24, null, null),
+       (12, 24, '10:00', '14:00'), (12, 25, null, null), (12, 31, '10:00', '16:00')
+     ) as holidays (month, day, opens, closes)
+     where code = any ($2) and not exists (select from shop.store_holidays where extract(year from date) = year)`,
+    [yearsAhead, STORES.map(([code]) => code)],
+  );
+}
+
+export async function renewHolidays(db: pg.Client): Promise<void> {
+  for (const yearsAhead of [0, 1]) await addHolidays(db, yearsAhead);
 }
 
 /** Puts the more popular printed books on some of the stores' shelves. */

@@ -1,5 +1,7 @@
 import { once } from 'node:events';
-import { connect, createServer, type AddressInfo, type Server } from 'node:net';
+import { connect, type AddressInfo, type Server } from 'node:net';
+
+import getPort from 'get-port';
 
 export const LOOPBACK = '127.0.0.1';
 
@@ -15,12 +17,7 @@ export async function listen(server: Server, port = 0, host = LOOPBACK): Promise
 }
 
 /** For programs that cannot pick a port themselves. */
-export async function freePort(): Promise<number> {
-  const server = createServer();
-  const port = await listen(server);
-  await once(server.close(), 'close');
-  return port;
-}
+export const freePort = (): Promise<number> => getPort({ host: LOOPBACK });
 
 export async function isListening(port: number): Promise<boolean> {
   const socket = connect(port, LOOPBACK);

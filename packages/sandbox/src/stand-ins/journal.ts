@@ -1,4 +1,6 @@
-import { appendFileSync, existsSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
+import { appendFileSync, existsSync, readFileSync } from 'node:fs';
+
+import { replaceFile } from '../json-file';
 
 /** A map that outlives a restart. Each change appends one line, so a save costs the same however large it grows. */
 export class Journal<Value> {
@@ -8,8 +10,7 @@ export class Journal<Value> {
     // What follows the last line break is empty, or a line that a crash cut short.
     const lines = existsSync(path) ? readFileSync(path, 'utf8').split('\n').slice(0, -1) : [];
     for (const line of lines) this.#apply(...(JSON.parse(line) as [string, Value | null]));
-    writeFileSync(`${path}.new`, [...this.#entries].map((entry) => `${JSON.stringify(entry)}\n`).join(''));
-    renameSync(`${path}.new`, path);
+    replaceFile(path, [...this.#entries].map((entry) => `${JSON.stringify(entry)}\n`).join(''));
   }
 
   get(key: string): Value | undefined {

@@ -1,5 +1,5 @@
 import { valueOf, type Database } from '@bookstore/api/database/database';
-import { readMoment } from '@bookstore/feeds/content/values';
+import { readMoment } from '@bookstore/feeds/values/time';
 import { ValueError } from '@bookstore/feeds/problems';
 import { z } from 'zod';
 

@@ -5,10 +5,10 @@ import {
   csvRows,
   stockHeader,
   stockRows,
-  type Dialect,
   type StoreStock,
   type WrittenBook,
 } from '@bookstore/feeds/books/write';
+import type { Dialect } from '@bookstore/feeds/table/write';
 import { sql, type Expression } from 'kysely';
 
 const BATCH_ROWS = 2000;

@@ -96,7 +96,7 @@ export async function setBook(
       .where('isbn', '=', isbn)
       .executeTakeFirst();
     if (!book)
-      throw new FeedError(`No book has the ISBN ${isbn}. New books come in with \`bookstore import\`.`);
+      throw new FeedError(`No book has the ISBN ${isbn}. New books come in with "bookstore import".`);
     if (book.format === 'ebook' && fields.stockQty !== undefined) {
       throw new FeedError(`${isbn} is an e-book, which has no stock.`);
     }

@@ -103,19 +103,20 @@ export async function summarise(db: Database): Promise<Summary> {
 
 /** After the write: says so when customers are not shown an old price that was just given. */
 export async function oldPriceNotes(db: Database): Promise<string[]> {
-  const { rows } = await sql<{ books: number; example: string }>`
-    select count(*)::integer as books, min(isbn) as example from planned
+  const { rows } = await sql<{ isReduction: boolean; books: number; example: string }>`
+    select given.old_price_cents > given.price_cents as is_reduction, count(*)::integer as books, min(isbn) as example
+    from planned
     cross join lateral (select price_cents, old_price_cents from shop.books where id = book_id limit 1) given
     cross join lateral (
       select old_price_cents from shop.listed_books where id = book_id and format = 'print' limit 1
     ) shown
-    where before ?| array['price_cents', 'old_price_cents'] and given.old_price_cents > given.price_cents
-      and coalesce(shown.old_price_cents, 0) < given.old_price_cents
-    having count(*) > 0
+    where before ?| array['price_cents', 'old_price_cents'] and coalesce(shown.old_price_cents, 0) < given.old_price_cents
+    group by 1 order by 1
   `.execute(db);
-  return rows.map(
-    ({ books, example }) =>
-      `Customers see a lower old price, or none, for ${books === 1 ? example : `${books} books such as ${example}`}: ` +
-      'only the lowest price of the 30 days before a reduction may be struck out.',
-  );
+  return rows.map(({ isReduction, books, example }) => {
+    const which = books === 1 ? example : `${books} books such as ${example}`;
+    return isReduction
+      ? `Customers see a lower old price, or none, for ${which}: only the lowest price of the 30 days before a reduction may be struck out.`
+      : `Customers see no old price for ${which}: it is not above the price.`;
+  });
 }

@@ -1,4 +1,4 @@
-import type { Database } from '@bookstore/api/database/database';
+import { type Database, valueOf } from '@bookstore/api/database/database';
 import type { Genre } from '@bookstore/domain/genres';
 import type { StaffText } from '@bookstore/domain/locales';
 import { sql } from 'kysely';
@@ -29,20 +29,19 @@ export interface OfferedBook {
   discountPercent: number | null;
 }
 
+/** Folding each publisher's name once is far quicker than folding each book's. */
+const spellingsOf = (publisher: string) => sql`array(
+  select publisher from (select distinct publisher from shop.books offset 0) known
+  where shop.fold(publisher) = shop.fold(${publisher})
+)`;
+
 async function chooseBooks(db: Database, { isbns, publisher, genre }: OfferPlan): Promise<string[]> {
   const inFile = isbns && (await bookIdsOf(db, isbns));
   const { rows } = await sql<{ id: string }>`
     select id from shop.books
     ${inFile ? sql`join unnest(${inFile}::uuid[]) with ordinality as listed (id, place) using (id)` : sql``}
     where not hidden
-      ${
-        publisher === undefined
-          ? sql``
-          : sql`and publisher = any (array(
-        select publisher from (select distinct publisher from shop.books offset 0) known
-        where shop.fold(publisher) = shop.fold(${publisher})
-      ))`
-      }
+      ${publisher === undefined ? sql`` : sql`and publisher = any (${spellingsOf(publisher)})`}
       ${genre ? sql`and ${genre} = any (genres)` : sql``}
     order by ${inFile ? sql`place` : sql`popularity desc, format, id`}
   `.execute(db);
@@ -54,9 +53,7 @@ async function writeOffer(db: Database, plan: OfferPlan): Promise<OfferedBook[]>
   const { slug, title, percentOff, appOnly } = plan;
   const startsAt = plan.from ? atShopTime(plan.from) : sql<Date>`now()`;
   const endsAt = atShopTime(plan.until);
-  const { runs } = await db
-    .selectNoFrom(sql<boolean>`${endsAt} > greatest(${startsAt}, now())`.as('runs'))
-    .executeTakeFirstOrThrow();
+  const runs = await valueOf(db, sql<boolean>`${endsAt} > greatest(${startsAt}, now())`);
   if (!runs) throw new Error('An offer must end after it starts, and in the future.');
 
   const offer = await db

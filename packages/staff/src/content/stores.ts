@@ -1,7 +1,9 @@
-import type { Database } from '@bookstore/api/database/database';
+import { type Database, valueOf } from '@bookstore/api/database/database';
 import type { StoreRecord } from '@bookstore/feeds/content/stores';
-import type { Hours } from '@bookstore/feeds/content/values';
+import type { Hours } from '@bookstore/feeds/values/time';
 import { sql } from 'kysely';
+
+import { atShopTime } from './shop-time';
 
 /** Adds or rewrites these stores, matched by code in any letter case, and leaves the others alone. */
 export async function loadStores(db: Database, stores: StoreRecord[]): Promise<void> {
@@ -41,13 +43,15 @@ export function listStores(db: Database): Promise<StoreSummary[]> {
     .execute();
 }
 
-/** The open stores with these codes, or all of them for no codes. */
+/** The open stores with these codes in any letter case, or all of them for no codes. */
 async function storeIdsOf(db: Database, codes: string[]): Promise<string[]> {
   const stores = await listStores(db);
-  const unknown = codes.find((code) => !stores.some((store) => store.code === code));
-  if (unknown !== undefined)
-    throw new Error(`No store has the code "${unknown}". See "bookstore stores list".`);
-  return stores.filter((store) => codes.length === 0 || codes.includes(store.code)).map((store) => store.id);
+  const idOf = (code: string): string => {
+    const store = stores.find((open) => open.code.toLowerCase() === code.toLowerCase());
+    if (!store) throw new Error(`No store has the code "${code}". See "bookstore stores list".`);
+    return store.id;
+  };
+  return codes.length === 0 ? stores.map(({ id }) => id) : [...new Set(codes.map(idOf))];
 }
 
 /** Sets one date's hours: null closes the stores, and `usual` takes the exception away. Returns how many. */
@@ -57,6 +61,9 @@ export async function setHoliday(
   hours: Hours | null | 'usual',
   codes: string[],
 ): Promise<number> {
+  if (await valueOf(db, sql<boolean>`${atShopTime(`${date} 24:00`)} <= now()`)) {
+    throw new Error(`${date} is in the past.`);
+  }
   const storeIds = await storeIdsOf(db, codes);
   if (storeIds.length === 0) return 0;
 

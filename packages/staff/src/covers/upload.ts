@@ -1,4 +1,5 @@
-import { stat } from 'node:fs/promises';
+import { hash } from 'node:crypto';
+import { readFile, stat } from 'node:fs/promises';
 
 import type { Database } from '@bookstore/api/database/database';
 import { coverWidths, thumbnailUrl } from '@bookstore/domain/covers';
@@ -6,13 +7,7 @@ import { FeedError } from '@bookstore/feeds/problems';
 import type { Storage } from '@bookstore/vendors/storage/index';
 import sharp from 'sharp';
 
-import {
-  contentHash,
-  uploadFolder,
-  type BookFile,
-  type FolderReport,
-  type FolderUpload,
-} from '../uploads/folder';
+import { uploadFolder, type BookFile, type FolderReport, type FolderUpload } from '../uploads/folder';
 
 const EXTENSIONS = ['.jpg', '.jpeg', '.png', '.webp', '.avif', '.tif', '.tiff'];
 const MAX_BYTES = 50_000_000;
@@ -20,9 +15,9 @@ const MAX_PIXELS = 100_000_000;
 /** A changed picture gets a new name, so a copy never goes stale. */
 const CACHE_FOR_EVER = 'public, max-age=31536000, immutable';
 
-async function resize(path: string, width: number): Promise<Blob> {
+async function resize(picture: Buffer, width: number): Promise<Blob> {
   try {
-    const bytes = await sharp(path, { limitInputPixels: MAX_PIXELS, autoOrient: true })
+    const bytes = await sharp(picture, { limitInputPixels: MAX_PIXELS, autoOrient: true })
       .resize({ width, height: width * 2, fit: 'inside', withoutEnlargement: true })
       .flatten({ background: 'white' })
       .webp({ quality: 82 })
@@ -35,7 +30,8 @@ async function resize(path: string, width: number): Promise<Blob> {
 
 async function uploadCover(db: Database, storage: Storage, { path, isbn, bookId }: BookFile) {
   if ((await stat(path)).size > MAX_BYTES) throw new FeedError(`It is over ${MAX_BYTES / 1e6} MB.`);
-  const name = `covers/${isbn}/${await contentHash(path)}/full.webp`;
+  const picture = await readFile(path);
+  const name = `covers/${isbn}/${hash('sha256', picture).slice(0, 16)}/full.webp`;
   const coverUrl = storage.public.url(name);
   const book = await db
     .selectFrom('books')
@@ -45,8 +41,8 @@ async function uploadCover(db: Database, storage: Storage, { path, isbn, bookId 
   if (book.coverUrl === coverUrl) return 'unchanged';
 
   const [full, thumbnail] = await Promise.all([
-    resize(path, coverWidths.full),
-    resize(path, coverWidths.thumbnail),
+    resize(picture, coverWidths.full),
+    resize(picture, coverWidths.thumbnail),
   ]);
   await Promise.all([
     storage.public.upload(name, full, CACHE_FOR_EVER),

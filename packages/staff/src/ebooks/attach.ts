@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import { readFile, stat } from 'node:fs/promises';
 
 import type { Database } from '@bookstore/api/database/database';
@@ -18,10 +18,6 @@ export interface Attached {
   sampleShare: number | null;
 }
 
-function md5Of(bytes: Buffer): string {
-  return createHash('md5').update(bytes).digest('hex');
-}
-
 async function readEpub(path: string): Promise<Buffer<ArrayBuffer>> {
   const stats = await stat(path).catch(() => null);
   if (!stats?.isFile()) throw new FeedError(`There is no file at ${path}.`);
@@ -31,7 +27,7 @@ async function readEpub(path: string): Promise<Buffer<ArrayBuffer>> {
 
 /** Each version gets a name of its own, so a download under way never meets a half-replaced file. */
 async function store({ vendors }: Shop, folder: string, bytes: Buffer<ArrayBuffer>) {
-  const md5 = md5Of(bytes);
+  const md5 = hash('md5', bytes);
   const objectName = `${folder}/${md5}.epub`;
   await vendors.storage.private.upload(objectName, new Blob([bytes], { type: 'application/epub+zip' }));
   return { objectName, md5, sizeBytes: bytes.length };
@@ -46,7 +42,8 @@ export async function attachEpub(shop: Shop, isbn: string, path: string): Promis
     .selectAll()
     .where('bookId', '=', bookId)
     .executeTakeFirst();
-  if (current?.md5 === md5Of(bytes)) return { title, outcome: 'unchanged', sampleShare: current.sampleShare };
+  if (current?.md5 === hash('md5', bytes))
+    return { title, outcome: 'unchanged', sampleShare: current.sampleShare };
 
   const sample = await cutSample(await openEpub(bytes));
   const storedSample = sample && (await store(shop, `samples/${isbn}`, sample.bytes));

@@ -46,9 +46,9 @@ export const rules: Record<string, RawBuilder<{ subject: string }>> = {
     ) copies using (order_id, book_id)
     where line.refunded_qty <> coalesce(copies.qty, 0)`,
 
-  'A finished refund was confirmed by Adyen': sql`
+  'A finished refund was confirmed by Adyen, or settled by staff': sql`
     select 'refund ' || id as subject from shop.refunds refund
-    where status = 'succeeded' and amount_cents > 0 and not exists (
+    where status = 'succeeded' and amount_cents > 0 and settled_note is null and not exists (
       select from shop.payment_events event
       where event.psp_reference = refund.psp_reference and event_code in ('REFUND', 'CANCEL_OR_REFUND') and success
     )`,

@@ -2,9 +2,8 @@ import type { Database } from '@bookstore/api/database/database';
 import type { StaffText } from '@bookstore/domain/locales';
 
 /** No new order is taken, while payment pages that are already open still work. */
-export async function pauseCheckout(db: Database, notice: StaffText): Promise<void> {
-  const written = Object.entries(notice).filter(([, text]) => text?.trim());
-  const pauseNotice = written.length > 0 ? JSON.stringify(Object.fromEntries(written)) : null;
+export async function pauseCheckout(db: Database, notice: StaffText | null): Promise<void> {
+  const pauseNotice = notice && JSON.stringify(notice);
   await db.updateTable('checkoutSettings').set({ isPaused: true, pauseNotice }).execute();
 }
 

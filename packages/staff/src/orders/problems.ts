@@ -46,5 +46,7 @@ export async function dismissPaymentProblem(db: Database, pspReference: string):
     .where('problem', 'is not', null)
     .executeTakeFirstOrThrow();
   if (numUpdatedRows === 0n)
-    throw new Error(`No event ${pspReference} is listed. A refund stays until it is paid.`);
+    throw new Error(
+      `No event ${pspReference} is listed. A failed refund needs "orders retry" or "orders settle".`,
+    );
 }

@@ -53,3 +53,11 @@ export async function retryRefunds(db: Database, name: string): Promise<number> 
   if (numUpdatedRows === 0n) throw new Error(`Order ${number} has no failed refund.`);
   return Number(numUpdatedRows);
 }
+
+/** Closes an order's failed refunds, which staff have paid some other way, and gives their number. */
+export async function settleRefunds(db: Database, name: string, note: string): Promise<number> {
+  const { id, number } = await findOrder(db, name);
+  const settled = await valueOf(db, sql<number>`shop.settle_refunds(${id}, ${note})`);
+  if (settled === 0) throw new Error(`Order ${number} has no failed refund.`);
+  return settled;
+}

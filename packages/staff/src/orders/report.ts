@@ -1,7 +1,7 @@
 import type { Database } from '@bookstore/api/database/database';
 import { SHOP_TIME_ZONE } from '@bookstore/domain/locales';
 import { toDecimal } from '@bookstore/domain/money';
-import { toCsv } from '@bookstore/feeds/table/write';
+import { csvHeading, decimalText, toCsv, type Dialect } from '@bookstore/feeds/table/write';
 import { sql } from 'kysely';
 
 /** One part of a document. Amounts include VAT, and a refund's are negative. */
@@ -73,13 +73,15 @@ export async function reportMonth(db: Database, month: string): Promise<MonthRep
   return { month, totals: totalsOf(rows), entries: rows };
 }
 
-export function reportAsCsv({ entries }: MonthReport): string {
-  return toCsv([
-    ['time', 'document', 'number', 'order', 'item', 'vat_percent', 'net', 'vat', 'gross'],
-    ...entries.map(({ time, document, number, order, item, vatPercent, grossCents, vatCents }) => [
-      ...[time, document, number, order, item, vatPercent],
-      ...(vatPercent === null ? [null, null] : [grossCents - vatCents, vatCents].map(toDecimal)),
-      toDecimal(grossCents),
-    ]),
+export function reportAsCsv({ entries }: MonthReport, dialect: Dialect): string {
+  const euros = (cents: number): string => decimalText(toDecimal(cents), dialect);
+  const rows = entries.map(({ time, document, number, order, item, vatPercent, grossCents, vatCents }) => [
+    ...[time, document, number, order, item],
+    ...(vatPercent === null
+      ? [null, null, null]
+      : [decimalText(String(vatPercent), dialect), euros(grossCents - vatCents), euros(vatCents)]),
+    euros(grossCents),
   ]);
+  const names = ['time', 'document', 'number', 'order', 'item', 'vat_percent', 'net', 'vat', 'gross'];
+  return csvHeading(names, dialect) + toCsv(rows, dialect);
 }

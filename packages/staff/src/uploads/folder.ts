@@ -1,8 +1,5 @@
-import { createHash } from 'node:crypto';
-import { createReadStream } from 'node:fs';
 import { readdir } from 'node:fs/promises';
 import { basename, extname, join, relative } from 'node:path';
-import { pipeline } from 'node:stream/promises';
 
 import type { Database } from '@bookstore/api/database/database';
 import { parseIsbn } from '@bookstore/domain/isbn';
@@ -28,13 +25,6 @@ export interface FolderReport {
   uploaded: number;
   unchanged: number;
   refused: { file: string; reason: string }[];
-}
-
-/** Names an object by what is in it: a new version gets a new address, and an old one need not go up again. */
-export async function contentHash(path: string): Promise<string> {
-  const hash = createHash('sha256');
-  await pipeline(createReadStream(path), hash);
-  return hash.digest('hex').slice(0, 16);
 }
 
 /** The ISBN in a name such as `978-9949-00-000-5.jpg` or `Kevade_9789949000005_front.jpg`. */

@@ -1,7 +1,8 @@
-import { createHash, verify } from 'node:crypto';
+import { hash, verify } from 'node:crypto';
 
 import { Hono, type Context } from 'hono';
 import { cors } from 'hono/cors';
+import parseRange from 'range-parser';
 
 import type { ServiceAccountStandIn } from '../google/service-account';
 import { buckets, type ObjectMetadata, type ObjectStore } from './objects';
@@ -29,7 +30,7 @@ function signatureError(url: URL, account: ServiceAccountStandIn): DownloadError
   const pairs = url.search.slice(1).split('&');
   const query = pairs.filter((pair) => !pair.startsWith('X-Goog-Signature=')).sort();
   const request = `GET\n${url.pathname}\n${query.join('&')}\nhost:${url.hostname}\n\nhost\nUNSIGNED-PAYLOAD`;
-  const digest = createHash('sha256').update(request).digest('hex');
+  const digest = hash('sha256', request);
   const signed = Buffer.from(`GOOG4-RSA-SHA256\n${parameter('Date')}\n${scope.join('/')}\n${digest}`);
   const signature = Buffer.from(parameter('Signature'), 'hex');
   if (email !== account.email || !verify('sha256', signed, account.publicKey, signature)) {
@@ -47,12 +48,11 @@ function send(c: Context, store: ObjectStore, object: ObjectMetadata): Response 
   c.header('etag', `"${Buffer.from(object.md5Hash, 'base64').toString('hex')}"`);
   c.header('accept-ranges', 'bytes');
 
-  const [, first, last] = /^bytes=(\d*)-(\d*)$/.exec(c.req.header('range') ?? '') ?? [];
-  if (!first && !last) return c.body(store.read(object), 200, { 'content-length': object.size });
+  const ranges = parseRange(size, c.req.header('range') ?? '');
+  if (ranges === -1) return refuse(c, 'InvalidRange');
+  if (ranges === -2 || !ranges[0]) return c.body(store.read(object), 200, { 'content-length': object.size });
 
-  const start = first ? Number(first) : Math.max(0, size - Number(last));
-  const end = first && last ? Math.min(Number(last), size - 1) : size - 1;
-  if (start > end) return refuse(c, 'InvalidRange');
+  const { start, end } = ranges[0];
   return c.body(store.read(object, { start, end }), 206, {
     'content-length': String(end - start + 1),
     'content-range': `bytes ${start}-${end}/${size}`,

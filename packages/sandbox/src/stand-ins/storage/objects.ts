@@ -1,10 +1,9 @@
-import { createHash, randomUUID } from 'node:crypto';
+import { hash } from 'node:crypto';
 import { createReadStream } from 'node:fs';
-import { rename, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { Readable } from 'node:stream';
 
-import { readJson, writeJson } from '../../json-file';
+import { readJson, replaceFile, writeJson } from '../../json-file';
 
 export const buckets = { public: 'sandbox-public', private: 'sandbox-private' };
 
@@ -24,13 +23,11 @@ export interface ObjectMetadata extends NewObject {
 export class ObjectStore {
   constructor(private readonly folder: string) {}
 
-  async put(object: NewObject, bytes: Uint8Array): Promise<ObjectMetadata> {
+  put(object: NewObject, bytes: Uint8Array): ObjectMetadata {
     const path = this.pathOf(object.bucket, object.name);
-    const md5Hash = createHash('md5').update(bytes).digest('base64');
+    const md5Hash = hash('md5', bytes, 'base64');
     const metadata = { ...object, size: String(bytes.length), md5Hash };
-    const draft = `${path}.${randomUUID()}`;
-    await writeFile(draft, bytes);
-    await rename(draft, path);
+    replaceFile(path, bytes);
     writeJson(`${path}.json`, metadata);
     return metadata;
   }
@@ -44,6 +41,6 @@ export class ObjectStore {
   }
 
   private pathOf(bucket: string, name: string): string {
-    return join(this.folder, createHash('sha256').update(`${bucket}/${name}`).digest('hex'));
+    return join(this.folder, hash('sha256', `${bucket}/${name}`));
   }
 }

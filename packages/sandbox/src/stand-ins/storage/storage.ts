@@ -53,7 +53,7 @@ export async function startStorage(context: StandInContext): Promise<StorageStan
       const upload = splitUpload(Buffer.from(await c.req.arrayBuffer()), c.req.header('content-type'));
       if (c.req.query('uploadType') !== 'multipart' || !upload)
         return refuse(c, 400, 'Invalid upload request');
-      return c.json(await objects.put({ ...upload.metadata, bucket: c.req.param('bucket') }, upload.bytes));
+      return c.json(objects.put({ ...upload.metadata, bucket: c.req.param('bucket') }, upload.bytes));
     })
     .get('/storage/v1/b/:bucket/o/:name', (c) => {
       const object = objects.describe(c.req.param('bucket'), c.req.param('name'));

@@ -1,5 +1,5 @@
 import { readStores } from '@bookstore/feeds/content/stores';
-import { readDate, readHours } from '@bookstore/feeds/content/values';
+import { readDate, readHours } from '@bookstore/feeds/values/time';
 import {
   closeStore,
   listStores,
@@ -9,10 +9,10 @@ import {
 } from '@bookstore/staff/content/stores';
 import type { Command } from '@commander-js/extra-typings';
 
-import { listCommand, staffCommand, withShop } from '../../staff-command';
-import { encodingOption } from '../../terminal/arguments';
-import { print, table } from '../../terminal/output';
-import { readAs } from '../../terminal/read-as';
+import { listCommand, staffCommand } from '../staff-command';
+import { withShop } from '../target-shop';
+import { print, table } from '../terminal/output';
+import { encodingOption, readAs, reading } from '../terminal/reading';
 
 const FILE_EXAMPLE = `
 Example file (CSV or xlsx; stores that it leaves out stay as they are):
@@ -34,24 +34,26 @@ function describe(stores: StoreSummary[]): string {
   });
 }
 
-export function addStoreCommands(stores: Command): void {
-  staffCommand(stores, 'load', 'add or rewrite stores and their weekly hours from a file')
-    .argument('<file>')
+export function addStoreCommands(program: Command): void {
+  const group = program.command('stores').description('keep the stores and their hours');
+
+  staffCommand(group, 'load', 'add or rewrite stores and their weekly hours from a file')
+    .argument('<file>', 'a CSV or xlsx table')
     .addOption(encodingOption())
     .addHelpText('after', FILE_EXAMPLE)
     .action(async (file, options) => {
-      const records = await readStores(file, options.encoding);
+      const records = await readStores(file, reading(options));
       await withShop(options, async ({ db }) => {
         await loadStores(db, records);
         print(options, await listStores(db), describe);
       });
     });
 
-  listCommand(stores, 'list the open stores').action(async (options) => {
+  listCommand(group, 'list the open stores').action(async (options) => {
     print(options, await withShop(options, ({ db }) => listStores(db)), describe);
   });
 
-  staffCommand(stores, 'holiday', 'give one date other hours')
+  staffCommand(group, 'holiday', 'give one date other hours')
     .argument('<date>', 'such as 2027-06-24', readAs(readDate))
     .argument(
       '<hours>',
@@ -65,8 +67,8 @@ export function addStoreCommands(stores: Command): void {
       print(options, { date, stores: count }, () => `Set the hours of ${date}. Stores: ${count}.`);
     });
 
-  staffCommand(stores, 'close', 'hide a store that has closed for good; loading it again reopens it')
-    .argument('<code>')
+  staffCommand(group, 'close', 'hide a store that has closed for good; loading it again reopens it')
+    .argument('<code>', 'as "stores list" shows it')
     .action(async (code, options) => {
       await withShop(options, ({ db }) => closeStore(db, code));
       print(options, { closed: code }, () => `Closed "${code}".`);

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 
 import { ValueError } from '../problems';
-import { readHours, readMoment } from './values';
+import { readHours, readMoment } from './time';
 
 test.each([
   ['2027-01-31', '2027-01-31 00:00'],

@@ -2,15 +2,16 @@ import { genres } from '@bookstore/domain/genres';
 import { inLocale } from '@bookstore/domain/locales';
 import { toDecimal } from '@bookstore/domain/money';
 import { isbnColumn } from '@bookstore/feeds/books/columns';
-import { readMoment } from '@bookstore/feeds/content/values';
+import { readMoment } from '@bookstore/feeds/values/time';
 import { readTable } from '@bookstore/feeds/table/read';
 import { createOffer, endOffer, listOffers, type OfferedBook } from '@bookstore/staff/content/offers';
 import { type Command, Option } from '@commander-js/extra-typings';
 
-import { listCommand, staffCommand, withShop } from '../../staff-command';
-import { dryRunOption, encodingOption, wholeNumber } from '../../terminal/arguments';
-import { print, table } from '../../terminal/output';
-import { readAs } from '../../terminal/read-as';
+import { listCommand, staffCommand } from '../staff-command';
+import { withShop } from '../target-shop';
+import { dryRunOption, givenText, wholeNumber } from '../terminal/arguments';
+import { print, table } from '../terminal/output';
+import { encodingOption, readAs, reading } from '../terminal/reading';
 
 const BOOKS_SHOWN = 15;
 
@@ -48,9 +49,11 @@ function describeBooks(books: OfferedBook[]): string {
   return `${spread}\n${heading}${details}`;
 }
 
-export function addOfferCommands(offers: Command): void {
-  staffCommand(offers, 'create', 'make an offer on a file of ISBNs, a publisher or a genre')
-    .argument('<name>')
+export function addOfferCommands(program: Command): void {
+  const group = program.command('offers').description('build, preview and end offers');
+
+  staffCommand(group, 'create', 'make an offer on a file of ISBNs, a publisher or a genre')
+    .argument('<name>', 'for staff to know it by')
     .requiredOption('--percent <number>', 'off the plain price, 1 to 90', wholeNumber(1, 90))
     .option('--from <time>', 'when it starts (default: now)', readAs(readMoment))
     .requiredOption(
@@ -69,13 +72,13 @@ export function addOfferCommands(offers: Command): void {
     .addOption(dryRunOption())
     .addHelpText('after', EXAMPLES)
     .action(async (slug, options) => {
-      const { et, en, ru, file, publisher, genre, percent, from, until, appOnly, dryRun, encoding } = options;
-      const title = Object.fromEntries(Object.entries({ et, en, ru }).filter(([, text]) => text?.trim()));
-      if (Object.keys(title).length === 0) throw new Error('Give the offer a title with --et, --en or --ru.');
+      const { file, publisher, genre, percent, from, until, appOnly, dryRun } = options;
+      const title = givenText(options);
+      if (!title) throw new Error('Give the offer a title with --et, --en or --ru.');
       if (!file && !publisher && !genre)
         throw new Error('Choose its books with --file, --publisher or --genre.');
 
-      const rows = file ? await readTable(file, { isbn: isbnColumn }, { encoding }) : undefined;
+      const rows = file ? await readTable(file, { isbn: isbnColumn }, reading(options)) : undefined;
       const isbns = rows?.map((row) => row.isbn);
       const plan = { slug, title, percentOff: percent, from, until, appOnly, isbns, publisher, genre };
       const books = await withShop(options, ({ db }) => createOffer(db, plan, { dryRun }));
@@ -83,7 +86,7 @@ export function addOfferCommands(offers: Command): void {
       print(options, books, () => `${describeBooks(books)}\n${outcome}`);
     });
 
-  listCommand(offers, 'list the running and coming offers').action(async (options) => {
+  listCommand(group, 'list the running and coming offers').action(async (options) => {
     print(options, await withShop(options, ({ db }) => listOffers(db)), (rows) =>
       table(rows, {
         Name: (offer) => offer.slug,
@@ -96,8 +99,8 @@ export function addOfferCommands(offers: Command): void {
     );
   });
 
-  staffCommand(offers, 'end', 'end an offer at once')
-    .argument('<name>')
+  staffCommand(group, 'end', 'end an offer at once')
+    .argument('<name>', 'as "offers list" shows it')
     .action(async (slug, options) => {
       await withShop(options, ({ db }) => endOffer(db, slug));
       print(options, { ended: slug }, () => `Ended "${slug}".`);

@@ -8,10 +8,11 @@ import {
 } from '@bookstore/staff/content/news';
 import type { Command } from '@commander-js/extra-typings';
 
-import { listCommand, staffCommand, withShop } from '../../staff-command';
-import { encodingOption } from '../../terminal/arguments';
-import { print, table } from '../../terminal/output';
-import { publishFiles } from './publish';
+import { listCommand, staffCommand } from '../staff-command';
+import { withShop } from '../target-shop';
+import { print, table } from '../terminal/output';
+import { encodingOption, reading } from '../terminal/reading';
+import { publishFiles } from './publish-files';
 
 const EXAMPLE = `
 Example:
@@ -20,8 +21,8 @@ Example:
 Files with one name are one article. Only the title is required:
   ---
   title: Six books for dark evenings
-  kind: news                    (or review)
-  publish: 2027-01-10 09:00     (Estonian time; hidden until then)
+  kind: news                    # or review
+  publish: 2027-01-10 09:00     # Estonian time; hidden until then
   image: https://example.com/winter.jpg
   books: 9789985317884, 9780141439518
   ---
@@ -37,9 +38,11 @@ function describe(articles: ArticleSummary[]): string {
   });
 }
 
-export function addNewsCommands(news: Command): void {
-  staffCommand(news, 'publish', 'add or rewrite articles from Markdown files')
-    .argument('<files...>')
+export function addNewsCommands(program: Command): void {
+  const group = program.command('news').description('publish articles and editors’ reviews');
+
+  staffCommand(group, 'publish', 'add or rewrite articles from Markdown files')
+    .argument('<files...>', 'one for each language, such as winter.et.md')
     .addOption(encodingOption())
     .addHelpText('after', EXAMPLE)
     .action((files, options) =>
@@ -47,19 +50,19 @@ export function addNewsCommands(news: Command): void {
         const slugs = await publishFiles(
           db,
           files,
-          (file) => readArticle(file, options.encoding),
+          (file) => readArticle(file, reading(options)),
           publishArticle,
         );
         print(options, await listArticles(db, slugs), describe);
       }),
     );
 
-  listCommand(news, 'list the latest 100 articles').action(async (options) => {
+  listCommand(group, 'list the latest 100 articles').action(async (options) => {
     print(options, await withShop(options, ({ db }) => listArticles(db)), describe);
   });
 
-  staffCommand(news, 'remove', 'take an article down')
-    .argument('<name>')
+  staffCommand(group, 'remove', 'take an article down')
+    .argument('<name>', 'as "news list" shows it')
     .action(async (slug, options) => {
       await withShop(options, ({ db }) => removeArticle(db, slug));
       print(options, { removed: slug }, () => `Removed "${slug}".`);
