@@ -11,6 +11,7 @@ import type { ScreenProps } from '@/navigation/route';
 import { QueryView } from '@/ui/QueryView';
 import { Screen } from '@/ui/Screen';
 import { ShareButton } from '@/ui/ShareButton';
+import { useIsDrawn } from '@/ui/use-is-drawn';
 
 import { BookAbout } from './BookAbout';
 import { BookHead, BookHeadSkeleton } from './BookHead';
@@ -30,7 +31,10 @@ export function BookScreen({ params: { id } }: ScreenProps<{ id: string }>): Rea
   const known = query.isFetchedAfterMount ? (details ?? tappedBook(id)) : (tappedBook(id) ?? details);
   const book = isGone(query.error) ? undefined : known;
 
-  const actions = (
+  // The tap's own frame has only the cover and the names.
+  const isDrawn = useIsDrawn();
+
+  const actions = isDrawn && (
     <>
       {book && (
         <ShareButton title={[book.title, ...book.authors.slice(0, 1)].join(' – ')} path={`/books/${id}`} />
@@ -44,12 +48,12 @@ export function BookScreen({ params: { id } }: ScreenProps<{ id: string }>): Rea
     <Screen
       pageTitle={book?.title}
       actions={actions}
-      footer={book && <MainAction book={book} details={details} />}
+      footer={isDrawn && book && <MainAction book={book} details={details} />}
       onRefresh={query.refetch}
     >
       {book ? <BookHead book={book} details={details} /> : query.isPending && <BookHeadSkeleton />}
-      {book && <FormatChoice book={book} details={details} isLoading={query.isPending} />}
-      <QueryView query={query}>{(loaded) => <BookAbout key={loaded.id} book={loaded} />}</QueryView>
+      {isDrawn && book && <FormatChoice book={book} details={details} isLoading={query.isPending} />}
+      {isDrawn && <QueryView query={query}>{(loaded) => <BookAbout key={loaded.id} book={loaded} />}</QueryView>}
     </Screen>
   );
 }
