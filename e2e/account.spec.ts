@@ -139,7 +139,7 @@ test('a customer changes their details, downloads their data and deletes the acc
     entitlements: [{ title: 'Sügis' }],
   });
 
-  await press(page, 'Delete account');
+  await page.getByRole('link', { name: 'Delete account' }).click();
   await expect(page.getByRole('status').filter({ hasText: 'You will lose 1 e-book' })).toContainText('Sügis');
   await type(page, 'Password', customer.password);
   await press(page, 'Delete my account');

@@ -57,7 +57,7 @@ test('acceptance check 9: a guest finds a book, signs up, and pays for the one c
   await button(page, 'Keep browsing').click();
   await expect(button(page, 'Cart')).toBeVisible();
   await page.getByRole('tab', { name: 'Account' }).click();
-  await button(page, 'Orders').click();
+  await page.getByRole('link', { name: 'Orders' }).click();
   await expect(page.getByRole('link', { name: /Viimane eksemplar.*Paid/ })).toBeVisible();
 });
 

@@ -51,7 +51,7 @@ test('acceptance check 12: a guest’s feedback is thanked for, and stored with 
 }) => {
   const text = 'The Tartu store has the kindest staff I have met!!';
   await page.goto('/account');
-  await page.getByRole('button', { name: 'Feedback' }).click();
+  await page.getByRole('link', { name: 'Feedback' }).click();
   await page.getByRole('radio', { name: 'The shop' }).click();
   await page.getByRole('textbox', { name: 'Your message' }).fill(text);
   await expect(page.getByText('50 / 2,000')).toBeVisible();

@@ -39,7 +39,7 @@ const linkHost = EXPO_PUBLIC_WEB_URL?.startsWith('https:')
 const reasons = {
   et: {
     camera: 'Kaameraga saad skannida raamatu vöötkoodi.',
-    location: 'Asukoha järgi näitame sulle lähimaid poode ja pakiautomaate.',
+    location: 'Asukoha järgi näitame sulle lähimaid kauplusi ja pakiautomaate.',
   },
   en: {
     camera: 'The camera scans a book’s barcode.',
@@ -47,7 +47,7 @@ const reasons = {
   },
   ru: {
     camera: 'Камера нужна, чтобы сканировать штрихкод книги.',
-    location: 'По геопозиции мы покажем ближайшие магазины и посылочные автоматы.',
+    location: 'По геопозиции мы покажем ближайшие магазины и постаматы.',
   },
 };
 

@@ -10,7 +10,7 @@ import { diskOf } from '@/storage/disk';
 import { useToast } from '@/ui/toast';
 
 import { confirm } from './confirm';
-import { call } from './external-link';
+import { openExternally, phoneLink } from './external-link';
 import { fonts, loadFonts } from './fonts';
 import { usePosition } from './location';
 import { secureStore } from './secure-store';
@@ -69,7 +69,7 @@ test('a session left in the keychain by a removed app is not the next install’
 
 test('a tablet that cannot call says so', async () => {
   jest.spyOn(Linking, 'openURL').mockRejectedValueOnce(new Error('No handler'));
-  call('+372 600 0000');
+  openExternally(phoneLink('+372 600 0000'));
   await waitFor(() => expect(useToast.getState().current?.text).toBe('No app on this device can open that.'));
 });
 

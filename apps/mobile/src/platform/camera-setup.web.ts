@@ -7,6 +7,3 @@ export async function prepareBarcodeDecoder(): Promise<void> {
   const { prepareZXingModule } = await import('barcode-detector');
   prepareZXingModule({ overrides });
 }
-
-/** A page cannot open the browser's settings. */
-export const openCameraSettings: (() => void) | null = null;

@@ -9,8 +9,8 @@ export function openExternally(url: string): void {
   Linking.openURL(url).catch(() => toast(i18n.t('common.noAppForLink')));
 }
 
-export function call(phone: string): void {
-  openExternally(`tel:${phone.replace(/[^+\d]/g, '')}`);
+export function phoneLink(phone: string): string {
+  return `tel:${phone.replace(/[^+\d]/g, '')}`;
 }
 
 /** Only the destination is passed on: the maps app finds the start itself. */

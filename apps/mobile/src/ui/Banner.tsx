@@ -12,6 +12,7 @@ import { Button, type Action } from './Button';
 import { Icon } from './Icon';
 import { Column, Row } from './layout';
 import { Text } from './Text';
+import { useAnnouncement } from './use-announcement';
 
 const icons: Record<Tone, LucideIcon> = {
   info: Info,
@@ -31,11 +32,12 @@ interface Props {
 /** A message that stays on the screen while it is true. */
 export function Banner({ tone = 'info', title, text, icon = icons[tone], action }: Props): ReactNode {
   const { ground, ink } = tones[tone];
+  useAnnouncement(tone === 'error' ? (title ?? text) : undefined);
   const box = { padding: space.md, borderRadius: radius.md, backgroundColor: useTheme().colors[ground] };
   return (
     <Row
       role={tone === 'error' ? 'alert' : 'status'}
-      aria-live="polite"
+      aria-live={tone === 'error' ? undefined : 'polite'}
       gap="md"
       align="flex-start"
       style={box}

@@ -6,41 +6,59 @@ import { makeStyles } from '@/theme/theme';
 import { GUTTER, radius, space, TARGET } from '@/theme/tokens';
 
 import { Icon } from './Icon';
+import { Link } from './Link';
+import type { LinkTarget } from './link-target';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-interface Props {
+interface FaceProps {
   label: string;
-  onPress: () => void;
+  icon?: LucideIcon;
   selected?: boolean;
+}
+
+function Face({ label, icon, selected }: FaceProps): ReactNode {
+  const styles = useStyles();
+  const ink = selected ? 'background' : 'text';
+  return (
+    <View style={[styles.chip, selected && styles.selected]}>
+      {icon && <Icon icon={icon} size={16} color={ink} />}
+      <Text preset="caption" color={ink}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+interface Props extends FaceProps {
+  onPress: () => void;
   /** With `selected` it is a checkbox, unless it is one of a set, or a button that opens something. */
   role?: 'checkbox' | 'radio' | 'button';
-  icon?: LucideIcon;
 }
 
 export function Chip({
-  label,
   onPress,
   selected,
   role = selected === undefined ? 'button' : 'checkbox',
-  icon,
+  ...face
 }: Props): ReactNode {
-  const styles = useStyles();
-  const ink = selected ? 'background' : 'text';
   return (
     <Touchable
       role={role}
       aria-checked={role === 'button' ? undefined : !!selected}
       onPress={onPress}
-      style={styles.target}
+      style={useStyles().target}
     >
-      <View style={[styles.chip, selected && styles.selected]}>
-        {icon && <Icon icon={icon} size={16} color={ink} />}
-        <Text preset="caption" color={ink}>
-          {label}
-        </Text>
-      </View>
+      <Face {...face} selected={selected} />
     </Touchable>
+  );
+}
+
+export function LinkChip({ to, ...face }: FaceProps & { to: LinkTarget }): ReactNode {
+  return (
+    <Link to={to} style={useStyles().target}>
+      <Face {...face} />
+    </Link>
   );
 }
 

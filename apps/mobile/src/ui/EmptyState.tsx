@@ -12,6 +12,8 @@ import { Text } from './Text';
 
 interface Props {
   icon: LucideIcon;
+  /** For something that went well. */
+  isSuccess?: boolean;
   title: string;
   message?: string;
   action?: Action;
@@ -20,12 +22,12 @@ interface Props {
 }
 
 /** Stands in the middle of the room it is given, and says what to do next. */
-export function EmptyState({ icon, title, message, action, children }: Props): ReactNode {
+export function EmptyState({ icon, isSuccess, title, message, action, children }: Props): ReactNode {
   const styles = useStyles();
   return (
     <Column gap="xl" align="center" justify="center" style={styles.state}>
-      <View style={styles.disc}>
-        <Icon icon={icon} color="accent" size={32} />
+      <View style={[styles.disc, isSuccess && styles.success]}>
+        <Icon icon={icon} color={isSuccess ? 'success' : 'accent'} size={32} />
       </View>
       <Column gap="sm" style={styles.words}>
         <Text preset="heading" heading={2} align="center">
@@ -50,6 +52,7 @@ export function EmptyState({ icon, title, message, action, children }: Props): R
 const useStyles = makeStyles(({ colors }) => ({
   state: { flexGrow: 1, paddingHorizontal: GUTTER, paddingVertical: space.xxxl },
   disc: { padding: space.xl, borderRadius: radius.pill, backgroundColor: colors.accentSoft },
+  success: { backgroundColor: colors.successSoft },
   action: { minWidth: 160, maxWidth: '100%' },
   words: { width: '100%', maxWidth: 340 },
 }));

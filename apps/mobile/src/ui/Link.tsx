@@ -1,11 +1,27 @@
 import type { ReactNode } from 'react';
+import { Pressable, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
-import { open } from '@/navigation/navigate';
+import { anchorProps } from './anchor';
+import type { LinkTarget } from './link-target';
 
-import type { LinkProps } from './link-props';
-import { Touchable } from './Touchable';
-
-/** Something tapped that leads to another screen. */
-export function Link({ to, onPress = () => open(...to), ...props }: LinkProps): ReactNode {
-  return <Touchable role="link" onPress={onPress} {...props} />;
+interface Props {
+  to: LinkTarget;
+  /** Opens `to` in the caller's own way, such as after handing over what a row already knows. */
+  onPress?: () => void;
+  accessibilityHint?: string;
+  style?: StyleProp<ViewStyle>;
+  children: ReactNode;
 }
+
+/** Something tapped that leads elsewhere. */
+export function Link({ to, onPress, style, ...props }: Props): ReactNode {
+  return (
+    <Pressable
+      {...anchorProps(to, onPress)}
+      {...props}
+      style={({ pressed }) => [style, pressed && styles.pressed]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ pressed: { opacity: 0.6 } });

@@ -8,6 +8,8 @@ import { space } from '@/theme/tokens';
 
 import { Icon } from './Icon';
 import { Column } from './layout';
+import { Link } from './Link';
+import type { LinkTarget } from './link-target';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -21,7 +23,11 @@ interface Props {
   /** Replaces the chevron; null leaves it out. */
   trailing?: ReactNode;
   destructive?: boolean;
+  to?: LinkTarget;
   onPress?: () => void;
+  /** Makes the whole row a switch. */
+  checked?: boolean;
+  disabled?: boolean;
 }
 
 export function ListRow({
@@ -32,7 +38,10 @@ export function ListRow({
   value,
   trailing,
   destructive,
+  to,
   onPress,
+  checked,
+  disabled,
 }: Props): ReactNode {
   const content = (
     <>
@@ -50,16 +59,30 @@ export function ListRow({
           {value}
         </Text>
       )}
-      {trailing === undefined ? onPress && <Icon icon={ChevronRight} color="muted" size={20} /> : trailing}
+      {trailing === undefined
+        ? !!(to ?? onPress) && <Icon icon={ChevronRight} color="muted" size={20} />
+        : trailing}
     </>
   );
 
-  return onPress ? (
-    <Touchable onPress={onPress} style={styles.row}>
+  if (to) {
+    return (
+      <Link to={to} style={styles.row}>
+        {content}
+      </Link>
+    );
+  }
+  if (!onPress) return <View style={styles.row}>{content}</View>;
+  return (
+    <Touchable
+      role={checked === undefined ? 'button' : 'switch'}
+      aria-checked={checked}
+      disabled={disabled}
+      onPress={onPress}
+      style={styles.row}
+    >
       {content}
     </Touchable>
-  ) : (
-    <View style={styles.row}>{content}</View>
   );
 }
 

@@ -6,14 +6,14 @@ import { space, TARGET } from '@/theme/tokens';
 import { Icon } from './Icon';
 import { Column, Row } from './layout';
 import { Link } from './Link';
-import type { LinkProps } from './link-props';
+import type { LinkTarget } from './link-target';
 import { Text } from './Text';
 
 interface Props {
   title: string;
   overline?: string;
   /** Makes the title a link to the whole of what the section samples. */
-  to?: LinkProps['to'];
+  to?: LinkTarget;
   action?: ReactNode;
   children?: ReactNode;
 }

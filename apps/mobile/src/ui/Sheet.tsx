@@ -9,6 +9,7 @@ import {
   Pressable,
   ScrollView,
   StyleSheet,
+  useWindowDimensions,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -35,11 +36,15 @@ interface Props {
 }
 
 const RISE = 80;
+/** In a window at least this large, the bottom edge is far from both the eye and the hand. */
+const ROOMY = { width: 700, height: 600 };
 
 function Panel({ onClose, title, footer, scroll = true, clear, children }: Props): ReactNode {
   const { t } = useI18n();
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
+  const isCentred = !clear && width >= ROOMY.width && height >= ROOMY.height;
   const isStill = useReducedMotion();
   const [translateY] = useState(() => new Animated.Value(isStill ? 0 : RISE));
 
@@ -58,7 +63,12 @@ function Panel({ onClose, title, footer, scroll = true, clear, children }: Props
   return (
     <KeyboardAvoidingView
       behavior="padding"
-      style={[styles.backdrop, !clear && styles.dimmed, { paddingTop: top + space.xxl }]}
+      style={[
+        styles.backdrop,
+        !clear && styles.dimmed,
+        isCentred && styles.centred,
+        { paddingTop: top + space.xxl },
+      ]}
     >
       <Pressable
         aria-hidden
@@ -69,7 +79,12 @@ function Panel({ onClose, title, footer, scroll = true, clear, children }: Props
       />
       <Animated.View
         onAccessibilityEscape={onClose}
-        style={[styles.sheet, !scroll && styles.tall, { paddingBottom: bottom, transform: [{ translateY }] }]}
+        style={[
+          styles.sheet,
+          !scroll && styles.tall,
+          isCentred && styles.floating,
+          { paddingBottom: isCentred ? 0 : bottom, transform: [{ translateY }] },
+        ]}
       >
         <Row justify="space-between" style={styles.header}>
           <Text preset="heading" heading={2}>
@@ -127,6 +142,12 @@ const useStyles = makeStyles(({ colors }) => ({
     boxShadow: '0 -4px 24px rgba(0, 0, 0, 0.14)',
   },
   tall: { flexGrow: 1 },
+  centred: { justifyContent: 'center' },
+  floating: {
+    marginBottom: space.xxl,
+    borderBottomLeftRadius: radius.xl,
+    borderBottomRightRadius: radius.xl,
+  },
   header: { paddingLeft: GUTTER, paddingRight: space.sm, paddingTop: space.md, paddingBottom: space.xs },
   content: { gap: space.lg, paddingHorizontal: GUTTER, paddingTop: space.xs, paddingBottom: space.xl },
   footer: { paddingVertical: space.md, borderTopWidth: 1, borderTopColor: colors.line },

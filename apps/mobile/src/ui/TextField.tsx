@@ -5,14 +5,15 @@ import { useId, useState, type ReactNode, type Ref } from 'react';
 import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 
 import { useI18n } from '@/i18n/use-i18n';
+import { fonts } from '@/platform/fonts';
 import { makeStyles, useTheme } from '@/theme/theme';
 import { radius, space } from '@/theme/tokens';
-import { fonts } from '@/platform/fonts';
 
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Column } from './layout';
 import { Text } from './Text';
+import { useAnnouncement } from './use-announcement';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   label: string;
@@ -44,6 +45,7 @@ export function TextField({
   const [isFocused, setFocused] = useState(false);
   const [isRevealed, setRevealed] = useState(false);
   const note = error ?? hint;
+  useAnnouncement(error);
 
   return (
     <Column gap="xs">
@@ -63,6 +65,8 @@ export function TextField({
           selectionColor={colors.accent}
           keyboardAppearance={isDark ? 'dark' : 'light'}
           secureTextEntry={secureTextEntry && !isRevealed}
+          // Otherwise the keyboard drops and rises again between two fields.
+          submitBehavior={input.enterKeyHint === 'next' ? 'submit' : undefined}
           {...input}
           style={[styles.input, input.multiline && styles.multiline]}
           onFocus={(event) => {
@@ -124,5 +128,6 @@ const useStyles = makeStyles(({ colors }) => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  multiline: { minHeight: 140, textAlignVertical: 'top' },
+  // Left to grow, a phone's box would carry the caret under the keyboard.
+  multiline: { minHeight: 140, maxHeight: 200, textAlignVertical: 'top' },
 }));

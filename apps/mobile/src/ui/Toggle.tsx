@@ -1,8 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { Platform, Switch } from 'react-native';
+import { View } from 'react-native';
 
-import { lightTheme, useTheme } from '@/theme/theme';
+import { SwitchFace } from '@/platform/SwitchFace';
 
 import { ListRow } from './ListRow';
 
@@ -15,21 +15,19 @@ interface Props {
   disabled?: boolean;
 }
 
-const THUMB = lightTheme.colors.surface;
-
-export function Toggle({ label, detail, icon, value, onChange, disabled }: Props): ReactNode {
-  const { colors } = useTheme();
-  const control = (
-    <Switch
-      aria-label={label}
-      value={value}
-      onValueChange={onChange}
-      disabled={disabled}
-      hitSlop={12}
-      trackColor={{ false: colors.outline, true: colors.accent }}
-      thumbColor={THUMB}
-      {...(Platform.OS === 'web' && { activeThumbColor: THUMB, style: { height: 24, width: 44 } })}
+/** The whole row is the switch, so that a thumb cannot miss it and a screen reader stops on it once. */
+export function Toggle({ label, value, onChange, ...row }: Props): ReactNode {
+  return (
+    <ListRow
+      {...row}
+      title={label}
+      checked={value}
+      onPress={() => onChange(!value)}
+      trailing={
+        <View aria-hidden style={{ pointerEvents: 'none', opacity: row.disabled ? 0.4 : 1 }}>
+          <SwitchFace isOn={value} />
+        </View>
+      }
     />
   );
-  return <ListRow title={label} detail={detail} icon={icon} trailing={control} />;
 }

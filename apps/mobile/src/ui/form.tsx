@@ -13,12 +13,25 @@ import type { z } from 'zod';
 
 import { TextField, type TextFieldProps } from './TextField';
 
+interface ZodForm<Input extends FieldValues, Output> extends UseFormReturn<Input, unknown, Output> {
+  /** Makes the handler for the button and the Enter key. It does nothing while the last try is under way. */
+  submitTo: (mutation: { mutate: (values: Output) => unknown; isPending?: boolean }) => () => void;
+}
+
 /** A form checked by the same schema as the server uses. Errors show on submit, and clear as they are mended. */
 export function useZodForm<Input extends FieldValues, Output extends FieldValues>(
   schema: z.ZodType<Output, Input>,
   defaultValues: DefaultValues<NoInfer<Input>>,
-): UseFormReturn<Input, unknown, Output> {
-  return useForm({ resolver: zodResolver(schema), defaultValues });
+): ZodForm<Input, Output> {
+  const form = useForm({ resolver: zodResolver(schema), defaultValues });
+  return {
+    ...form,
+    submitTo:
+      ({ mutate, isPending }) =>
+      () => {
+        if (!isPending) void form.handleSubmit((values) => mutate(values))();
+      },
+  };
 }
 
 interface Props<Input extends FieldValues, Output> extends Omit<TextFieldProps, 'value' | 'error' | 'ref'> {

@@ -15,16 +15,15 @@ import { InboxButton } from '@/features/alerts/InboxButton';
 import { LanguagesRow } from '@/features/discover/LanguagesChoice';
 import { ShakeToggle } from '@/features/shake/ShakeToggle';
 import { useI18n } from '@/i18n/use-i18n';
-import { open } from '@/navigation/navigate';
-import { call, openExternally } from '@/platform/external-link';
+import { phoneLink } from '@/platform/external-link';
 import { useAccount } from '@/session/account';
 import { Banner } from '@/ui/Banner';
 import { ListRow } from '@/ui/ListRow';
+import { RowGroup } from '@/ui/RowGroup';
 import { Screen } from '@/ui/Screen';
 
 import { AccountCard } from './AccountCard';
 import { LanguageRow } from './LanguageRow';
-import { RowGroup } from './RowGroup';
 import { SignOutButton } from './SignOutButton';
 
 const { contact } = brand;
@@ -34,29 +33,21 @@ function HelpRows(): ReactNode {
 
   return (
     <RowGroup title={t('account.home.help')}>
-      <ListRow icon={MessageSquare} title={t('feedback.title')} onPress={() => open('Feedback')} />
+      <ListRow icon={MessageSquare} title={t('feedback.title')} to={['Feedback']} />
       <ListRow
         icon={Mail}
         title={t('account.home.write')}
         detail={contact.email}
-        onPress={() => openExternally(`mailto:${contact.email}`)}
+        to={`mailto:${contact.email}`}
       />
       <ListRow
         icon={Phone}
         title={t('account.home.call')}
         detail={contact.phone}
-        onPress={() => call(contact.phone)}
+        to={phoneLink(contact.phone)}
       />
-      <ListRow
-        icon={FileText}
-        title={t('account.home.terms')}
-        onPress={() => openExternally(contact.termsUrl)}
-      />
-      <ListRow
-        icon={ShieldCheck}
-        title={t('account.home.privacy')}
-        onPress={() => openExternally(contact.privacyUrl)}
-      />
+      <ListRow icon={FileText} title={t('account.home.terms')} to={contact.termsUrl} />
+      <ListRow icon={ShieldCheck} title={t('account.home.privacy')} to={contact.privacyUrl} />
     </RowGroup>
   );
 }
@@ -69,9 +60,9 @@ export function AccountScreen(): ReactNode {
     <Screen title={t('tabs.Account')} actions={<InboxButton />}>
       <AccountCard />
       <RowGroup>
-        <ListRow icon={Package} title={t('account.home.orders')} onPress={() => open('Orders')} />
-        <ListRow icon={LibraryBig} title={t('account.home.library')} onPress={() => open('Library')} />
-        <ListRow icon={Store} title={t('account.home.stores')} onPress={() => open('Stores')} />
+        <ListRow icon={Package} title={t('account.home.orders')} to={['Orders']} />
+        <ListRow icon={LibraryBig} title={t('account.home.library')} to={['Library']} />
+        <ListRow icon={Store} title={t('account.home.stores')} to={['Stores']} />
       </RowGroup>
       {account && <AlertToggles />}
       <RowGroup title={t('account.home.settings')}>

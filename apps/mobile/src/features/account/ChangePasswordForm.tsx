@@ -16,7 +16,7 @@ const schema = z.object({ current: z.string().min(1), next: newPassword });
 
 export function ChangePasswordForm({ onDone }: { onDone: () => void }): ReactNode {
   const { t } = useI18n();
-  const { control, handleSubmit, setError, setFocus } = useZodForm(schema, { current: '', next: '' });
+  const { control, submitTo, setError, setFocus } = useZodForm(schema, { current: '', next: '' });
   const { mutate, isPending } = useMutation({
     async mutationFn({ current, next }: z.infer<typeof schema>) {
       // This checks the old password, and gives the fresh sign-in that Auth may want before a change.
@@ -34,7 +34,7 @@ export function ChangePasswordForm({ onDone }: { onDone: () => void }): ReactNod
       else setError('next', { type: 'server', message: t(`account.faults.${fault}`) });
     },
   });
-  const submit = (): void => void handleSubmit((form) => mutate(form))();
+  const submit = submitTo({ mutate, isPending });
 
   return (
     <>

@@ -22,7 +22,7 @@ import { PasswordField } from './sign-in/fields';
 export function DeleteAccountScreen(): ReactNode {
   const { t, errorText } = useI18n();
   const library = useApiQuery(getLibrary, {}, { staleTime: 0 });
-  const { control, handleSubmit, setError } = useZodForm(deleteAccount.body, { password: '' });
+  const { control, submitTo, setError } = useZodForm(deleteAccount.body, { password: '' });
   const { mutate, isPending } = useMutation({
     async mutationFn(body: { password: string }) {
       const accountId = currentAccount()?.id;
@@ -33,16 +33,16 @@ export function DeleteAccountScreen(): ReactNode {
     onError: (error) => setError('password', { type: 'server', message: errorText(error) }),
   });
 
-  const submit = (): void =>
-    void handleSubmit(async (form) => {
-      const isSure = await confirm({
-        title: t('account.delete.question'),
-        message: t('account.delete.final'),
-        confirmLabel: t('common.delete'),
-        destructive: true,
-      });
-      if (isSure) mutate(form);
-    })();
+  async function askFirst(form: { password: string }): Promise<void> {
+    const isSure = await confirm({
+      title: t('account.delete.question'),
+      message: t('account.delete.final'),
+      confirmLabel: t('common.delete'),
+      destructive: true,
+    });
+    if (isSure) mutate(form);
+  }
+  const submit = submitTo({ mutate: askFirst, isPending });
 
   // Not offered until the e-books that would be lost have been named.
   const button = library.data && (

@@ -8,12 +8,12 @@ import { z } from 'zod';
 
 import { BlockedAuthors } from '@/features/reviews/BlockedAuthors';
 import { useI18n } from '@/i18n/use-i18n';
-import { open } from '@/navigation/navigate';
 import { Button } from '@/ui/Button';
 import { useZodForm } from '@/ui/form';
 import { Column } from '@/ui/layout';
 import { ListRow } from '@/ui/ListRow';
 import { QueryView } from '@/ui/QueryView';
+import { RowGroup } from '@/ui/RowGroup';
 import { Screen } from '@/ui/Screen';
 import { Sheet } from '@/ui/Sheet';
 import { toast, toastError } from '@/ui/toast';
@@ -21,17 +21,18 @@ import { toast, toastError } from '@/ui/toast';
 import { ChangePasswordForm } from './ChangePasswordForm';
 import { downloadMyData } from './my-data';
 import { useProfile, useProfileChange } from './profile';
-import { RowGroup } from './RowGroup';
 import { NameField } from './sign-in/fields';
 
 const nameSchema = z.object({ displayName });
 
 function NameForm({ name }: { name: string }): ReactNode {
   const { t } = useI18n();
-  const { control, handleSubmit } = useZodForm(nameSchema, { displayName: name });
+  const { control, submitTo } = useZodForm(nameSchema, { displayName: name });
   const { mutate, isPending } = useProfileChange();
-  const submit = (): void =>
-    void handleSubmit((form) => mutate(form, { onSuccess: () => toast(t('account.profile.nameSaved')) }))();
+  const submit = submitTo({
+    mutate: (form) => mutate(form, { onSuccess: () => toast(t('account.profile.nameSaved')) }),
+    isPending,
+  });
 
   return (
     <Column gap="md">
@@ -71,12 +72,7 @@ export function ProfileScreen(): ReactNode {
           detail={t(download.isPending ? 'common.loading' : 'account.profile.downloadDetail')}
           onPress={() => download.mutate()}
         />
-        <ListRow
-          icon={Trash}
-          destructive
-          title={t('account.delete.title')}
-          onPress={() => open('DeleteAccount')}
-        />
+        <ListRow icon={Trash} destructive title={t('account.delete.title')} to={['DeleteAccount']} />
       </RowGroup>
       <BlockedAuthors />
       <Sheet open={isChangingPassword} onClose={closeSheet} title={t('account.password.change')}>

@@ -86,7 +86,7 @@ test('a toggle that the shop refuses goes back, with a message', async () => {
   await renderApp({ path: '/account', signedIn: true });
   await screen.findByText('Mari');
   expect(isOn('Wish list alerts')).toBe(true);
-  fireEvent(screen.getByLabelText('New offers'), 'valueChange', true);
+  fireEvent.press(screen.getByRole('switch', { name: /New offers/ }));
 
   await screen.findByText('Something went wrong on our side. Try again.');
   await waitFor(() => expect(isOn('New offers')).toBe(false));
@@ -112,7 +112,7 @@ test('a guest who wants a reply gives an address, and loses no text to a failure
   serve(sendFeedback, () => refuse('too_many_requests'));
   await renderApp({ path: '/feedback' });
   await type('Your message', 'More poetry, please');
-  fireEvent(screen.getByLabelText('I’d like a reply by e-mail'), 'valueChange', true);
+  fireEvent.press(screen.getByRole('switch', { name: /I’d like a reply by e-mail/ }));
   await press('Send');
   await screen.findByText('Enter an address like name@example.com.');
 

@@ -15,12 +15,12 @@ import { makeStyles } from '@/theme/theme';
 import { radius, space } from '@/theme/tokens';
 import { IconButton } from '@/ui/IconButton';
 import { Column, Row } from '@/ui/layout';
+import { Link } from '@/ui/Link';
 import { Text } from '@/ui/Text';
-import { Touchable } from '@/ui/Touchable';
 
 import { AlertPicture } from './AlertPicture';
 import { useFreshAlerts } from './fresh-alerts';
-import { openSubject } from './open-subject';
+import { openSubject, subjectOf } from './open-subject';
 
 const SHOWN_MS = 8000;
 /** What an alert makes out of date. */
@@ -59,7 +59,7 @@ export function AlertBanner(): ReactNode {
   return (
     <View style={[styles.host, { top: top + space.sm }]}>
       <Row role="alert" style={styles.banner}>
-        <Touchable role="link" onPress={follow} style={styles.link}>
+        <Link to={subjectOf(news.data)} onPress={follow} style={styles.link}>
           <AlertPicture alert={alert} width={36} />
           <Column grow>
             <Text preset="label">{news.title}</Text>
@@ -67,7 +67,7 @@ export function AlertBanner(): ReactNode {
               {news.body}
             </Text>
           </Column>
-        </Touchable>
+        </Link>
         <IconButton icon={X} color="muted" label={t('common.close')} onPress={() => show(null)} />
       </Row>
     </View>

@@ -4,12 +4,12 @@ import Moon from 'lucide-react-native/icons/moon';
 import Settings from 'lucide-react-native/icons/settings';
 import Tag from 'lucide-react-native/icons/tag';
 import type { ReactNode } from 'react';
-import { Linking } from 'react-native';
 
 import { useProfile, useProfileChange } from '@/features/account/profile';
-import { RowGroup } from '@/features/account/RowGroup';
 import { useI18n } from '@/i18n/use-i18n';
+import { openSettings } from '@/platform/settings';
 import { ListRow } from '@/ui/ListRow';
+import { RowGroup } from '@/ui/RowGroup';
 import { Toggle } from '@/ui/Toggle';
 
 import { askForPushes, usePushPermission } from './push-permission';
@@ -46,12 +46,8 @@ export function AlertToggles(): ReactNode {
       {permission === 'unasked' && (
         <ListRow icon={BellRing} title={t('alerts.allow')} onPress={() => void askForPushes()} />
       )}
-      {permission === 'denied' && (
-        <ListRow
-          icon={Settings}
-          title={t('common.openSettings')}
-          onPress={() => void Linking.openSettings()}
-        />
+      {permission === 'denied' && openSettings && (
+        <ListRow icon={Settings} title={t('common.openSettings')} onPress={openSettings} />
       )}
     </RowGroup>
   );

@@ -99,6 +99,7 @@ export function ConfirmationScreen({
             <Column role="status" aria-live="polite" grow={outcome !== 'paid'}>
               <EmptyState
                 icon={icons[outcome]}
+                isSuccess={outcome === 'paid'}
                 title={t(`checkout.outcomes.${outcome}.title`)}
                 message={t(`checkout.outcomes.${outcome}.message`, { number: order.number })}
               />

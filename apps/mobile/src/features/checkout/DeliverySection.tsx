@@ -6,6 +6,7 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 
 import { describeArrival, describeFee, methodIcons } from '@/features/orders/delivery-words';
+import { spacedPhone } from '@/i18n/spaced-phone';
 import { useI18n } from '@/i18n/use-i18n';
 import { Card } from '@/ui/Card';
 import { Column, Divider } from '@/ui/layout';
@@ -95,7 +96,9 @@ export function DeliverySection({ options, choice, step, onStep }: Props): React
             <ListRow
               icon={UserRound}
               title={name || t('checkout.recipient.title')}
-              detail={[address, phone].filter(Boolean).join('\n') || t('checkout.notGiven')}
+              detail={
+                [address, phone && spacedPhone(phone)].filter(Boolean).join('\n') || t('checkout.notGiven')
+              }
               onPress={() => onStep('recipient')}
             />
             <Divider />

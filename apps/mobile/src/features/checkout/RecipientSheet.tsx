@@ -8,6 +8,7 @@ import type { ReactNode } from 'react';
 import type { TextInputProps } from 'react-native';
 import type { z } from 'zod';
 
+import { spacedPhone } from '@/i18n/spaced-phone';
 import { useI18n } from '@/i18n/use-i18n';
 import { Button } from '@/ui/Button';
 import { FormField, useZodForm } from '@/ui/form';
@@ -44,7 +45,12 @@ export function RecipientSheet({
   const fields = Object.keys(schemas[method].shape) as Field[];
   const form = useZodForm(
     schemas[method],
-    Object.fromEntries(fields.map((field) => [field, choice[field] ?? ''])),
+    Object.fromEntries(
+      fields.map((field) => [
+        field,
+        field === 'phone' ? spacedPhone(choice.phone ?? '') : (choice[field] ?? ''),
+      ]),
+    ),
   );
 
   /** Closing keeps even an unfinished form; Pay asks for the rest. */
@@ -52,7 +58,7 @@ export function RecipientSheet({
     choose(values);
     onClose();
   }
-  const submit = (): void => void form.handleSubmit(keep)();
+  const submit = form.submitTo({ mutate: keep });
 
   return (
     <Sheet

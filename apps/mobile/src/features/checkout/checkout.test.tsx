@@ -173,7 +173,7 @@ describe('after the app was killed during a payment', () => {
 test('a gift asks for its own recipient, checks the form, and leaves the customer’s own choice alone', async () => {
   const shop = serveShop();
   await openCart(kevade);
-  fireEvent(await screen.findByLabelText('This is a gift'), 'valueChange', true);
+  fireEvent.press(await screen.findByRole('switch', { name: /This is a gift/ }));
   fireEvent.press(screen.getByRole('radio', { name: /Courier/ }));
   await press('Add the address');
 
@@ -191,9 +191,9 @@ test('a gift asks for its own recipient, checks the form, and leaves the custome
   await press('Save');
   await screen.findByRole('button', { name: 'Pay €17.94' });
 
-  fireEvent(screen.getByLabelText('This is a gift'), 'valueChange', false);
+  fireEvent.press(screen.getByRole('switch', { name: /This is a gift/ }));
   await screen.findByRole('button', { name: 'Pay €12.95' });
-  fireEvent(screen.getByLabelText('This is a gift'), 'valueChange', true);
+  fireEvent.press(screen.getByRole('switch', { name: /This is a gift/ }));
   await press('Pay €17.94');
   await screen.findByTestId('webview');
   expect(shop.placed[0]?.body.delivery).toMatchObject({ isGift: true, recipient: { phone: '+37255551234' } });

@@ -1,8 +1,8 @@
 import { getDiscover, type BookList, type Discover } from '@bookstore/domain/api/lists';
 import { genreNames, genres } from '@bookstore/domain/genres';
 import { inLocale } from '@bookstore/domain/locales';
-import Store from 'lucide-react-native/icons/store';
 import Sparkles from 'lucide-react-native/icons/sparkles';
+import Store from 'lucide-react-native/icons/store';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -13,20 +13,18 @@ import { useI18n } from '@/i18n/use-i18n';
 import { open } from '@/navigation/navigate';
 import { space } from '@/theme/tokens';
 import { Button } from '@/ui/Button';
-import { Card } from '@/ui/Card';
-import { Chip, ChipRow } from '@/ui/Chip';
+import { ChipRow, LinkChip } from '@/ui/Chip';
 import { CoverDisplay } from '@/ui/CoverDisplay';
 import { GRID_GAP, useGrid } from '@/ui/grid';
-import { Column, Divider, Row } from '@/ui/layout';
+import { Column, Row } from '@/ui/layout';
 import { Link } from '@/ui/Link';
-import { ListRow } from '@/ui/ListRow';
 import { QueryView } from '@/ui/QueryView';
 import { Screen } from '@/ui/Screen';
 import { Section } from '@/ui/Section';
 import { Text } from '@/ui/Text';
 
 import { useLanguagesQuery } from './languages';
-import { LanguagesRow } from './LanguagesChoice';
+import { LanguagesChip } from './LanguagesChoice';
 
 function ListTile({ list, width }: { list: BookList; width: number }): ReactNode {
   const { t, locale } = useI18n();
@@ -57,11 +55,6 @@ function Shelves({ lists, bestsellers }: Discover): ReactNode {
   const { cellWidth } = useGrid(130, 5);
   return (
     <>
-      {bestsellers.length > 0 && (
-        <Section title={t('discover.bestsellers')} to={['Bestsellers']}>
-          <BookShelf books={bestsellers} />
-        </Section>
-      )}
       {lists.length > 0 && (
         <Section title={t('discover.lists')}>
           <Row wrap align="flex-start" style={styles.grid}>
@@ -69,6 +62,11 @@ function Shelves({ lists, bestsellers }: Discover): ReactNode {
               <ListTile key={list.id} list={list} width={cellWidth} />
             ))}
           </Row>
+        </Section>
+      )}
+      {bestsellers.length > 0 && (
+        <Section title={t('discover.bestsellers')} to={['Bestsellers']}>
+          <BookShelf books={bestsellers} />
         </Section>
       )}
     </>
@@ -83,11 +81,10 @@ export function DiscoverScreen(): ReactNode {
     <Screen title={t('tabs.Discover')} actions={<CartButton />} onRefresh={query.refetch} wide>
       <Column gap="sm">
         <Button label={t('discover.recommend')} icon={Sparkles} onPress={() => open('Recommend')} />
-        <Card rows>
-          <LanguagesRow />
-          <Divider />
-          <ListRow icon={Store} title={t('stores.title')} onPress={() => open('Stores')} />
-        </Card>
+        <ChipRow wrap>
+          <LanguagesChip />
+          <LinkChip icon={Store} label={t('stores.title')} to={['Stores']} />
+        </ChipRow>
       </Column>
       <QueryView query={query} skeleton={<BookShelfSkeleton />}>
         {(discover) => <Shelves {...discover} />}
@@ -95,7 +92,7 @@ export function DiscoverScreen(): ReactNode {
       <Section title={t('discover.genres')}>
         <ChipRow wrap>
           {genres.map((genre) => (
-            <Chip key={genre} label={genreNames[genre][locale]} onPress={() => open('Genre', { genre })} />
+            <LinkChip key={genre} label={genreNames[genre][locale]} to={['Genre', { genre }]} />
           ))}
         </ChipRow>
       </Section>

@@ -4,11 +4,9 @@ import { useState, type ReactNode } from 'react';
 import { languageNames } from '@/i18n/language-names';
 import { useI18n } from '@/i18n/use-i18n';
 import { useStored } from '@/storage/stored';
-import { Button } from '@/ui/Button';
-import { Chip, ChipRow } from '@/ui/Chip';
+import { Chip } from '@/ui/Chip';
 import { ListRow } from '@/ui/ListRow';
-import { Sheet } from '@/ui/Sheet';
-import { Text } from '@/ui/Text';
+import { ManyChoiceSheet } from '@/ui/ManyChoiceSheet';
 
 import { readingLanguages } from './languages';
 
@@ -20,11 +18,6 @@ function LanguagesChoice({
   const { t, languageName } = useI18n();
   const chosen = useStored(readingLanguages);
   const [isOpen, setOpen] = useState(false);
-  const close = (): void => setOpen(false);
-  const toggle = (code: string): void =>
-    readingLanguages.set(
-      chosen.includes(code) ? chosen.filter((other) => other !== code) : [...chosen, code],
-    );
 
   return (
     <>
@@ -33,29 +26,16 @@ function LanguagesChoice({
         () => setOpen(true),
         chosen.length > 0,
       )}
-      <Sheet
+      <ManyChoiceSheet
         open={isOpen}
-        onClose={close}
+        onClose={() => setOpen(false)}
         title={t('discover.languages')}
-        footer={<Button label={t('common.done')} onPress={close} />}
-      >
-        <Text color="muted">{t('discover.languagesHint')}</Text>
-        <ChipRow wrap>
-          <Chip
-            label={t('discover.allLanguages')}
-            selected={chosen.length === 0}
-            onPress={() => readingLanguages.set([])}
-          />
-          {Object.keys(languageNames).map((code) => (
-            <Chip
-              key={code}
-              label={languageName(code)}
-              selected={chosen.includes(code)}
-              onPress={() => toggle(code)}
-            />
-          ))}
-        </ChipRow>
-      </Sheet>
+        hint={t('discover.languagesHint')}
+        anyLabel={t('discover.allLanguages')}
+        options={Object.keys(languageNames).map((code) => ({ value: code, label: languageName(code) }))}
+        chosen={chosen}
+        onChange={readingLanguages.set}
+      />
     </>
   );
 }

@@ -11,8 +11,6 @@ import type { z } from 'zod';
 
 import { api } from '@/api/client';
 import { EmailField } from '@/features/account/sign-in/fields';
-import { ProseField } from '@/features/reviews/ProseField';
-import { useDiscardGuard } from '@/features/reviews/use-discard-guard';
 import { useI18n } from '@/i18n/use-i18n';
 import { goBack } from '@/navigation/navigate';
 import { useAccount } from '@/session/account';
@@ -21,15 +19,17 @@ import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
 import { useZodForm } from '@/ui/form';
 import { Column } from '@/ui/layout';
+import { ProseField } from '@/ui/ProseField';
 import { Screen } from '@/ui/Screen';
 import { Segmented } from '@/ui/Segmented';
 import { Text } from '@/ui/Text';
 import { Toggle } from '@/ui/Toggle';
+import { useDiscardGuard } from '@/ui/use-discard-guard';
 
 export function FeedbackScreen(): ReactNode {
   const { t, errorText } = useI18n();
   const account = useAccount();
-  const { control, handleSubmit, watch, setValue } = useZodForm(feedbackSchema, {
+  const { control, submitTo, watch, setValue } = useZodForm(feedbackSchema, {
     topic: 'app',
     text: '',
     wantsReply: false,
@@ -51,6 +51,7 @@ export function FeedbackScreen(): ReactNode {
       <Screen title={t('feedback.title')}>
         <EmptyState
           icon={MailCheck}
+          isSuccess
           title={t('feedback.thanks')}
           message={t(wantsReply ? 'feedback.thanksReply' : 'feedback.thanksMessage')}
           action={{ label: t('common.done'), onPress: goBack }}
@@ -62,11 +63,7 @@ export function FeedbackScreen(): ReactNode {
   const footer = (
     <>
       {error && <Banner tone="error" text={errorText(error)} />}
-      <Button
-        label={t('feedback.send')}
-        loading={isPending}
-        onPress={() => void handleSubmit((form) => mutate(form))()}
-      />
+      <Button label={t('feedback.send')} loading={isPending} onPress={submitTo({ mutate, isPending })} />
     </>
   );
 

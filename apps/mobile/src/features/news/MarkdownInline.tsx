@@ -4,18 +4,15 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { webLink } from '@/api/config';
-import { openPath } from '@/navigation/navigate';
-import { openExternally } from '@/platform/external-link';
 import { fonts } from '@/platform/fonts';
-import { pressByKey } from '@/ui/keyboard';
+import { anchorProps } from '@/ui/anchor';
 import { Span } from '@/ui/Text';
 
-/** What following a link does, or null for one that is not safe to follow. */
-function follow(href: string): (() => void) | null {
+/** Where a link leads, or null for one that is not safe to follow. */
+function safeTarget(href: string): string | null {
   const home = webLink('/');
   const target = href.startsWith(home) ? href.slice(home.length - 1) : href;
-  if (/^\/(?![/\\])/.test(target)) return () => openPath(target);
-  return /^(https?:\/\/|mailto:|tel:)/i.test(target) ? () => openExternally(target) : null;
+  return /^(\/(?![/\\\s])|https?:\/\/|mailto:|tel:)/i.test(target) ? target : null;
 }
 
 function Piece({ token }: { token: MarkedToken }): ReactNode {
@@ -25,16 +22,10 @@ function Piece({ token }: { token: MarkedToken }): ReactNode {
     case 'del':
       return <Span style={styles[token.type]}>{inline(token.tokens)}</Span>;
     case 'link': {
-      const onPress = follow(decode(token.href));
-      if (!onPress) return inline(token.tokens);
+      const to = safeTarget(decode(token.href));
+      if (!to) return inline(token.tokens);
       return (
-        <Span
-          role="link"
-          color="accent"
-          onPress={onPress}
-          {...pressByKey('link', onPress)}
-          style={styles.link}
-        >
+        <Span {...anchorProps(to)} color="accent" style={styles.link}>
           {inline(token.tokens)}
         </Span>
       );

@@ -5,6 +5,7 @@ import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 
+import { spacedPhone } from '@/i18n/spaced-phone';
 import { useI18n } from '@/i18n/use-i18n';
 import { BookCover } from '@/ui/BookCover';
 import { Card } from '@/ui/Card';
@@ -35,7 +36,7 @@ function DeliveryCard({ order: { delivery, arrival, isGift } }: { order: Order }
           <ListRow
             icon={isGift ? Gift : UserRound}
             title={recipientName}
-            detail={recipientPhone}
+            detail={spacedPhone(recipientPhone)}
             value={isGift ? t('orders.gift') : undefined}
           />
         </>

@@ -43,13 +43,18 @@ function OrderRow({ order }: { order: Order }): ReactNode {
         {first && <BookCover book={first} width={COVER_WIDTH} />}
         <Column gap="xs" grow>
           <Text preset="caption" color="muted">
-            {`${t('orders.order', { number: order.number })} · ${date(order.createdAt).replaceAll(' ', '\u00a0')}`}
+            {t('orders.order', { number: order.number })}
           </Text>
           <Text preset="bookTitle" numberOfLines={2}>
             {order.lines.map((line) => line.title).join(' · ')}
           </Text>
           <Text preset="caption">{`${t('common.books', { count: countCopies(order.lines) })} · ${money(order.totalCents)}`}</Text>
-          <StatusBadge status={order.status} />
+          <Row gap="sm" wrap>
+            <StatusBadge status={order.status} />
+            <Text preset="caption" color="muted">
+              {date(order.createdAt)}
+            </Text>
+          </Row>
         </Column>
         <Icon icon={ChevronRight} color="muted" size={20} />
       </Row>

@@ -16,12 +16,12 @@ import { useI18n, type I18n } from '@/i18n/use-i18n';
 import { withAccount } from '@/navigation/navigate';
 import { useAccount } from '@/session/account';
 import { Banner } from '@/ui/Banner';
-import { Button } from '@/ui/Button';
 import { Chip, ChipRow } from '@/ui/Chip';
+import { ChoiceChip } from '@/ui/ChoiceChip';
 import { Column, Inset } from '@/ui/layout';
+import { ManyChoiceSheet } from '@/ui/ManyChoiceSheet';
 import { Screen } from '@/ui/Screen';
 import { Segmented } from '@/ui/Segmented';
-import { Sheet } from '@/ui/Sheet';
 
 const readers = ['me', 'friend'] as const;
 
@@ -48,7 +48,7 @@ export function RecommendScreen(): ReactNode {
   const [reader, setReader] = useState<(typeof readers)[number]>('me');
   const [genres, setGenres] = useState<Genre[]>([]);
   const [ageBand, setAgeBand] = useState<AgeBand>();
-  const [sheet, setSheet] = useState<'genres' | 'age'>();
+  const [isChoosingGenres, setChoosingGenres] = useState(false);
 
   const wishes = {
     ...useLanguagesQuery(),
@@ -60,13 +60,6 @@ export function RecommendScreen(): ReactNode {
   const query = useApiQuery(recommend, { query: wishes }, { refetchOnWindowFocus: false });
   const items = query.data?.items ?? [];
 
-  const close = (): void => setSheet(undefined);
-  const toggle = (genre: Genre): void =>
-    setGenres(genres.includes(genre) ? genres.filter((other) => other !== genre) : [...genres, genre]);
-  const chooseAge = (band?: AgeBand): void => {
-    setAgeBand(band);
-    close();
-  };
   const [firstGenre] = genres;
   const genresLabel = firstGenre
     ? genreNames[firstGenre][locale] + (genres.length > 1 ? ` +${genres.length - 1}` : '')
@@ -89,14 +82,15 @@ export function RecommendScreen(): ReactNode {
             icon={Shapes}
             label={genresLabel}
             selected={!!firstGenre}
-            onPress={() => setSheet('genres')}
+            onPress={() => setChoosingGenres(true)}
           />
-          <Chip
-            role="button"
+          <ChoiceChip
             icon={Baby}
-            label={ageBand ? t(`ageBands.${ageBand}`) : t('recommend.age')}
-            selected={!!ageBand}
-            onPress={() => setSheet('age')}
+            title={t('recommend.age')}
+            anyLabel={t('recommend.anyAge')}
+            options={ageBands.map((band) => ({ value: band, label: t(`ageBands.${band}`) }))}
+            value={ageBand}
+            onChange={setAgeBand}
           />
           <LanguagesChip />
         </ChipRow>
@@ -121,38 +115,15 @@ export function RecommendScreen(): ReactNode {
         )}
       />
 
-      <Sheet
-        open={sheet === 'genres'}
-        onClose={close}
+      <ManyChoiceSheet
+        open={isChoosingGenres}
+        onClose={() => setChoosingGenres(false)}
         title={t('discover.genres')}
-        footer={<Button label={t('common.done')} onPress={close} />}
-      >
-        <ChipRow wrap>
-          <Chip label={t('common.all')} selected={!firstGenre} onPress={() => setGenres([])} />
-          {allGenres.map((genre) => (
-            <Chip
-              key={genre}
-              label={genreNames[genre][locale]}
-              selected={genres.includes(genre)}
-              onPress={() => toggle(genre)}
-            />
-          ))}
-        </ChipRow>
-      </Sheet>
-      <Sheet open={sheet === 'age'} onClose={close} title={t('recommend.age')}>
-        <ChipRow wrap>
-          <Chip role="radio" label={t('recommend.anyAge')} selected={!ageBand} onPress={() => chooseAge()} />
-          {ageBands.map((band) => (
-            <Chip
-              key={band}
-              role="radio"
-              label={t(`ageBands.${band}`)}
-              selected={band === ageBand}
-              onPress={() => chooseAge(band)}
-            />
-          ))}
-        </ChipRow>
-      </Sheet>
+        anyLabel={t('common.all')}
+        options={allGenres.map((genre) => ({ value: genre, label: genreNames[genre][locale] }))}
+        chosen={genres}
+        onChange={setGenres}
+      />
     </Screen>
   );
 }

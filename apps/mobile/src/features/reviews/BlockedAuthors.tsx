@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
-import { RowGroup } from '@/features/account/RowGroup';
 import { useI18n } from '@/i18n/use-i18n';
 import { Button } from '@/ui/Button';
 import { ListRow } from '@/ui/ListRow';
+import { RowGroup } from '@/ui/RowGroup';
 
 import { useMyReviews, useUnblock } from './queries';
 

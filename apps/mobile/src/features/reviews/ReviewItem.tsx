@@ -4,13 +4,13 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Flag from 'lucide-react-native/icons/flag';
 import { type ReactNode, useState } from 'react';
 
-import { RowGroup } from '@/features/account/RowGroup';
 import { useI18n } from '@/i18n/use-i18n';
 import { withAccount } from '@/navigation/navigate';
 import { space } from '@/theme/tokens';
 import { IconButton } from '@/ui/IconButton';
 import { Column, Row } from '@/ui/layout';
 import { ListRow } from '@/ui/ListRow';
+import { RowGroup } from '@/ui/RowGroup';
 import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
 

@@ -6,10 +6,10 @@ import { type ReactNode, useState } from 'react';
 import { useApiPages, useApiQuery } from '@/api/queries';
 import { useI18n } from '@/i18n/use-i18n';
 import type { ScreenProps } from '@/navigation/route';
-import { Chip, ChipRow } from '@/ui/Chip';
 import { EmptyState } from '@/ui/EmptyState';
 import { EndlessList } from '@/ui/EndlessList';
 import { Column } from '@/ui/layout';
+import { RadioChips } from '@/ui/RadioChips';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 
@@ -34,16 +34,17 @@ function Header({ book, stars, onFilter }: HeaderProps): ReactNode {
       <Text preset="title">{book.title}</Text>
       <RatingSummary book={book} />
       <OwnReview book={book} />
-      <ChipRow wrap>
-        {[undefined, ...given].map((count) => (
-          <Chip
-            key={count ?? 0}
-            label={count ? t('common.stars', { count }) : t('common.all')}
-            selected={count === stars}
-            onPress={() => onFilter(count)}
-          />
-        ))}
-      </ChipRow>
+      {(given.length > 1 || stars !== undefined) && (
+        <RadioChips
+          label={t('reviews.title')}
+          options={[
+            { value: undefined, label: t('common.all') },
+            ...given.map((count) => ({ value: count, label: t('common.stars', { count }) })),
+          ]}
+          value={stars}
+          onChange={onFilter}
+        />
+      )}
     </Column>
   );
 }

@@ -12,19 +12,19 @@ import { BookCover } from '@/ui/BookCover';
 import { Button } from '@/ui/Button';
 import { useZodForm } from '@/ui/form';
 import { Column, Row } from '@/ui/layout';
-import { QueryView } from '@/ui/QueryView';
+import { ProseField } from '@/ui/ProseField';
+import { QueryView, type Query } from '@/ui/QueryView';
 import { Screen } from '@/ui/Screen';
 import { StarInput } from '@/ui/Stars';
 import { Text } from '@/ui/Text';
 import { toast } from '@/ui/toast';
+import { useDiscardGuard } from '@/ui/use-discard-guard';
 
-import { ProseField } from './ProseField';
 import { useMyReviews, useWriteReview } from './queries';
-import { useDiscardGuard } from './use-discard-guard';
 
 function ReviewForm({ book, earlier }: { book: BookDetails; earlier: OwnReview | undefined }): ReactNode {
   const { t, errorText } = useI18n();
-  const { control, handleSubmit, formState } = useZodForm(reviewFormSchema, {
+  const { control, submitTo, formState } = useZodForm(reviewFormSchema, {
     stars: earlier?.stars ?? 0,
     text: earlier?.text ?? '',
   });
@@ -38,7 +38,7 @@ function ReviewForm({ book, earlier }: { book: BookDetails; earlier: OwnReview |
     toast(t('reviews.sent'));
   }, [isSuccess, t]);
 
-  const submit = (): void => void handleSubmit((form) => mutate(form))();
+  const submit = submitTo({ mutate, isPending });
   const footer = (
     <>
       {error && <Banner tone="error" text={errorText(error)} />}
@@ -62,6 +62,9 @@ function ReviewForm({ book, earlier }: { book: BookDetails; earlier: OwnReview |
         name="stars"
         render={({ field, fieldState }) => (
           <Column align="center">
+            <Text preset="captionStrong" aria-hidden>
+              {t('reviews.rating')}
+            </Text>
             <StarInput label={t('reviews.rating')} value={field.value} onChange={field.onChange} />
             {fieldState.error && (
               <Text preset="caption" color="danger" role="alert">
@@ -90,7 +93,7 @@ export function WriteReviewScreen({ params }: ScreenProps<{ bookId: string }>): 
       <ReviewForm book={book.data} earlier={mine.data.items.find((review) => review.workId === workId)} />
     );
   }
-  const waiting: { data: unknown; error: unknown; refetch: () => Promise<unknown> } = book.data ? mine : book;
+  const waiting: Query<unknown> = book.data ? mine : book;
   return (
     <Screen title={t('reviews.write')}>
       <QueryView query={waiting}>{() => null}</QueryView>

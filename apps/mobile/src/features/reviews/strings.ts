@@ -45,16 +45,6 @@ export const reviewsStrings = defineStrings({
     blockedAuthors: 'Blocked reviewers',
     unblock: 'Unblock',
     unblocked: 'Unblocked',
-    discard: {
-      question: 'Discard what you wrote?',
-      yes: 'Discard',
-      no: 'Keep writing',
-    },
-    length: {
-      counter: '{{typed}} / {{most}}',
-      too_short: 'Write at least {{least}} characters.',
-      too_long: 'Keep it to {{most}} characters. You have {{typed}}.',
-    },
   },
   et: {
     title: 'Arvustused',
@@ -100,16 +90,6 @@ export const reviewsStrings = defineStrings({
     blockedAuthors: 'Blokeeritud arvustajad',
     unblock: 'Tühista',
     unblocked: 'Blokeering on tühistatud',
-    discard: {
-      question: 'Kas loobud kirjutatust?',
-      yes: 'Loobu',
-      no: 'Kirjutan edasi',
-    },
-    length: {
-      counter: '{{typed}} / {{most}}',
-      too_short: 'Kirjuta vähemalt {{least}} märki.',
-      too_long: 'Piirdu {{most}} märgiga. Praegu on {{typed}}.',
-    },
   },
   ru: {
     title: 'Отзывы',
@@ -157,15 +137,5 @@ export const reviewsStrings = defineStrings({
     blockedAuthors: 'Заблокированные авторы',
     unblock: 'Разблокировать',
     unblocked: 'Автор разблокирован',
-    discard: {
-      question: 'Удалить написанное?',
-      yes: 'Удалить',
-      no: 'Продолжить',
-    },
-    length: {
-      counter: '{{typed}} / {{most}}',
-      too_short: 'Напишите не менее {{least}} символов.',
-      too_long: 'Не более {{most}} символов. Сейчас {{typed}}.',
-    },
   },
 });

@@ -5,7 +5,7 @@ import { Platform } from 'react-native';
 import { hasCode } from '@/api/error';
 import { useI18n } from '@/i18n/use-i18n';
 import { useCameraAccess } from '@/platform/camera';
-import { openCameraSettings } from '@/platform/camera-setup';
+import { openSettings } from '@/platform/settings';
 import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
@@ -35,7 +35,7 @@ function Failure({ lookup: { error, code = '', lookUp } }: { lookup: Lookup }): 
 
 function NoCamera({ isDenied }: { isDenied: boolean }): ReactNode {
   const { t } = useI18n();
-  const onPress = openCameraSettings ?? (() => toast(t('scan.browserSettings')));
+  const onPress = openSettings ?? (() => toast(t('scan.browserSettings')));
   return (
     <EmptyState
       icon={CameraOff}

@@ -7,8 +7,8 @@ import type { ReactNode } from 'react';
 import { languageNames } from '@/i18n/language-names';
 import { useI18n } from '@/i18n/use-i18n';
 import { Chip, ChipRow } from '@/ui/Chip';
+import { ChoiceChip } from '@/ui/ChoiceChip';
 
-import { ChoiceChip } from './ChoiceChip';
 import { PriceChip } from './PriceChip';
 
 export interface Refinement extends SearchFilters {

@@ -1,15 +1,14 @@
 import type { SearchFilters } from '@bookstore/domain/api/search';
-import { toDecimal } from '@bookstore/domain/money';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 
 import { useI18n, type I18n } from '@/i18n/use-i18n';
 import { Button } from '@/ui/Button';
-import { Chip, ChipRow } from '@/ui/Chip';
+import { SheetChip } from '@/ui/ChoiceChip';
 import { FormField, useZodForm } from '@/ui/form';
 import { Column, Row } from '@/ui/layout';
-
-import { SheetChip } from './ChoiceChip';
+import { RadioChips } from '@/ui/RadioChips';
+import { asTyped, typedPrice } from '@/ui/typed-price';
 
 type Range = Pick<SearchFilters, 'minPriceCents' | 'maxPriceCents'>;
 
@@ -21,14 +20,8 @@ const PRESETS: Range[] = [
   [3000, undefined],
 ].map(([minPriceCents, maxPriceCents]) => ({ minPriceCents, maxPriceCents }));
 
-const euros = z
-  .string()
-  .trim()
-  .regex(/^(\d{1,5}([.,]\d{0,2})?)?$/)
-  .transform((text) => (text === '' ? undefined : Math.round(Number(text.replace(',', '.')) * 100)));
-
 /** Bounds that are given the wrong way round are swapped. */
-const rangeSchema = z.object({ from: euros, to: euros }).transform(({ from, to }): Range => {
+const rangeSchema = z.object({ from: typedPrice, to: typedPrice }).transform(({ from, to }): Range => {
   const isReversed = from !== undefined && to !== undefined && from > to;
   return { minPriceCents: isReversed ? to : from, maxPriceCents: isReversed ? from : to };
 });
@@ -45,24 +38,24 @@ interface Props {
 
 function PriceForm({ range, onChange }: Props): ReactNode {
   const i18n = useI18n();
-  const { t } = i18n;
-  const typed = (cents?: number): string => (cents === undefined ? '' : toDecimal(cents));
-  const form = useZodForm(rangeSchema, { from: typed(range.minPriceCents), to: typed(range.maxPriceCents) });
-  const submit = (): void => void form.handleSubmit((chosen) => onChange(chosen))();
+  const { t, locale } = i18n;
+  const form = useZodForm(rangeSchema, {
+    from: asTyped(range.minPriceCents, locale),
+    to: asTyped(range.maxPriceCents, locale),
+  });
+  const submit = form.submitTo({ mutate: onChange });
 
   return (
     <>
-      <ChipRow wrap>
-        {PRESETS.map((preset, index) => (
-          <Chip
-            key={index}
-            role="radio"
-            label={describe(preset, i18n) ?? t('common.all')}
-            selected={describe(preset, i18n) === describe(range, i18n)}
-            onPress={() => onChange(preset)}
-          />
-        ))}
-      </ChipRow>
+      <RadioChips
+        label={t('search.price')}
+        options={PRESETS.map((preset) => ({
+          value: preset,
+          label: describe(preset, i18n) ?? t('common.all'),
+        }))}
+        value={PRESETS.find((preset) => describe(preset, i18n) === describe(range, i18n)) ?? range}
+        onChange={onChange}
+      />
       <Row gap="md" align="flex-start">
         {(['from', 'to'] as const).map((name) => (
           <Column key={name} grow>

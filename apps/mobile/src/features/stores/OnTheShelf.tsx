@@ -4,7 +4,6 @@ import Store from 'lucide-react-native/icons/store';
 import type { ReactNode } from 'react';
 
 import { useI18n } from '@/i18n/use-i18n';
-import { open } from '@/navigation/navigate';
 import { usePosition } from '@/platform/location';
 import { Card } from '@/ui/Card';
 import { ListRow } from '@/ui/ListRow';
@@ -40,7 +39,7 @@ export function OnTheShelf({ book }: { book: BookDetails }): ReactNode {
         iconColor="success"
         title={t('stores.onShelf', { count: book.shelves.length })}
         detail={detail}
-        onPress={() => open('Stores', { bookId: book.id })}
+        to={['Stores', { bookId: book.id }]}
       />
     </Card>
   );

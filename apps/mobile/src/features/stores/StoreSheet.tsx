@@ -4,8 +4,9 @@ import Navigation from 'lucide-react-native/icons/navigation';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
 
+import { spacedPhone } from '@/i18n/spaced-phone';
 import { useI18n } from '@/i18n/use-i18n';
-import { call, showRoute } from '@/platform/external-link';
+import { openExternally, phoneLink, showRoute } from '@/platform/external-link';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { Column, Row } from '@/ui/layout';
@@ -31,7 +32,13 @@ export function StoreSheet({
   const actions = (
     <Row gap="sm" wrap>
       {!!phone && (
-        <Button label={t('stores.call')} icon={Phone} variant="secondary" grow onPress={() => call(phone)} />
+        <Button
+          label={t('stores.call')}
+          icon={Phone}
+          variant="secondary"
+          grow
+          onPress={() => openExternally(phoneLink(phone))}
+        />
       )}
       <Button label={t('stores.route')} icon={Navigation} grow onPress={() => showRoute(store)} />
     </Row>
@@ -43,7 +50,7 @@ export function StoreSheet({
         <Text selectable>{store.addressLine}</Text>
         {!!phone && (
           <Text selectable color="muted">
-            {phone}
+            {spacedPhone(phone)}
           </Text>
         )}
         <Text preset="label" color={opening.state === 'open' ? 'success' : 'muted'}>

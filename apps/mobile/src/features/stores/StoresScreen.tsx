@@ -1,61 +1,27 @@
 import type { Store } from '@bookstore/domain/api/stores';
-import { openingAt } from '@bookstore/domain/opening-hours';
 import StoreIcon from 'lucide-react-native/icons/store';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { useBook } from '@/features/book/queries';
 import { useI18n } from '@/i18n/use-i18n';
 import type { ScreenProps } from '@/navigation/route';
 import { usePosition } from '@/platform/location';
+import { openSettings } from '@/platform/settings';
 import { space } from '@/theme/tokens';
+import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
-import { Column, Inset, Row } from '@/ui/layout';
+import { Column, Inset } from '@/ui/layout';
 import { List } from '@/ui/List';
 import { QueryView } from '@/ui/QueryView';
 import { Screen } from '@/ui/Screen';
 import { TextSkeleton } from '@/ui/Skeleton';
 import { Text } from '@/ui/Text';
-import { Touchable } from '@/ui/Touchable';
 import { useNow } from '@/ui/use-now';
 
-import { openingText } from './opening-text';
-import { nearestFirst, useStores, type Nearby } from './queries';
+import { nearestFirst, useStores } from './queries';
+import { StoreRow } from './StoreRow';
 import { StoreSheet } from './StoreSheet';
 import { StoresMap } from './StoresMap';
-
-function StoreRow({
-  store,
-  now,
-  onPress,
-}: {
-  store: Nearby<Store>;
-  now: Date;
-  onPress: () => void;
-}): ReactNode {
-  const i18n = useI18n();
-  const opening = openingAt(store, now);
-  return (
-    <Touchable onPress={onPress} style={styles.row}>
-      <Row gap="md" align="baseline" justify="space-between">
-        <Text preset="bookTitle" heading={2}>
-          {store.name}
-        </Text>
-        {store.km !== null && (
-          <Text preset="captionStrong" style={styles.distance}>
-            {i18n.distance(store.km)}
-          </Text>
-        )}
-      </Row>
-      <Text preset="caption" color="muted">
-        {store.addressLine}
-      </Text>
-      <Text preset="caption" color={opening.state === 'open' ? 'success' : 'muted'}>
-        {openingText(opening, i18n)}
-      </Text>
-    </Touchable>
-  );
-}
 
 function Stores({ all, only, note }: { all: Store[]; only?: string[]; note?: string }): ReactNode {
   const { t, locale } = useI18n();
@@ -71,11 +37,14 @@ function Stores({ all, only, note }: { all: Store[]; only?: string[]; note?: str
     return <EmptyState icon={StoreIcon} title={t(only ? 'stores.onNoShelf' : 'stores.none')} />;
 
   const header = (
-    <Column gap="xs" style={styles.header}>
+    <Column gap="xs" align="flex-start" style={{ paddingTop: space.sm }}>
       {!!note && <Text preset="label">{note}</Text>}
       <Text preset="caption" color="muted">
         {t(position ? 'stores.byDistance' : status === 'denied' ? 'stores.locationOff' : 'stores.byName')}
       </Text>
+      {status === 'denied' && openSettings && (
+        <Button label={t('common.openSettings')} variant="secondary" compact onPress={openSettings} />
+      )}
     </Column>
   );
 
@@ -122,9 +91,3 @@ export function StoresScreen({ params: { bookId } }: ScreenProps<{ bookId?: stri
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  header: { paddingTop: space.sm },
-  row: { gap: space.xxs, paddingVertical: space.lg },
-  distance: { flexShrink: 0 },
-});

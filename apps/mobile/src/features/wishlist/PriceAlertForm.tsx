@@ -1,25 +1,23 @@
 import type { Wish } from '@bookstore/domain/api/wishlist';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
+import { z } from 'zod';
 
 import { useI18n } from '@/i18n/use-i18n';
 import { Button } from '@/ui/Button';
+import { FormField, useZodForm } from '@/ui/form';
 import { Text } from '@/ui/Text';
-import { TextField } from '@/ui/TextField';
+import { asTyped, typedPrice } from '@/ui/typed-price';
 
 import { useAlertPromise } from './alert-promise';
 import { saveWish } from './wishes';
 
-/** Takes a comma or a point, since the keypad offers whichever the phone's region uses. */
-function centsOf(typed: string): number | null {
-  const [, euros, cents = ''] = /^(\d{1,6})(?:[.,](\d{0,2}))?$/.exec(typed.replace(/[\s€]/g, '')) ?? [];
-  return euros ? Number(euros + cents.padEnd(2, '0')) : null;
-}
-
 export function PriceAlertForm({ wish, onDone }: { wish: Wish; onDone: () => void }): ReactNode {
-  const { t, money } = useI18n();
+  const { t, locale, money } = useI18n();
   const { book, alertBelowCents } = wish;
-  const [typed, setTyped] = useState(alertBelowCents ? (alertBelowCents / 100).toFixed(2) : '');
-  const [isInvalid, setInvalid] = useState(false);
+  const { control, submitTo } = useZodForm(
+    z.object({ cents: typedPrice.pipe(z.number().positive().max(book.priceCents)) }),
+    { cents: asTyped(alertBelowCents, locale) },
+  );
   const promise = useAlertPromise();
   const price = money(book.priceCents);
 
@@ -29,23 +27,16 @@ export function PriceAlertForm({ wish, onDone }: { wish: Wish; onDone: () => voi
     if (cents) promise(t('wishlist.below.promise', { price: money(cents) }));
   }
 
-  function submit(): void {
-    const cents = centsOf(typed);
-    if (cents && cents <= book.priceCents) save(cents);
-    else setInvalid(true);
-  }
+  const submit = submitTo({ mutate: ({ cents }) => save(cents) });
 
   return (
     <>
       <Text color="muted">{t('wishlist.below.message', { title: book.title, price })}</Text>
-      <TextField
+      <FormField
+        control={control}
+        name="cents"
         label={t('wishlist.below.label')}
-        error={isInvalid ? t('wishlist.below.invalid', { price }) : undefined}
-        value={typed}
-        onChangeText={(text) => {
-          setTyped(text);
-          setInvalid(false);
-        }}
+        invalid={t('wishlist.below.invalid', { price })}
         inputMode="decimal"
         autoFocus
         onSubmitEditing={submit}

@@ -16,11 +16,21 @@ interface Props {
   attempt: { isPending: boolean; error: Error | null };
   /** Ways to the other steps. */
   links?: Action[];
+  /** The way for someone who has come to the wrong step altogether. */
+  otherWay?: Action;
   children: ReactNode;
 }
 
 /** The frame that every step of signing in shares. */
-export function AuthStep({ title, message, submit, attempt, links = [], children }: Props): ReactNode {
+export function AuthStep({
+  title,
+  message,
+  submit,
+  attempt,
+  links = [],
+  otherWay,
+  children,
+}: Props): ReactNode {
   const { t } = useI18n();
   const fault = attempt.error && faultOf(attempt.error);
   const label = fault === 'unreachable' || fault === 'offline' ? t('common.retry') : submit.label;
@@ -43,6 +53,7 @@ export function AuthStep({ title, message, submit, attempt, links = [], children
           <Button key={link.label} {...link} variant="quiet" compact />
         ))}
       </Column>
+      {otherWay && <Button {...otherWay} variant="secondary" />}
     </Screen>
   );
 }

@@ -19,7 +19,7 @@ const signUpSchema = z.object({ displayName, email: emailAddress, password: newP
 
 export function SignInStep({ email, goTo }: StepProps): ReactNode {
   const { t } = useI18n();
-  const { control, handleSubmit, getValues, setFocus } = useZodForm(signInSchema, { email, password: '' });
+  const { control, submitTo, getValues, setFocus } = useZodForm(signInSchema, { email, password: '' });
   const attempt = useMutation({
     mutationFn: signIn,
     onSuccess: finishSignIn,
@@ -27,7 +27,7 @@ export function SignInStep({ email, goTo }: StepProps): ReactNode {
       if (faultOf(error) === 'unconfirmed') goTo({ name: 'code', purpose: 'signup', email: typed.email });
     },
   });
-  const submit = (): void => void handleSubmit((form) => attempt.mutate(form))();
+  const submit = submitTo(attempt);
 
   return (
     <AuthStep
@@ -35,11 +35,11 @@ export function SignInStep({ email, goTo }: StepProps): ReactNode {
       message={t('account.signIn.message')}
       attempt={attempt}
       submit={{ label: t('common.signIn'), onPress: submit }}
+      otherWay={{
+        label: t('account.signUp.link'),
+        onPress: () => goTo({ name: 'signUp', email: getValues('email') }),
+      }}
       links={[
-        {
-          label: t('account.signUp.link'),
-          onPress: () => goTo({ name: 'signUp', email: getValues('email') }),
-        },
         {
           label: t('account.forgot.link'),
           onPress: () => goTo({ name: 'forgot', email: getValues('email') }),
@@ -59,7 +59,7 @@ export function SignInStep({ email, goTo }: StepProps): ReactNode {
 
 export function SignUpStep({ email, goTo }: StepProps): ReactNode {
   const { t } = useI18n();
-  const { control, handleSubmit, getValues, setFocus } = useZodForm(signUpSchema, {
+  const { control, submitTo, getValues, setFocus } = useZodForm(signUpSchema, {
     displayName: '',
     email,
     password: '',
@@ -69,7 +69,7 @@ export function SignUpStep({ email, goTo }: StepProps): ReactNode {
     onSuccess: ({ isSignedIn }, typed) =>
       isSignedIn ? finishSignIn() : goTo({ name: 'code', purpose: 'signup', email: typed.email }),
   });
-  const submit = (): void => void handleSubmit((form) => attempt.mutate(form))();
+  const submit = submitTo(attempt);
 
   return (
     <AuthStep
@@ -77,13 +77,11 @@ export function SignUpStep({ email, goTo }: StepProps): ReactNode {
       message={t('account.signUp.message')}
       attempt={attempt}
       submit={{ label: t('account.signUp.submit'), onPress: submit }}
-      links={[
-        {
-          label: t('account.signIn.link'),
-          onPress: () => goTo({ name: 'signIn', email: getValues('email') }),
-        },
-        { label: t('account.home.privacy'), onPress: () => openExternally(brand.contact.privacyUrl) },
-      ]}
+      otherWay={{
+        label: t('account.signIn.link'),
+        onPress: () => goTo({ name: 'signIn', email: getValues('email') }),
+      }}
+      links={[{ label: t('account.home.privacy'), onPress: () => openExternally(brand.contact.privacyUrl) }]}
     >
       <NameField
         control={control}

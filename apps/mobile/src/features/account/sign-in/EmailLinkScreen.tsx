@@ -43,6 +43,7 @@ export function EmailLinkScreen(): ReactNode {
     return (
       <EmptyState
         icon={MailCheck}
+        isSuccess
         title={t(data ? 'account.link.confirmed' : 'account.link.signedIn')}
         action={action}
       />

@@ -25,12 +25,12 @@ const codeSchema = z.object({
 
 export function ForgotStep({ email, goTo }: StepProps): ReactNode {
   const { t } = useI18n();
-  const { control, handleSubmit, getValues } = useZodForm(emailSchema, { email });
+  const { control, submitTo, getValues } = useZodForm(emailSchema, { email });
   const attempt = useMutation({
-    mutationFn: (address: string) => sendCode('recovery', address),
-    onSuccess: (_, address) => goTo({ name: 'code', purpose: 'recovery', email: address }),
+    mutationFn: (typed: { email: string }) => sendCode('recovery', typed.email),
+    onSuccess: (_, typed) => goTo({ name: 'code', purpose: 'recovery', email: typed.email }),
   });
-  const submit = (): void => void handleSubmit((form) => attempt.mutate(form.email))();
+  const submit = submitTo(attempt);
 
   return (
     <AuthStep
@@ -49,9 +49,9 @@ export function ForgotStep({ email, goTo }: StepProps): ReactNode {
 
 export function CodeStep({ email, purpose, goTo }: StepProps & { purpose: CodePurpose }): ReactNode {
   const { t } = useI18n();
-  const { control, handleSubmit } = useZodForm(codeSchema, { code: '' });
+  const { control, submitTo } = useZodForm(codeSchema, { code: '' });
   const attempt = useMutation({
-    mutationFn: (code: string) => signInWithCode(purpose, email, code),
+    mutationFn: ({ code }: { code: string }) => signInWithCode(purpose, email, code),
     onSuccess: () => (purpose === 'recovery' ? goTo({ name: 'newPassword', email }) : finishSignIn()),
   });
   const resend = useMutation({
@@ -59,7 +59,7 @@ export function CodeStep({ email, purpose, goTo }: StepProps & { purpose: CodePu
     onSuccess: () => toast(t('account.code.resent')),
     onError: (error) => toast(t(`account.faults.${faultOf(error)}`)),
   });
-  const submit = (): void => void handleSubmit(({ code }) => attempt.mutate(code))();
+  const submit = submitTo(attempt);
 
   return (
     <AuthStep
@@ -88,15 +88,15 @@ export function CodeStep({ email, purpose, goTo }: StepProps & { purpose: CodePu
 /** Follows a recovery code or link, which has signed the customer in already. */
 export function NewPasswordStep(): ReactNode {
   const { t } = useI18n();
-  const { control, handleSubmit } = useZodForm(passwordSchema, { password: '' });
+  const { control, submitTo } = useZodForm(passwordSchema, { password: '' });
   const attempt = useMutation({
-    mutationFn: setPassword,
+    mutationFn: ({ password }: { password: string }) => setPassword(password),
     onSuccess() {
       finishSignIn();
       toast(t('account.password.changed'));
     },
   });
-  const submit = (): void => void handleSubmit(({ password }) => attempt.mutate(password))();
+  const submit = submitTo(attempt);
 
   return (
     <AuthStep

@@ -1,4 +1,6 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useEffect, useState, type ReactNode } from 'react';
+import { BackHandler, Platform } from 'react-native';
 
 import { finishSignIn } from '@/navigation/navigate';
 import { currentAccount } from '@/session/account';
@@ -15,6 +17,19 @@ export function SignInScreen(): ReactNode {
   useEffect(() => {
     if (currentAccount()) queueMicrotask(finishSignIn);
   }, []);
+
+  // Android's Back undoes one step, as the link under the form does.
+  const hasStepBack = step.name !== 'signIn' && step.name !== 'newPassword';
+  useFocusEffect(
+    useCallback(() => {
+      if (Platform.OS !== 'android' || !hasStepBack) return;
+      const listener = BackHandler.addEventListener('hardwareBackPress', () => {
+        goTo({ name: 'signIn', email });
+        return true;
+      });
+      return () => listener.remove();
+    }, [hasStepBack, email]),
+  );
 
   switch (step.name) {
     case 'signIn':

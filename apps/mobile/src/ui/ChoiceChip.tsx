@@ -2,8 +2,9 @@ import type { LucideIcon } from 'lucide-react-native';
 import { useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 
-import { Chip, ChipRow } from '@/ui/Chip';
-import { Sheet } from '@/ui/Sheet';
+import { Chip } from './Chip';
+import { RadioChips } from './RadioChips';
+import { Sheet } from './Sheet';
 
 interface SheetChipProps {
   title: string;
@@ -49,20 +50,15 @@ export function ChoiceChip<Value>({ anyLabel, options, value, onChange, ...chip 
   return (
     <SheetChip {...chip} summary={options.find((option) => option.value === value)?.label}>
       {(close) => (
-        <ChipRow wrap>
-          {[{ value: undefined, label: anyLabel }, ...options].map((option) => (
-            <Chip
-              key={option.label}
-              role="radio"
-              label={option.label}
-              selected={option.value === value}
-              onPress={() => {
-                onChange(option.value);
-                close();
-              }}
-            />
-          ))}
-        </ChipRow>
+        <RadioChips
+          label={chip.title}
+          options={[{ value: undefined, label: anyLabel }, ...options]}
+          value={value}
+          onChange={(chosen) => {
+            onChange(chosen);
+            close();
+          }}
+        />
       )}
     </SheetChip>
   );

@@ -1,8 +1,8 @@
 import { Children, Fragment, type ReactNode } from 'react';
 
-import { Card } from '@/ui/Card';
-import { Column, Divider } from '@/ui/layout';
-import { Text } from '@/ui/Text';
+import { Card } from './Card';
+import { Column, Divider } from './layout';
+import { Text } from './Text';
 
 /** Rows of settings on one card, with lines between them. */
 export function RowGroup({ title, children }: { title?: string; children: ReactNode }): ReactNode {

@@ -9,9 +9,9 @@ export function useDiscardGuard(hasUnsentText: boolean): void {
   const navigation = useNavigation();
   usePreventRemove(hasUnsentText, ({ data }) => {
     const question = {
-      title: t('reviews.discard.question'),
-      confirmLabel: t('reviews.discard.yes'),
-      cancelLabel: t('reviews.discard.no'),
+      title: t('form.discard.question'),
+      confirmLabel: t('form.discard.yes'),
+      cancelLabel: t('form.discard.no'),
       destructive: true,
     };
     void confirm(question).then((isSure) => isSure && navigation.dispatch(data.action));

@@ -3,7 +3,8 @@ import type { ReactNode } from 'react';
 import { type Control, type FieldPath, type FieldValues, useWatch } from 'react-hook-form';
 
 import { useI18n } from '@/i18n/use-i18n';
-import { FormField } from '@/ui/form';
+
+import { FormField } from './form';
 
 interface Props<Input extends FieldValues, Output> {
   control: Control<Input, unknown, Output>;
@@ -28,8 +29,8 @@ export function ProseField<Input extends FieldValues, Output>({
     <FormField
       {...field}
       multiline
-      hint={t('reviews.length.counter', figures)}
-      invalid={t(`reviews.length.${lengthFault(text, length) ?? 'counter'}`, figures)}
+      hint={t('form.length.counter', figures)}
+      invalid={t(`form.length.${lengthFault(text, length) ?? 'counter'}`, figures)}
     />
   );
 }
