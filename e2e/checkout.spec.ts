@@ -92,6 +92,7 @@ test('a refused card keeps the cart, another pays for a locker, and cancelling b
   await payByCard(page, '5555 5555 5555 4444');
 
   await button(page, 'View order').click();
+  await expect(page.getByText('+372 5555 1234').last()).toBeVisible();
   await button(page, 'Cancel order').click();
   await page.getByRole('dialog').getByRole('button', { name: 'Cancel order' }).click();
   await expect(page.getByText('€22.99 refunded')).toBeVisible();

@@ -1,4 +1,5 @@
 import { configure } from '@testing-library/react-native';
+import { PixelRatio } from 'react-native';
 
 import { resetApp } from './reset-app';
 
@@ -17,6 +18,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: sized(390, 100),
   };
 });
+
+// React Native's own mock has the text at 200%.
+jest.spyOn(PixelRatio, 'getFontScale').mockReturnValue(1);
 
 configure({ asyncUtilTimeout: 20_000 });
 

@@ -102,7 +102,7 @@ export const sharedStrings = defineStrings({
     tabs: { Home: 'Avaleht', Discover: 'Avasta', Search: 'Otsing', Wishlist: 'Soovid', Account: 'Konto' },
     states: {
       offline: 'Ühendus puudub',
-      offlineTitle: 'Oled võrguühenduseta',
+      offlineTitle: 'Internetiühendus puudub',
       offlineMessage: 'Leht avaneb ise, kui ühendus taastub.',
       errorTitle: 'Laadimine ei õnnestunud',
       crashTitle: 'Midagi läks valesti',

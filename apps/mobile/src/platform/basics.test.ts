@@ -3,7 +3,7 @@ import { act, renderHook, waitFor } from '@testing-library/react-native';
 import * as Font from 'expo-font';
 import * as Location from 'expo-location';
 import * as SecureStore from 'expo-secure-store';
-import { Alert, Linking } from 'react-native';
+import { Alert, AppState, Linking } from 'react-native';
 
 import { apiUrl, loadConfig, webLink } from '@/api/config';
 import { diskOf } from '@/storage/disk';
@@ -86,4 +86,18 @@ test('location is asked for only on request, and a phone that cannot find itself
 
   await act(async () => result.current.request());
   expect(result.current).toMatchObject({ status: 'found', position: { lat: 58.378, lng: 26.729 } });
+});
+
+test('location allowed in Settings is noticed on return, with no question from the system', async () => {
+  const listen = jest.spyOn(AppState, 'addEventListener');
+  const { result } = renderHook(usePosition);
+  await act(async () => {});
+  expect(result.current.position).toBeNull();
+
+  jest.mocked(Location.getForegroundPermissionsAsync).mockResolvedValueOnce({ granted: true } as never);
+  await act(async () => listen.mock.lastCall![1]('active'));
+  expect(result.current.status).toBe('found');
+  expect(Location.getCurrentPositionAsync).toHaveBeenLastCalledWith(
+    expect.objectContaining({ mayShowUserSettingsDialog: false }),
+  );
 });

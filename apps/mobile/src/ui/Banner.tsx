@@ -13,6 +13,7 @@ import { Icon } from './Icon';
 import { Column, Row } from './layout';
 import { Text } from './Text';
 import { useAnnouncement } from './use-announcement';
+import { useIsLargeText } from './use-is-large-text';
 
 const icons: Record<Tone, LucideIcon> = {
   info: Info,
@@ -33,6 +34,7 @@ interface Props {
 export function Banner({ tone = 'info', title, text, icon = icons[tone], action }: Props): ReactNode {
   const { ground, ink } = tones[tone];
   useAnnouncement(tone === 'error' ? (title ?? text) : undefined);
+  const isLargeText = useIsLargeText();
   const box = { padding: space.md, borderRadius: radius.md, backgroundColor: useTheme().colors[ground] };
   return (
     <Row
@@ -42,7 +44,7 @@ export function Banner({ tone = 'info', title, text, icon = icons[tone], action 
       align="flex-start"
       style={box}
     >
-      <Icon icon={icon} color={ink} size={20} />
+      {!isLargeText && <Icon icon={icon} color={ink} size={20} />}
       <Column gap="sm" align="flex-start" grow>
         <Column gap="xxs">
           {!!title && <Text preset="label">{title}</Text>}

@@ -12,6 +12,7 @@ import { Link } from './Link';
 import type { LinkTarget } from './link-target';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsLargeText } from './use-is-large-text';
 
 interface Props {
   title: string;
@@ -43,9 +44,10 @@ export function ListRow({
   checked,
   disabled,
 }: Props): ReactNode {
+  const isLargeText = useIsLargeText();
   const content = (
     <>
-      {icon && <Icon icon={icon} color={destructive ? 'danger' : iconColor} />}
+      {icon && !isLargeText && <Icon icon={icon} color={destructive ? 'danger' : iconColor} />}
       <Column gap="xxs" style={styles.words}>
         <Text color={destructive ? 'danger' : 'text'}>{title}</Text>
         {!!detail && (

@@ -9,6 +9,7 @@ import { Icon } from './Icon';
 import { Column, Row } from './layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsLargeText } from './use-is-large-text';
 
 interface Props {
   title: string;
@@ -23,6 +24,7 @@ interface Props {
 /** One of several choices that each need a line of explanation. */
 export function OptionCard({ title, detail, selected, icon, trailing, ...props }: Props): ReactNode {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
     <Touchable
       {...props}
@@ -31,7 +33,7 @@ export function OptionCard({ title, detail, selected, icon, trailing, ...props }
       style={[styles.card, selected && styles.selected]}
     >
       <View style={[styles.ring, selected && styles.dot]} />
-      {icon && <Icon icon={icon} color={selected ? 'accent' : 'muted'} />}
+      {icon && !isLargeText && <Icon icon={icon} color={selected ? 'accent' : 'muted'} />}
       <Column gap="xxs" grow>
         <Row wrap justify="space-between" style={styles.head}>
           <Text preset="label" color={props.disabled ? 'muted' : 'text'}>

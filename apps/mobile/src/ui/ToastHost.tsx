@@ -8,6 +8,7 @@ import { radius, space, TARGET } from '@/theme/tokens';
 import { Text } from './Text';
 import { dismissToast, useToast } from './toast';
 import { Touchable } from './Touchable';
+import { useIsLargeText } from './use-is-large-text';
 
 // A sheet covers its screen, so the host that came last shows the toast.
 const useHosts = create<{ ids: string[] }>(() => ({ ids: [] }));
@@ -18,6 +19,7 @@ export function ToastHost(): ReactNode {
   const id = useId();
   const isOnTop = useHosts(({ ids }) => ids.at(-1) === id);
   const { current } = useToast();
+  const isLargeText = useIsLargeText();
 
   useEffect(() => {
     useHosts.setState(({ ids }) => ({ ids: [...ids, id] }));
@@ -29,7 +31,7 @@ export function ToastHost(): ReactNode {
 
   return (
     <View style={styles.host}>
-      <View role="alert" style={styles.toast}>
+      <View role="alert" style={[styles.toast, isLargeText && styles.stacked]}>
         <Text preset="caption" color="background" style={styles.text}>
           {text}
         </Text>
@@ -69,7 +71,8 @@ const useStyles = makeStyles(({ colors }) => ({
     backgroundColor: colors.text,
     boxShadow: '0 6px 20px rgba(0, 0, 0, 0.22)',
   },
-  text: { flex: 1, padding: space.lg },
-  action: { minHeight: TARGET, maxWidth: '50%', justifyContent: 'center', paddingHorizontal: space.lg },
+  stacked: { flexDirection: 'column', alignItems: 'stretch' },
+  text: { flexGrow: 1, padding: space.lg },
+  action: { minHeight: TARGET, justifyContent: 'center', paddingHorizontal: space.lg },
   actionLabel: { textDecorationLine: 'underline' },
 }));

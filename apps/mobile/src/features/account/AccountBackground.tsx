@@ -1,10 +1,12 @@
-import { updateProfile } from '@bookstore/domain/api/account';
+import { getProfile, updateProfile } from '@bookstore/domain/api/account';
+import { getMyReviews } from '@bookstore/domain/api/reviews';
 import { locales } from '@bookstore/domain/locales';
 import { useQuery } from '@tanstack/react-query';
 import { type ReactNode, useEffect } from 'react';
 import { z } from 'zod';
 
 import { api } from '@/api/client';
+import { useApiQuery } from '@/api/queries';
 import { recentSearches } from '@/features/search/recent';
 import { useI18n } from '@/i18n/use-i18n';
 import { useAccount } from '@/session/account';
@@ -37,6 +39,10 @@ export function AccountBackground(): ReactNode {
       return profile.locale;
     },
   });
+  // What screens join in.
+  useApiQuery(getProfile, {}, { persist: true });
+  useApiQuery(getMyReviews, {}, { persist: true });
+
   useEffect(watchLinks, []);
   useSignOutHook({ wipe: forgetMyData });
   useSignOutHook({ wipe: () => recentSearches.set([]) });

@@ -9,7 +9,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import { setItemAsync } from 'expo-secure-store';
 import { shareAsync } from 'expo-sharing';
-import { Linking, Platform } from 'react-native';
+import { AccessibilityInfo, BackHandler, Linking, Platform } from 'react-native';
 
 import { recentSearches } from '@/features/search/recent';
 import { currentAccount } from '@/session/account';
@@ -18,10 +18,7 @@ const press = async (name: string | RegExp) => fireEvent.press(await screen.find
 const type = async (label: string, text: string) =>
   fireEvent.changeText(await screen.findByLabelText(label), text);
 
-function isOn(label: string) {
-  const { props } = screen.getByLabelText(label);
-  return Platform.OS === 'ios' ? props.value : props.on;
-}
+const toggle = (name: RegExp) => screen.getByRole('switch', { name });
 
 async function submitSignIn(answer: () => Response) {
   serveRaw('POST', '/auth/v1/token', answer);
@@ -33,7 +30,7 @@ async function submitSignIn(answer: () => Response) {
 
 test('with Auth down, sign-in says "Try again" and keeps what was typed', async () => {
   await submitSignIn(() => new Response('Bad Gateway', { status: 502 }));
-  await screen.findByText('Sign-in isn’t answering. Try again.');
+  await screen.findByText('We can’t sign you in right now. Try again.');
 
   serveRaw('POST', '/auth/v1/token', () => json(aSession()));
   await press('Try again');
@@ -80,16 +77,48 @@ test('a new language shows at once, and is sent on for pushes and e-mails', asyn
   await waitFor(() => expect(changes.at(-1)?.body).toEqual({ locale: 'ru' }));
 });
 
+test('a screen reader hears what is wrong, and Enter sends a form once however often it is pressed', async () => {
+  let finish!: (response: Response) => void;
+  const answer = jest.fn(() => new Promise<Response>((resolve) => (finish = resolve)));
+  serveRaw('POST', '/auth/v1/token', answer);
+  await renderApp({ path: '/sign-in' });
+  const enter = () => act(async () => fireEvent(screen.getByLabelText('Password'), 'submitEditing'));
+  await type('E-mail', ACCOUNT.email);
+  await enter();
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Enter your password.');
+
+  await type('Password', 'correct horse');
+  await enter();
+  await screen.findByRole('button', { busy: true });
+  await enter();
+  finish(json(aSession()));
+  await waitFor(() => expect(currentAccount()).toEqual(ACCOUNT));
+  expect(answer).toHaveBeenCalledTimes(1);
+});
+
+if (Platform.OS === 'android') {
+  test('Back returns from a later step to signing in, with the address', async () => {
+    const listen = jest.spyOn(BackHandler, 'addEventListener');
+    await renderApp({ path: '/sign-in' });
+    await type('E-mail', ACCOUNT.email);
+    await press('Forgot your password?');
+    await screen.findByText('Reset your password');
+    act(() => void listen.mock.lastCall![1]({} as never));
+    expect(screen.getByLabelText('Password')).toBeOnTheScreen();
+    expect(screen.getByLabelText('E-mail')).toHaveDisplayValue(ACCOUNT.email);
+  });
+}
+
 test('a toggle that the shop refuses goes back, with a message', async () => {
   serve(getProfile, () => aProfile());
   serve(updateProfile, () => refuse('internal_error'));
   await renderApp({ path: '/account', signedIn: true });
   await screen.findByText('Mari');
-  expect(isOn('Wish list alerts')).toBe(true);
-  fireEvent.press(screen.getByRole('switch', { name: /New offers/ }));
+  expect(toggle(/Wish list alerts/)).toBeChecked();
+  fireEvent.press(toggle(/New offers/));
 
   await screen.findByText('Something went wrong on our side. Try again.');
-  await waitFor(() => expect(isOn('New offers')).toBe(false));
+  await waitFor(() => expect(toggle(/New offers/)).not.toBeChecked());
 });
 
 test('my data goes to the share sheet as a file, and signing out removes it and my searches', async () => {

@@ -2,6 +2,7 @@ import { getProfile, type Preferences, type Profile, updateProfile } from '@book
 import { useMutation, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 
 import { api } from '@/api/client';
+import { JOINED } from '@/api/joined';
 import { apiQuery, invalidate, useApiQuery } from '@/api/queries';
 import { queryClient } from '@/api/query-client';
 import { toastError } from '@/ui/toast';
@@ -9,7 +10,7 @@ import { toastError } from '@/ui/toast';
 const mutationKey = ['profile'];
 
 export function useProfile(): UseQueryResult<Profile> {
-  return useApiQuery(getProfile, {}, { persist: true });
+  return useApiQuery(getProfile, {}, JOINED);
 }
 
 /** Shows a change at once, and takes it back with a message if the server refuses. */

@@ -4,13 +4,14 @@ export const screenStrings = defineStrings({
   en: {
     home: {
       guestTitle: 'Make it your bookshop',
-      guestMessage: 'Sign in to keep a wish list, hear of price drops, and read your e-books on any device.',
+      guestMessage:
+        'Sign in to keep a wish list, hear about price drops, and read your e-books on any device.',
       orders: 'Orders',
       library: 'Library',
       stores: 'Stores',
       settings: 'Settings',
       language: 'Language',
-      deviceLanguage: 'Same as this device',
+      deviceLanguage: 'Device language',
       help: 'Help',
       write: 'Write to us',
       call: 'Call us',
@@ -25,7 +26,7 @@ export const screenStrings = defineStrings({
         'Shown on your reviews and your gift link. After a change, an editor checks your reviews again.',
       nameSaved: 'Name saved',
       download: 'Download my data',
-      downloadDetail: 'All that we keep about you, in one file',
+      downloadDetail: 'Everything we keep about you, in one file',
     },
     signOut: {
       button: 'Sign out',
@@ -39,7 +40,7 @@ export const screenStrings = defineStrings({
     delete: {
       title: 'Delete account',
       removed: 'Your wish list, alerts, e-books, notes and unpublished reviews will be deleted for good.',
-      kept: 'Published reviews and feedback stay, without your name. Orders stay in our accounts without your details, and one that is on its way will still be delivered.',
+      kept: 'Published reviews and feedback stay, without your name. Orders stay in our bookkeeping without your details, and one that is on its way will still be delivered.',
       ebooks_one: 'You will lose {{count}} e-book',
       ebooks_other: 'You will lose {{count}} e-books',
       submit: 'Delete my account',
@@ -58,7 +59,7 @@ export const screenStrings = defineStrings({
       stores: 'Kauplused',
       settings: 'Seaded',
       language: 'Keel',
-      deviceLanguage: 'Nagu selles seadmes',
+      deviceLanguage: 'Seadme keel',
       help: 'Abi',
       write: 'Kirjuta meile',
       call: 'Helista meile',

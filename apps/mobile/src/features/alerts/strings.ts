@@ -22,7 +22,7 @@ export const alertsStrings = defineStrings({
     },
     details: {
       notifyWishlist: 'Price drops, last copies and back in stock',
-      notifyOffers: 'When a campaign begins',
+      notifyOffers: 'When a new offer starts',
       notifyAtNight: 'From 22:00 to 08:00, Estonian time',
     },
     denied: 'Off in system settings',
@@ -51,7 +51,7 @@ export const alertsStrings = defineStrings({
     details: {
       notifyWishlist: 'Hinnalangus, viimased eksemplarid ja taas saadaval',
       notifyOffers: 'Kui algab kampaania',
-      notifyAtNight: 'Kell 22.00–8.00 Eesti aja järgi',
+      notifyAtNight: 'Kell 22:00–08:00 Eesti aja järgi',
     },
     denied: 'Süsteemi seadetes välja lülitatud',
     allow: 'Luba teavitused',
@@ -80,7 +80,7 @@ export const alertsStrings = defineStrings({
     details: {
       notifyWishlist: 'Скидки, последние экземпляры и поступления',
       notifyOffers: 'Когда начинается акция',
-      notifyAtNight: 'С 22:00 до 8:00 по эстонскому времени',
+      notifyAtNight: 'С 22:00 до 08:00 по эстонскому времени',
     },
     denied: 'Выключено в настройках системы',
     allow: 'Разрешить уведомления',

@@ -138,7 +138,7 @@ test('cancelling costs nothing, a failure is explained, and a pending payment ar
 
   store.choice = 'fail';
   await pressBuy();
-  await screen.findByText(/The app store didn’t answer/);
+  await screen.findByText(/Something went wrong in the app store/);
 
   store.choice = 'defer';
   await pressBuy();

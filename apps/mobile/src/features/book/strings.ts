@@ -6,7 +6,7 @@ export const bookStrings = defineStrings({
     reviews_one: '{{count, number}} review',
     reviews_other: '{{count, number}} reviews',
     format: 'Format',
-    readAtOnce: 'Read at once',
+    readAtOnce: 'Read it now',
     readMore: 'Read more',
     details: 'Details',
     publisher: 'Publisher',

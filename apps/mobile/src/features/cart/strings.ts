@@ -11,7 +11,7 @@ export const cartStrings = defineStrings({
     removed: 'Removed “{{title}}”',
     fromWishList: 'From a friend’s wish list',
     emptyTitle: 'Your cart is empty',
-    emptyMessage: 'Printed books that you add will wait for you here.',
+    emptyMessage: 'Add a printed book, and it will wait for you here.',
     browse: 'Find a book',
     noTotal: 'The total didn’t load',
     changes: {
@@ -56,7 +56,7 @@ export const cartStrings = defineStrings({
     goToCart: 'Перейти в корзину',
     full: 'Корзина заполнена. Оплатите эти книги или уберите одну из них.',
     remove: 'Убрать: {{title}}',
-    removed: 'Книга «{{title}}» убрана',
+    removed: 'Книга «{{title}}» удалена из корзины',
     fromWishList: 'Из списка желаний друга',
     emptyTitle: 'Корзина пуста',
     emptyMessage: 'Добавленные бумажные книги будут ждать вас здесь.',

@@ -1,13 +1,15 @@
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 
+import { cart } from '@/features/cart/cart';
 import { useI18n } from '@/i18n/use-i18n';
 import { navigationRef, open } from '@/navigation/navigate';
 import { useAccount } from '@/session/account';
 import { useStored } from '@/storage/stored';
 import { toast } from '@/ui/toast';
 
-import { adoptGuestDelivery } from './delivery-choice';
+import { adoptGuestDelivery, useDeliveryChoice } from './delivery-choice';
 import { attempt, continuePayment, finishAttempt, useWatchedOrder } from './payment';
+import { useChosenPlace } from './places';
 
 const POLL_EVERY_MS = 3000;
 
@@ -40,13 +42,25 @@ function PaymentWatcher({ id, isFromLastLaunch }: { id: string; isFromLastLaunch
   return null;
 }
 
+/** Fetches the usual delivery while the cart fills, so that the cart itself waits only for its total. */
+function DeliveryAhead(): null {
+  useChosenPlace(useDeliveryChoice());
+  return null;
+}
+
 /** Follows a payment to its end on whichever screen, and after the app was killed too. */
 export function CheckoutBackground(): ReactNode {
   const id = useStored(attempt)?.orderId;
   const [idAtLaunch] = useState(id);
+  const hasBooks = useStored(cart).length > 0;
   const accountId = useAccount()?.id;
   useEffect(() => {
     if (accountId) adoptGuestDelivery();
   }, [accountId]);
-  return id ? <PaymentWatcher key={id} id={id} isFromLastLaunch={id === idAtLaunch} /> : null;
+  return (
+    <>
+      {hasBooks && <DeliveryAhead />}
+      {!!id && <PaymentWatcher key={id} id={id} isFromLastLaunch={id === idAtLaunch} />}
+    </>
+  );
 }

@@ -18,7 +18,7 @@ import { Text } from '@/ui/Text';
 import { Toggle } from '@/ui/Toggle';
 
 import { choose, needsRecipient, setGift, type DeliveryChoice, type DeliveryStep } from './delivery-choice';
-import { usePlaces } from './places';
+import { useChosenPlace } from './places';
 import { PlaceSheet } from './PlaceSheet';
 import { RecipientSheet } from './RecipientSheet';
 
@@ -54,7 +54,7 @@ export function DeliverySection({ options, choice, step, onStep }: Props): React
   const { t } = i18n;
   const { method, name, phone, street, postcode, town } = choice;
   const placeKey = method === 'locker' ? 'lockerId' : 'storeId';
-  const place = usePlaces(method).data?.find(({ id }) => id === choice[placeKey]);
+  const place = useChosenPlace(choice);
   const address = method === 'courier' && describeDestination({ addressLine: street, postcode, town });
 
   function choosePlace(id: string): void {

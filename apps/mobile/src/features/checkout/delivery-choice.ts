@@ -19,6 +19,9 @@ export interface DeliveryChoice extends SavedDelivery {
   isGift: boolean;
 }
 
+/** Only an order from another device changes it, since this one keeps what was typed. */
+const LAST_USED_LASTS_MS = 3_600_000;
+
 const changesSchema = savedDeliverySchema.partial();
 const NO_DRAFT = { isGift: false, own: {}, gift: {} };
 
@@ -56,7 +59,8 @@ export function adoptGuestDelivery(): void {
 export function useDeliveryChoice(): DeliveryChoice {
   const [ofGuest, ofAccount] = [useStored(guestDraft), useStored(accountDraft)];
   const { isGift, own, gift } = ofGuest ?? ofAccount;
-  const lastUsed = useApiQuery(getLastDelivery, {}, { persist: true }).data?.delivery;
+  const lastUsed = useApiQuery(getLastDelivery, {}, { persist: true, staleTime: LAST_USED_LASTS_MS }).data
+    ?.delivery;
   const mine = { ...NOTHING_CHOSEN, ...lastUsed, ...own };
   return isGift ? { ...NOTHING_CHOSEN, method: mine.method, ...gift, isGift } : { ...mine, isGift };
 }

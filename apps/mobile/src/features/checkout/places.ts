@@ -1,10 +1,10 @@
-import { listLockers, type DeliveryMethod } from '@bookstore/domain/api/delivery';
+import { listLockers, type DeliveryMethod, type SavedDelivery } from '@bookstore/domain/api/delivery';
 import { describeDestination } from '@bookstore/domain/destination';
 import type { Position } from '@bookstore/domain/geo';
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import { useApiQuery } from '@/api/queries';
-import { useStores } from '@/features/stores/queries';
+import { PLACES_LAST_MS, useStores } from '@/features/stores/queries';
 
 /** A store or a parcel locker. */
 export interface Place extends Position {
@@ -17,14 +17,20 @@ export interface Place extends Position {
 
 const itemsOf = ({ items }: { items: Place[] }): Place[] => items;
 
-export function usePlaces(method: DeliveryMethod): UseQueryResult<Place[]> {
+export function usePlaces(method: DeliveryMethod | null): UseQueryResult<Place[]> {
   const stores = useStores({ enabled: method === 'pickup' });
   const lockers = useApiQuery(
     listLockers,
     {},
-    { persist: true, select: itemsOf, enabled: method === 'locker' },
+    { persist: true, staleTime: PLACES_LAST_MS, select: itemsOf, enabled: method === 'locker' },
   );
   return method === 'locker' ? lockers : stores;
+}
+
+/** Fetches no places until one has been chosen. */
+export function useChosenPlace({ method, storeId, lockerId }: SavedDelivery): Place | undefined {
+  const chosenId = { pickup: storeId, locker: lockerId, courier: null }[method];
+  return usePlaces(chosenId ? method : null).data?.find(({ id }) => id === chosenId);
 }
 
 const fold = (text: string): string =>

@@ -16,7 +16,7 @@ export const checkoutStrings = defineStrings({
       locker: 'Locker',
     },
     notChosen: 'Not chosen yet',
-    notGiven: 'Not given yet',
+    notGiven: 'Not added yet',
     toFree: {
       locker: '{{amount}} more, and delivery to a locker is free',
       courier: '{{amount}} more, and the courier is free',
@@ -108,13 +108,13 @@ export const checkoutStrings = defineStrings({
     },
     where: {
       pickup: 'Kauplus',
-      locker: 'Automaat',
+      locker: 'Pakiautomaat',
     },
     notChosen: 'Pole veel valitud',
     notGiven: 'Pole veel lisatud',
     toFree: {
-      locker: 'Veel {{amount}} ja tarne pakiautomaati on tasuta',
-      courier: 'Veel {{amount}} ja kuller on tasuta',
+      locker: 'Osta veel {{amount}} eest ja tarne pakiautomaati on tasuta',
+      courier: 'Osta veel {{amount}} eest ja kuller on tasuta',
     },
     gift: 'See on kingitus',
     giftDetail: 'Läheb kellelegi teisele ega mõjuta sinu soovitusi',
@@ -156,7 +156,7 @@ export const checkoutStrings = defineStrings({
     continue: 'Jätka maksmist',
     paidMeanwhile: 'Tellimus {{number}} on makstud',
     viewOrder: 'Vaata tellimust',
-    keepBrowsing: 'Vaata edasi',
+    keepBrowsing: 'Jätka ostlemist',
     backToCart: 'Tagasi ostukorvi',
     outcomes: {
       paid: {
@@ -212,7 +212,7 @@ export const checkoutStrings = defineStrings({
       courier: 'Ещё {{amount}}, и доставка курьером будет бесплатной',
     },
     gift: 'Это подарок',
-    giftDetail: 'Отправится другому человеку и не повлияет на ваши рекомендации',
+    giftDetail: 'Заказ для другого человека не влияет на ваши рекомендации',
     places: {
       search: 'Город, улица или название',
       nearest: 'Сначала ближайшие',

@@ -34,13 +34,13 @@ export const discoverStrings = defineStrings({
     showAllLanguages: 'Näita kõiki keeli',
   },
   ru: {
-    recommend: 'Посоветовать мне или другу',
+    recommend: 'Подобрать себе или другу',
     lists: 'Наши подборки',
     bestsellers: 'Бестселлеры',
     place: '№ {{place}}',
     newReleases: 'Новинки',
     genres: 'Жанры',
-    languages: 'Языки, на которых я читаю',
+    languages: 'Языки книг',
     allLanguages: 'Все языки',
     languagesHint:
       'Новинки, бестселлеры, жанры, скидки и рекомендации будут на этих языках. Поиск по-прежнему находит всё.',

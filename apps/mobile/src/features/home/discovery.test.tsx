@@ -213,7 +213,7 @@ describe('Stores', () => {
 
   test('are in Estonian alphabetical order when location is denied', async () => {
     await openStores('et');
-    await screen.findByText(/Luba asukoht/);
+    await screen.findByText(/luba juurdepääs asukohale/);
     expect(headings()).toEqual(['Kauplused', 'Tartu', 'Võru', 'Ülemiste']);
   });
 

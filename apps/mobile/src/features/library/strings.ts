@@ -63,7 +63,7 @@ export const libraryStrings = defineStrings({
     gettingSample: 'Laadime katkendit',
     notOwned: 'Seda raamatut pole sinu raamatukogus',
     failures: {
-      offline: 'Vajab ühendust',
+      offline: 'Vaja on võrguühendust',
       noSpace: 'Seadmes pole piisavalt ruumi',
       other: 'Allalaadimine ebaõnnestus, proovi uuesti',
     },
@@ -99,7 +99,7 @@ export const libraryStrings = defineStrings({
     gettingSample: 'Загружаем отрывок',
     notOwned: 'Этой книги нет в вашей библиотеке',
     failures: {
-      offline: 'Нужен интернет',
+      offline: 'Нужно подключение к сети',
       noSpace: 'На устройстве не хватает места',
       other: 'Не удалось скачать, повторите',
     },

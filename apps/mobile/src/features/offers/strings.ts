@@ -10,7 +10,7 @@ export const offersStrings = defineStrings({
     ended: 'This offer has ended',
     endedMessage: 'Plenty of other books are on sale.',
     seeSale: 'See the sale',
-    empty: 'This offer’s books are gone',
+    empty: 'The books in this offer have sold out',
   },
   et: {
     appOnly: 'Ainult äpis',
@@ -28,7 +28,7 @@ export const offersStrings = defineStrings({
     upTo: 'до −{{percent}}%',
     endsToday: 'Сегодня до {{time}}',
     endsTomorrow: 'Завтра последний день',
-    endsOn: 'По {{date}}',
+    endsOn: 'До {{date}}',
     ended: 'Акция закончилась',
     endedMessage: 'Скидки есть на многие другие книги.',
     seeSale: 'К распродаже',

@@ -7,6 +7,7 @@ import type { ReactNode } from 'react';
 
 import { spacedPhone } from '@/i18n/spaced-phone';
 import { useI18n } from '@/i18n/use-i18n';
+import { space } from '@/theme/tokens';
 import { BookCover } from '@/ui/BookCover';
 import { Card } from '@/ui/Card';
 import { Column, Divider, Row } from '@/ui/layout';
@@ -70,11 +71,11 @@ function Line({ line }: { line: Order['lines'][number] }): ReactNode {
           <Text preset="bookTitle" numberOfLines={2}>
             {line.title}
           </Text>
-          <Text preset="caption" color="muted">
-            {`${line.qty} × ${money(line.unitCents)}${refunded}`}
-          </Text>
+          <Row wrap justify="space-between" style={{ columnGap: space.md }}>
+            <Text preset="caption" color="muted">{`${line.qty} × ${money(line.unitCents)}${refunded}`}</Text>
+            <Text preset="label">{money(line.qty * line.unitCents)}</Text>
+          </Row>
         </Column>
-        <Text preset="label">{money(line.qty * line.unitCents)}</Text>
       </Row>
     </Link>
   );

@@ -1,9 +1,10 @@
-import { type BookDetails, getBook } from '@bookstore/domain/api/catalogue';
+import type { BookDetails } from '@bookstore/domain/api/catalogue';
 import { listReviews, type Review } from '@bookstore/domain/api/reviews';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import { type ReactNode, useState } from 'react';
 
-import { useApiPages, useApiQuery } from '@/api/queries';
+import { useApiPages } from '@/api/queries';
+import { useKnownBook } from '@/features/book/known-book';
 import { useI18n } from '@/i18n/use-i18n';
 import type { ScreenProps } from '@/navigation/route';
 import { EmptyState } from '@/ui/EmptyState';
@@ -53,7 +54,7 @@ export function ReviewsScreen({ params }: ScreenProps<{ bookId: string }>): Reac
   const { t } = useI18n();
   const [stars, setStars] = useState<number>();
   const isForMe = useIsForMe();
-  const book = useApiQuery(getBook, { params: { id: params.bookId } }).data;
+  const book = useKnownBook(params.bookId).data;
   const query = useApiPages(
     listReviews,
     { params, query: { stars } },

@@ -1,9 +1,9 @@
-import { type BookDetails, getBook } from '@bookstore/domain/api/catalogue';
+import type { BookDetails } from '@bookstore/domain/api/catalogue';
 import { type OwnReview, REVIEW_LENGTH, reviewFormSchema } from '@bookstore/domain/api/reviews';
 import { type ReactNode, useEffect } from 'react';
 import { Controller } from 'react-hook-form';
 
-import { useApiQuery } from '@/api/queries';
+import { useKnownBook } from '@/features/book/known-book';
 import { useI18n } from '@/i18n/use-i18n';
 import { goBack } from '@/navigation/navigate';
 import type { ScreenProps } from '@/navigation/route';
@@ -84,7 +84,7 @@ function ReviewForm({ book, earlier }: { book: BookDetails; earlier: OwnReview |
 
 export function WriteReviewScreen({ params }: ScreenProps<{ bookId: string }>): ReactNode {
   const { t } = useI18n();
-  const book = useApiQuery(getBook, { params: { id: params.bookId } });
+  const book = useKnownBook(params.bookId);
   const mine = useMyReviews();
 
   if (book.data && mine.data) {

@@ -16,12 +16,13 @@ import {
 import { useMutation, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 
 import { api } from '@/api/client';
+import { JOINED } from '@/api/joined';
 import { invalidate, useApiQuery } from '@/api/queries';
 import { useI18n } from '@/i18n/use-i18n';
 import { toast, toastError } from '@/ui/toast';
 
 export function useMyReviews(): UseQueryResult<ReplyOf<typeof getMyReviews>> {
-  return useApiQuery(getMyReviews, {}, { persist: true });
+  return useApiQuery(getMyReviews, {}, JOINED);
 }
 
 /** Lists of reviews are the same for everyone. This leaves out my own, and those I blocked or reported. */

@@ -3,7 +3,7 @@ import { defineStrings } from '@/i18n/define-strings';
 export const saleStrings = defineStrings({
   en: {
     title: 'Sale',
-    sort: 'Order',
+    sort: 'Sort by',
     discount: 'Biggest discount',
     price: 'Lowest price',
     empty: 'Nothing on sale just now',

@@ -73,7 +73,7 @@ export function IsbnScreen({ params }: ScreenProps<{ isbn: string }>): ReactNode
   return (
     <Screen
       pageTitle={outside?.title}
-      footer={outside && <Button label={t('scan.buy')} disabled onPress={() => undefined} />}
+      footer={outside && <Button label={t('cart.add')} disabled onPress={() => undefined} />}
     >
       <QueryView query={query}>{(found) => 'outside' in found && <NotSoldHere {...found} />}</QueryView>
     </Screen>

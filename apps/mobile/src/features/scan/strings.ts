@@ -19,7 +19,7 @@ export const scanStrings = defineStrings({
     advice: {
       not_a_book_barcode:
         '{{code}} isn’t an ISBN. Check the digits, or look for the ISBN behind the title page.',
-      book_not_found: 'We know of no book with the ISBN {{code}}. Try searching for its title.',
+      book_not_found: 'We couldn’t find a book with the ISBN {{code}}. Try searching for its title.',
       offline: 'Go online to look up {{code}}.',
       try_later: 'We couldn’t look up {{code}} just now.',
     },
@@ -28,7 +28,6 @@ export const scanStrings = defineStrings({
     source: 'Details from Google Books',
     ourEditions: 'Editions that we sell',
     searchFor: 'Search for “{{q}}”',
-    buy: 'Add to cart',
   },
   et: {
     title: 'Skanni raamat',
@@ -47,16 +46,15 @@ export const scanStrings = defineStrings({
     tryLater: 'Proovi hiljem',
     advice: {
       not_a_book_barcode: '{{code}} ei ole ISBN. Kontrolli numbreid või otsi ISBN-i tiitellehe pöördelt.',
-      book_not_found: 'Me ei tea raamatut, mille ISBN on {{code}}. Proovi otsida pealkirja järgi.',
+      book_not_found: 'ISBN-iga {{code}} raamatut ei leitud. Proovi otsida pealkirja järgi.',
       offline: 'Koodi {{code}} otsimiseks ühenda telefon võrku.',
       try_later: 'Koodi {{code}} ei õnnestunud praegu otsida.',
     },
-    notSold: 'Meil ei müüda',
+    notSold: 'Pole meil müügil',
     isbnNumber: 'ISBN {{isbn}}',
     source: 'Andmed teenusest Google Books',
     ourEditions: 'Meil müügil olevad väljaanded',
     searchFor: 'Otsi „{{q}}“',
-    buy: 'Lisa ostukorvi',
   },
   ru: {
     title: 'Сканировать книгу',
@@ -75,7 +73,7 @@ export const scanStrings = defineStrings({
     tryLater: 'Попробуйте позже',
     advice: {
       not_a_book_barcode: '{{code}} — не ISBN. Проверьте цифры или найдите ISBN на обороте титульного листа.',
-      book_not_found: 'Мы не знаем книги с ISBN {{code}}. Попробуйте поискать по названию.',
+      book_not_found: 'Книга с ISBN {{code}} не найдена. Попробуйте поискать по названию.',
       offline: 'Подключитесь к сети, чтобы найти {{code}}.',
       try_later: 'Сейчас не удалось найти {{code}}.',
     },
@@ -84,6 +82,5 @@ export const scanStrings = defineStrings({
     source: 'Данные из Google Книг',
     ourEditions: 'Издания, которые у нас есть',
     searchFor: 'Искать «{{q}}»',
-    buy: 'В корзину',
   },
 });

@@ -2,7 +2,7 @@ import type { Store } from '@bookstore/domain/api/stores';
 import StoreIcon from 'lucide-react-native/icons/store';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
 
-import { useBook } from '@/features/book/queries';
+import { useKnownBook } from '@/features/book/known-book';
 import { useI18n } from '@/i18n/use-i18n';
 import type { ScreenProps } from '@/navigation/route';
 import { usePosition } from '@/platform/location';
@@ -73,10 +73,8 @@ const skeleton = (
 function StoresWithBook({ all, bookId }: { all: Store[]; bookId: string }): ReactNode {
   const { t } = useI18n();
   return (
-    <QueryView query={useBook(bookId)} skeleton={skeleton}>
-      {({ title, shelves }) => (
-        <Stores all={all} only={shelves.map(({ id }) => id)} note={t('stores.withBook', { title })} />
-      )}
+    <QueryView query={useKnownBook(bookId)} skeleton={skeleton}>
+      {({ title, shelves }) => <Stores all={all} only={shelves.map(({ id }) => id)} note={t('stores.withBook', { title })} />}
     </QueryView>
   );
 }

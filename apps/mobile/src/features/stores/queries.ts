@@ -5,11 +5,11 @@ import type { UseQueryResult } from '@tanstack/react-query';
 
 import { useApiQuery } from '@/api/queries';
 
-const HOUR_MS = 3_600_000;
+export const PLACES_LAST_MS = 3_600_000;
 const itemsOf = ({ items }: { items: Store[] }): Store[] => items;
 
 export function useStores({ enabled = true } = {}): UseQueryResult<Store[]> {
-  return useApiQuery(listStores, {}, { persist: true, staleTime: HOUR_MS, select: itemsOf, enabled });
+  return useApiQuery(listStores, {}, { persist: true, staleTime: PLACES_LAST_MS, select: itemsOf, enabled });
 }
 
 export type Nearby<Place> = Place & { km: number | null };

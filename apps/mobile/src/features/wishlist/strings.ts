@@ -22,7 +22,7 @@ export const wishlistStrings = defineStrings({
       set: 'Set a price alert',
       current: 'Alert below {{price}}',
       title: 'Price alert',
-      message: '“{{title}}” costs {{price}} now. Without a limit, we tell you of every drop.',
+      message: '“{{title}}” costs {{price}} now. Without a limit, we tell you about every drop.',
       label: 'Alert me below (€)',
       invalid: 'Enter a price of up to {{price}}.',
       promise: 'We’ll tell you when it costs less than {{price}}',
@@ -65,7 +65,7 @@ export const wishlistStrings = defineStrings({
     dearer: '{{amount}} kallim kui lisamisel',
     bought: 'Oled selle ostnud · {{date}}',
     notify: {
-      ask: 'Anna teada',
+      ask: 'Teavita mind',
       on: 'Anname teada',
       promise: 'Anname teada, kui see on jälle saadaval',
       muted: 'Soovinimekirja teavitused on väljas',
@@ -125,8 +125,8 @@ export const wishlistStrings = defineStrings({
       unmute: 'Включить',
     },
     below: {
-      set: 'Указать свою цену',
-      current: 'Жду дешевле {{price}}',
+      set: 'Следить за ценой',
+      current: 'Жду цену ниже {{price}}',
       title: 'Уведомление о цене',
       message: '«{{title}}» сейчас стоит {{price}}. Без порога мы сообщаем о каждом снижении.',
       label: 'Сообщить, если цена ниже (€)',

@@ -4,6 +4,7 @@ import { getWishlist, type Wish, type WishTerms } from '@bookstore/domain/api/wi
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import { isOnline } from '@/api/connection';
+import { JOINED } from '@/api/joined';
 import { apiQuery, useApiQuery } from '@/api/queries';
 import { queryClient } from '@/api/query-client';
 import { askForPushes } from '@/features/alerts/push-permission';
@@ -13,9 +14,8 @@ import { toast } from '@/ui/toast';
 
 import { type Change, outbox, queueChange, withChange } from './outbox';
 
-/** Every heart on the screen reads this, so none of them fetches it by appearing. */
 export function useSavedWishlist(): UseQueryResult<ReplyOf<typeof getWishlist>> {
-  return useApiQuery(getWishlist, {}, { persist: true, refetchOnMount: false });
+  return useApiQuery(getWishlist, {}, JOINED);
 }
 
 function wishFor(bookId: string, saved: Wish[] | undefined, changes: Change[]): Wish | undefined {
