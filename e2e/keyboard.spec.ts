@@ -1,6 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 
-import { expect, test } from './support/fixtures';
+import { expect, expectAccessible, test } from './support/fixtures';
 
 const MOST_STOPS = 60;
 
@@ -16,6 +16,21 @@ async function tabTo(page: Page, control: Locator): Promise<void> {
 async function press(page: Page, control: Locator, key = 'Enter'): Promise<void> {
   await tabTo(page, control);
   await page.keyboard.press(key);
+}
+
+/** Opens a dialog, checks that Tab cannot leave it, and that Escape gives the focus back. */
+async function visitDialog(page: Page, opener: Locator): Promise<void> {
+  const dialog = page.getByRole('dialog');
+  await press(page, opener);
+  await expect(dialog.locator(':focus')).toHaveCount(1);
+  await expectAccessible(page);
+  for (const key of ['Shift+Tab', 'Tab', 'Tab']) {
+    await page.keyboard.press(key);
+    await expect(dialog.locator(':focus:not([aria-hidden])')).toHaveCount(1);
+  }
+  await page.keyboard.press('Escape');
+  await expect(dialog).toBeHidden();
+  await expect(opener).toBeFocused();
 }
 
 test('a book is found and ordered by keyboard alone', async ({ page, shop, customer: _ }) => {
@@ -44,6 +59,31 @@ test('a book is found and ordered by keyboard alone', async ({ page, shop, custo
   await expect(page.getByLabel('Card number')).toBeVisible();
 });
 
+test('a guest signs in, reviews a book and changes a setting by keyboard alone', async ({ page, shop }) => {
+  const button = (name: string | RegExp) => page.getByRole('button', { name, exact: true });
+  const [customer, book] = [await shop.signUp({ locale: 'en' }), await shop.addBook()];
+
+  await page.goto(`/books/${book.id}`);
+  await press(page, button('Write review'));
+  await tabTo(page, page.getByLabel('E-mail'));
+  await page.keyboard.type(`${customer.email}\n`);
+  await expect(page.getByLabel('Password', { exact: true })).toBeFocused();
+  await page.keyboard.type(`${customer.password}\n`);
+  await press(page, page.getByRole('radio', { name: '1 star' }), 'ArrowLeft');
+  await page.keyboard.press('Space');
+  await expect(page.getByRole('radio', { name: '5 stars' })).toBeChecked();
+  await tabTo(page, page.getByRole('textbox', { name: 'Your review' }));
+  await page.keyboard.type('Read without a mouse.');
+  await visitDialog(page, page.getByRole('main').getByRole('button', { name: 'Close' }));
+  await press(page, button('Submit review'));
+  await expect(page.getByText('Pending', { exact: true })).toBeVisible();
+
+  await press(page, page.getByRole('tab', { name: 'Account' }));
+  await press(page, page.getByRole('switch', { name: 'New offers' }), 'Space');
+  await expect(page.getByRole('switch', { name: 'New offers' })).toBeChecked();
+  await visitDialog(page, button(/^Languages I read/));
+});
+
 test('a link has its address, and opens in a new tab without leaving this one', async ({ page, context }) => {
   await page.goto('/sale');
   const link = page.getByRole('link').first();
@@ -55,4 +95,8 @@ test('a link has its address, and opens in a new tab without leaving this one', 
   ]);
   await expect(tab).toHaveURL(/\/books\//);
   await expect(page).toHaveURL('/sale');
+
+  await page.getByRole('tab', { name: 'Account' }).click();
+  await expect(page.getByRole('link', { name: 'Stores' })).toHaveAttribute('href', '/stores');
+  await expect(page.getByRole('link', { name: 'Call us' })).toHaveAttribute('href', 'tel:+3726000000');
 });

@@ -106,6 +106,10 @@ export async function planTour(shop: TestShop, customer: Customer, page: Page) {
 /** Waits until a screen is drawn, with no skeleton or spinner left on it. */
 export async function settled(page: Page): Promise<void> {
   await page.locator('[role=main]:visible').last().waitFor();
+  // A list shows nothing, not even its skeleton, until it has measured itself.
+  await page.evaluate(
+    () => new Promise((drawn) => requestAnimationFrame(() => requestAnimationFrame(drawn))),
+  );
   // A long list keeps a spinner at its end, out of sight.
   const waiting = page.locator('[role=progressbar]:not([aria-valuenow]):visible');
   const countInSight = (all: Element[]) =>

@@ -21,7 +21,7 @@ export function OfflineBanner(): ReactNode {
       aria-live="polite"
       gap="sm"
       justify="center"
-      style={{ padding: space.xs, backgroundColor: colors.sunken }}
+      style={{ marginBottom: space.xs, padding: space.xs, backgroundColor: colors.sunken }}
     >
       <Icon icon={WifiOff} size={15} color="muted" />
       <Text preset="captionStrong" color="muted">

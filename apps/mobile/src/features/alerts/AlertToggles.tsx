@@ -1,6 +1,7 @@
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import Heart from 'lucide-react-native/icons/heart';
 import Moon from 'lucide-react-native/icons/moon';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Settings from 'lucide-react-native/icons/settings';
 import Tag from 'lucide-react-native/icons/tag';
 import type { ReactNode } from 'react';
@@ -22,10 +23,24 @@ const TOGGLES = [
 
 /** They work even when the system blocks pushes, since they also govern the inbox and other phones. */
 export function AlertToggles(): ReactNode {
-  const { t } = useI18n();
-  const profile = useProfile().data;
+  const { t, errorText } = useI18n();
+  const { data: profile, error, refetch } = useProfile();
   const { mutate } = useProfileChange();
   const permission = usePushPermission();
+
+  if (!profile && error) {
+    return (
+      <RowGroup title={t('alerts.title')}>
+        <ListRow
+          icon={RotateCw}
+          title={t('common.retry')}
+          detail={errorText(error)}
+          trailing={null}
+          onPress={() => void refetch()}
+        />
+      </RowGroup>
+    );
+  }
 
   return (
     <RowGroup title={t('alerts.title')}>

@@ -70,7 +70,7 @@ export function AlertsScreen(): ReactNode {
   const { t } = useI18n();
   const query = useApiPages(listAlerts, { query: {} }, { persist: true, staleTime: 0 });
   const wasUnread = useReading(query.data?.pages[0]?.items);
-  const findBooks = { label: t('alerts.findBooks'), onPress: () => open('Discover') };
+  const findBooks = { label: t('common.findBook'), onPress: () => open('Discover') };
 
   return (
     <Screen title={t('alerts.title')} scroll={false}>

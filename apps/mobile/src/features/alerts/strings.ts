@@ -8,7 +8,6 @@ export const alertsStrings = defineStrings({
     new: 'New',
     empty: 'Nothing new',
     emptyMessage: 'Heart a book, and we’ll tell you here when it gets cheaper or is about to sell out.',
-    findBooks: 'Find books',
     priceNow: 'Now {{price}}',
     channels: {
       wishlist: 'Wish list',
@@ -36,7 +35,6 @@ export const alertsStrings = defineStrings({
     empty: 'Teavitusi veel pole',
     emptyMessage:
       'Märgi raamat südamega ja anname siin teada, kui selle hind langeb või see hakkab otsa saama.',
-    findBooks: 'Leia raamatuid',
     priceNow: 'Praegu {{price}}',
     channels: {
       wishlist: 'Soovinimekiri',
@@ -65,7 +63,6 @@ export const alertsStrings = defineStrings({
     new: 'Новое',
     empty: 'Ничего нового',
     emptyMessage: 'Отметьте книгу сердечком, и мы сообщим, когда она подешевеет или будет заканчиваться.',
-    findBooks: 'Найти книги',
     priceNow: 'Сейчас {{price}}',
     channels: {
       wishlist: 'Список желаний',

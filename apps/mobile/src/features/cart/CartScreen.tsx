@@ -4,6 +4,7 @@ import { keepPreviousData } from '@tanstack/react-query';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import { useState, type ReactNode } from 'react';
 
+import { hasCode } from '@/api/error';
 import { useApiQuery } from '@/api/queries';
 import { useDeliveryChoice, type DeliveryStep } from '@/features/checkout/delivery-choice';
 import { DeliverySection } from '@/features/checkout/DeliverySection';
@@ -68,7 +69,7 @@ function FilledCart({ items }: { items: CartItem[] }): ReactNode {
         </>
       ) : query.isError ? (
         <Banner
-          tone="error"
+          tone={hasCode(query.error, 'offline') ? 'info' : 'error'}
           title={t('cart.noTotal')}
           text={errorText(query.error)}
           action={{ label: t('common.retry'), onPress: () => void query.refetch() }}
@@ -90,7 +91,7 @@ export function CartScreen(): ReactNode {
         icon={ShoppingBag}
         title={t('cart.emptyTitle')}
         message={t('cart.emptyMessage')}
-        action={{ label: t('cart.browse'), onPress: () => open('Discover') }}
+        action={{ label: t('common.findBook'), onPress: () => open('Discover') }}
       />
     </Screen>
   );

@@ -12,7 +12,6 @@ export const cartStrings = defineStrings({
     fromWishList: 'From a friend’s wish list',
     emptyTitle: 'Your cart is empty',
     emptyMessage: 'Add a printed book, and it will wait for you here.',
-    browse: 'Find a book',
     noTotal: 'The total didn’t load',
     changes: {
       title: 'Your cart has changed',
@@ -36,7 +35,6 @@ export const cartStrings = defineStrings({
     fromWishList: 'Sõbra soovinimekirjast',
     emptyTitle: 'Ostukorv on tühi',
     emptyMessage: 'Lisatud paberraamatud jäävad sind siia ootama.',
-    browse: 'Leia raamat',
     noTotal: 'Summat ei õnnestunud laadida',
     changes: {
       title: 'Ostukorv on muutunud',
@@ -60,7 +58,6 @@ export const cartStrings = defineStrings({
     fromWishList: 'Из списка желаний друга',
     emptyTitle: 'Корзина пуста',
     emptyMessage: 'Добавленные бумажные книги будут ждать вас здесь.',
-    browse: 'Найти книгу',
     noTotal: 'Не удалось загрузить сумму',
     changes: {
       title: 'Корзина изменилась',

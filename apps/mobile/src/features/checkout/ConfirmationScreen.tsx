@@ -96,10 +96,11 @@ export function ConfirmationScreen({
       <QueryView query={query}>
         {(order) => (
           <>
-            <Column role="status" aria-live="polite" grow={outcome !== 'paid'}>
+            <Column role="status" aria-live="polite">
               <EmptyState
                 icon={icons[outcome]}
                 isSuccess={outcome === 'paid'}
+                compact={outcome === 'paid'}
                 title={t(`checkout.outcomes.${outcome}.title`)}
                 message={t(`checkout.outcomes.${outcome}.message`, { number: order.number })}
               />

@@ -77,7 +77,7 @@ export function OrdersScreen(): ReactNode {
             icon={Package}
             title={t('orders.emptyTitle')}
             message={t('orders.emptyMessage')}
-            action={{ label: t('cart.browse'), onPress: () => open('Discover') }}
+            action={{ label: t('common.findBook'), onPress: () => open('Discover') }}
           />
         }
       />

@@ -102,9 +102,11 @@ export function WishlistScreen(): ReactNode {
   const [isSharing, setSharing] = useState(false);
   useFocusEffect(refreshPrices);
 
-  const actions = account && (
+  const actions = (
     <>
-      <IconButton icon={Gift} label={t('wishlist.gift.title')} onPress={() => setSharing(true)} />
+      {account && (
+        <IconButton icon={Gift} label={t('wishlist.gift.title')} onPress={() => setSharing(true)} />
+      )}
       <InboxButton />
       <CartButton />
     </>
@@ -115,7 +117,7 @@ export function WishlistScreen(): ReactNode {
     if (wishes?.length) return <Wishes wishes={wishes} />;
     return (
       <QueryView query={{ data: wishes, error, refetch }} skeleton={<BookRowsSkeleton />}>
-        {() => <NoWishes action={{ label: t('alerts.findBooks'), onPress: () => open('Discover') }} />}
+        {() => <NoWishes action={{ label: t('common.findBook'), onPress: () => open('Discover') }} />}
       </QueryView>
     );
   }
