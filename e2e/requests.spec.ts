@@ -14,9 +14,9 @@ test('a signed-in customer’s screens ask for one thing each, however old the r
   const button = (name: string | RegExp) => page.getByRole('button', { name }).first();
   const tab = (name: string) => page.getByRole('tab', { name });
   const tour = await planTour(shop, customer, page);
+  await page.clock.install();
   await page.goto(tour.Book, { waitUntil: 'networkidle' });
 
-  let now = Date.now();
   const asked: string[] = [];
   page.on('request', (request) => {
     const path = /\/api(\/[^?]*)/.exec(request.url())?.[1];
@@ -24,7 +24,7 @@ test('a signed-in customer’s screens ask for one thing each, however old the r
     if (path && !request.url().endsWith('/alerts?limit=10')) asked.push(path.replace(ID, ':id'));
   });
   async function expectOnly(control: Locator, ...paths: string[]): Promise<void> {
-    await page.clock.setSystemTime((now += 60_000));
+    await page.clock.fastForward(60_000);
     await control.click();
     await expect.poll(() => asked.length).toBeGreaterThanOrEqual(paths.length);
     await settled(page);

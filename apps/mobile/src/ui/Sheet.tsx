@@ -39,6 +39,15 @@ const RISE = 80;
 /** In a window at least this large, the bottom edge is far from both the eye and the hand. */
 const ROOMY = { width: 700, height: 600 };
 
+/** In a browser a pressable can be focused, and the dialog would hand it the keyboard first. */
+function Backdrop({ onPress }: { onPress: () => void }): ReactNode {
+  return Platform.OS === 'web' ? (
+    <div onClick={onPress} style={{ position: 'absolute', inset: 0 }} />
+  ) : (
+    <Pressable aria-hidden accessible={false} style={StyleSheet.absoluteFill} onPress={onPress} />
+  );
+}
+
 function Panel({ onClose, title, footer, scroll = true, clear, children }: Props): ReactNode {
   const { t } = useI18n();
   const styles = useStyles();
@@ -70,13 +79,7 @@ function Panel({ onClose, title, footer, scroll = true, clear, children }: Props
         { paddingTop: top + space.xxl },
       ]}
     >
-      <Pressable
-        aria-hidden
-        accessible={false}
-        tabIndex={-1}
-        style={StyleSheet.absoluteFill}
-        onPress={onClose}
-      />
+      <Backdrop onPress={onClose} />
       <Animated.View
         onAccessibilityEscape={onClose}
         style={[
