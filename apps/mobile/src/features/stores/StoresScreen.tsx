@@ -74,7 +74,9 @@ function StoresWithBook({ all, bookId }: { all: Store[]; bookId: string }): Reac
   const { t } = useI18n();
   return (
     <QueryView query={useKnownBook(bookId)} skeleton={skeleton}>
-      {({ title, shelves }) => <Stores all={all} only={shelves.map(({ id }) => id)} note={t('stores.withBook', { title })} />}
+      {({ title, shelves }) => (
+        <Stores all={all} only={shelves.map(({ id }) => id)} note={t('stores.withBook', { title })} />
+      )}
     </QueryView>
   );
 }
