@@ -19,14 +19,14 @@ function inTab(tab: Tab, stack: Target[]): State['routes'][number] {
   return { name: TABS_ROUTE, state: { routes: [{ name: stackOf(tab), state }] } };
 }
 
-/** A linked screen opens over Home, so that Back has somewhere to go. */
+/** A linked screen opens over its tab's first, so that Back has somewhere to go. */
 function stateFor(target: Target): State {
   if (isTab(target.name)) return { routes: [inTab(target.name, [target])] };
-  const { fullScreen, modal } = routeOptions.get(target.name) ?? {};
-  const home = { name: 'Home' };
+  const { fullScreen, modal, tab = 'Home' } = routeOptions.get(target.name) ?? {};
+  const first = { name: tab };
   return (fullScreen ?? modal)
-    ? { index: 1, routes: [inTab('Home', [home]), target] }
-    : { routes: [inTab('Home', [home, target])] };
+    ? { index: 1, routes: [inTab(tab, [first]), target] }
+    : { routes: [inTab(tab, [first, target])] };
 }
 
 function targetOf(state: State | NavigationState): Target {

@@ -1,5 +1,7 @@
 import { createElement, lazy, type ComponentType, type ReactNode } from 'react';
 
+import type { Tab } from './tabs';
+
 export interface ScreenProps<Params> {
   params: Params;
 }
@@ -11,6 +13,8 @@ export interface RouteOptions {
   path: string;
   /** Params from a URL are strings unless parsed here. */
   parse?: Record<string, (value: string) => unknown>;
+  /** The tab that a link to it opens in, if not Home. */
+  tab?: Tab;
   /** A guest signs in first. */
   signIn?: boolean;
   /** Covers the tabs. */

@@ -7,7 +7,6 @@ import { View } from 'react-native';
 import { ReviewsSection } from '@/features/reviews/ReviewsSection';
 import { OnTheShelf } from '@/features/stores/OnTheShelf';
 import { useI18n } from '@/i18n/use-i18n';
-import { open } from '@/navigation/navigate';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { Column } from '@/ui/layout';
@@ -52,7 +51,7 @@ function Further({ book }: { book: BookDetails }): ReactNode {
                 icon={Newspaper}
                 title={inLocale(title, locale)}
                 detail={`${t(`news.kinds.${kind}`)} · ${date(publishedAt)}`}
-                onPress={() => open('Article', { id })}
+                to={['Article', { id }]}
               />
             ))}
           </Card>

@@ -4,9 +4,8 @@ import Library from 'lucide-react-native/icons/library';
 import type { ReactNode } from 'react';
 
 import { useI18n } from '@/i18n/use-i18n';
-import { open } from '@/navigation/navigate';
 import { Card } from '@/ui/Card';
-import { Chip, ChipRow } from '@/ui/Chip';
+import { ChipRow, LinkChip } from '@/ui/Chip';
 import { Row } from '@/ui/layout';
 import { ListRow } from '@/ui/ListRow';
 import { Section } from '@/ui/Section';
@@ -32,7 +31,7 @@ export function BookFacts({ book }: { book: BookDetails }): ReactNode {
             icon={Library}
             title={series}
             detail={seriesNumber === null ? t('book.series') : t('book.inSeries', { number: seriesNumber })}
-            onPress={() => open('Series', { name: series })}
+            to={['Series', { name: series }]}
           />
         </Card>
       )}
@@ -52,7 +51,7 @@ export function BookFacts({ book }: { book: BookDetails }): ReactNode {
       </Card>
       <ChipRow wrap>
         {book.genres.map((genre) => (
-          <Chip key={genre} label={genreNames[genre][locale]} onPress={() => open('Genre', { genre })} />
+          <LinkChip key={genre} label={genreNames[genre][locale]} to={['Genre', { genre }]} />
         ))}
       </ChipRow>
     </Section>

@@ -5,6 +5,6 @@ import { AuthorScreen, SeriesScreen } from './WorksScreens';
 
 export const searchRoutes = {
   Search: route(() => SearchScreen, { path: 'search' }),
-  Author: route(() => AuthorScreen, { path: 'authors/:name' }),
-  Series: route(() => SeriesScreen, { path: 'series/:name' }),
+  Author: route(() => AuthorScreen, { path: 'authors/:name', tab: 'Search' }),
+  Series: route(() => SeriesScreen, { path: 'series/:name', tab: 'Search' }),
 };

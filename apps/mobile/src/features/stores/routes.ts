@@ -2,4 +2,4 @@ import { route } from '@/navigation/route';
 
 import { StoresScreen } from './StoresScreen';
 
-export const storesRoutes = { Stores: route(() => StoresScreen, { path: 'stores' }) };
+export const storesRoutes = { Stores: route(() => StoresScreen, { path: 'stores', tab: 'Discover' }) };
