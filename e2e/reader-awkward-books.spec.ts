@@ -57,7 +57,10 @@ test('a book’s scripts never run and it reaches no server', async ({ page }) =
 test('the theme and font size win over the book’s, and pictures keep their colours and zoom', async ({
   page,
 }) => {
-  const head = '<style>#a { color: #000 !important; font-size: 12pt } body { background: #fff }</style>';
+  await page.emulateMedia({ colorScheme: 'dark' });
+  const head = `<style>@import url("https://fonts.example/css?family=A:wght@400;700"); img { opacity: 0.9 }
+    #a { color: #000 !important; font-size: 12pt } body { background: #fff }
+    @media all and (prefers-color-scheme: dark) { img { filter: invert(100%) } }</style>`;
   const body = `<p id="a">Must</p><p style="background: #fff !important">Valge</p>
     <img src="../red.gif" alt="Punane" style="width: 100%"/>`;
   const reader = await PageDriver.load(
@@ -73,8 +76,54 @@ test('the theme and font size win over the book’s, and pictures keep their col
   }
   await expect(reader.reader.locator('html')).toHaveCSS('background-color', rgb(pageColours.dark.paper));
   await expect(reader.text.getByRole('img')).toHaveCSS('filter', 'none');
+  await expect(reader.text.getByRole('img')).toHaveCSS('opacity', '0.9');
+
+  const zoomed = reader.reader.getByRole('img', { name: 'Punane' });
   await reader.text.getByRole('img').tap();
-  await expect(reader.reader.getByRole('img', { name: 'Punane' })).toBeVisible();
+  await expect.poll(async () => (await zoomed.boundingBox())?.width).toBe(390);
+  await reader.drag([170, 220], [70, 320]);
+  await expect.poll(async () => (await zoomed.boundingBox())?.width).toBeGreaterThan(600);
+  await reader.reader.getByRole('button', { name: 'Close' }).tap();
+  await expect(zoomed).toBeHidden();
+  await reader.drag([170, 220], [70, 320]);
+  await expect(zoomed).toBeVisible();
+});
+
+test('notes pop up however a publisher’s tools wrote them', async ({ page }) => {
+  const marks = [
+    '<span class="raised"><a href="c2.xhtml#a">1</a></span>',
+    '<a href="c2.xhtml#b">[2]</a>',
+    '<sup><a href="c2.xhtml#c">3</a></sup>',
+    '<a href="c2.xhtml#d">*</a>',
+  ];
+  const notes = `<div><h3 id="a">1</h3><p>Üks.</p><p>Veel.</p><a id="b"/><p>Kaks.</p>
+    <section epub:type="endnote"><p id="c">Kolm.</p><p>Lisa.</p></section>
+    <table><tr><td><a id="d">*</a></td><td>Neli.</td></tr><tr><td>**</td><td>Viis.</td></tr></table></div>`;
+  const head = '<style>.raised { vertical-align: super }</style>';
+  const reader = await PageDriver.load(
+    page,
+    await makeEpub({ chapters: [{ head, body: `<p>Sõna ${marks.join(' sõna ')}</p>` }, notes] }),
+  );
+  await reader.open();
+
+  const texts = [];
+  for (const link of await reader.text.getByRole('link').all()) {
+    texts.push((await reader.after('footnote', () => link.dispatchEvent('click'))).text);
+  }
+  expect(texts).toEqual(['1\n\nÜks.\n\nVeel.', 'Kaks.', 'Kolm.\n\nLisa.', '* Neli.']);
+});
+
+test('a picture book from before EPUB 3 keeps its fixed pages', async ({ page }) => {
+  const options =
+    '<display_options><platform name="*"><option name="fixed-layout">true</option></platform></display_options>';
+  for (const parts of [
+    { metadata: '<meta name="fixed-layout" content="true"/>' },
+    { files: { 'META-INF/com.apple.ibooks.display-options.xml': options } },
+  ]) {
+    const reader = await PageDriver.load(page, await makeEpub({ chapters: ['<p>Leht</p>'], ...parts }));
+    await reader.open();
+    expect(await reader.location()).toMatchObject({ layout: 'fixed' });
+  }
 });
 
 test('obfuscated fonts are restored, and DRM is refused', async ({ page }) => {
@@ -82,13 +131,15 @@ test('obfuscated fonts are restored, and DRM is refused', async ({ page }) => {
   const head =
     '<style>@font-face { font-family: Own; src: url(../own.woff2) } p { font-family: Own }</style>';
   const chapters = [{ head, body: '<p>λόγος</p>' }];
+  const uuid = '0d7c5d1e-6a55-4c0e-9a51-3f1f4b8a2c77';
+  const metadata = `<dc:identifier>urn:uuid:${uuid}</dc:identifier>`;
   for (const [algorithm, key, length] of [
     ['http://www.idpf.org/2008/embedding', createHash('sha1').update(IDENTIFIER).digest(), 1040],
-    ['http://ns.adobe.com/pdf/enc#RC', Buffer.from(IDENTIFIER.slice(9).replaceAll('-', ''), 'hex'), 1024],
+    ['http://ns.adobe.com/pdf/enc#RC', Buffer.from(uuid.replaceAll('-', ''), 'hex'), 1024],
   ] as const) {
     const masked = font.map((byte, at) => (at < length ? byte ^ key[at % key.length]! : byte));
     const files = { 'OEBPS/own.woff2': masked, ...encryption(algorithm, 'OEBPS/own.woff2') };
-    const reader = await PageDriver.load(page, await makeEpub({ chapters, files }));
+    const reader = await PageDriver.load(page, await makeEpub({ chapters, metadata, files }));
     await reader.open();
     const status = reader.text.evaluate(
       () => Array.from(document.fonts).find((face) => face.family === 'Own')?.status,

@@ -9,13 +9,6 @@ async function read(page: Page, parts: EpubParts, options?: OpenOptions): Promis
   return reader;
 }
 
-async function swipe(page: Page, fromX: number, toX: number): Promise<void> {
-  const session = await page.context().newCDPSession(page);
-  await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [{ x: fromX, y: 400 }] });
-  await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [{ x: toX, y: 400 }] });
-  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
-}
-
 const letters = (text: string): string => text.replace(/<[^>]+>|\s/g, '');
 
 for (const [name, css] of Object.entries({
@@ -92,12 +85,12 @@ test('taps, keys and swipes turn pages, the other way round in a right-to-left b
     const reader = await read(page, { chapters, spine: `page-progression-direction="${direction}"` });
     const [ahead, behind, key] = direction === 'ltr' ? [370, 20, 'ArrowRight'] : [20, 370, 'ArrowLeft'];
     await reader.after('location', () => page.touchscreen.tap(ahead, 400));
-    await reader.after('location', () => swipe(page, ahead, behind));
+    await reader.after('location', () => reader.drag([ahead], [behind]));
     await reader.text.locator('body').press('Shift');
     await reader.after('location', () => page.keyboard.press(key));
     expect(await reader.words()).toBe('4');
     await reader.after('past-end', () => page.touchscreen.tap(ahead, 400));
-    await reader.after('location', () => swipe(page, behind, ahead));
+    await reader.after('location', () => reader.drag([behind], [ahead]));
     expect(await reader.words()).toBe('3');
   }
 });

@@ -36,7 +36,7 @@ async function turn(page: Page): Promise<void> {
   await expect.poll(() => wordsShown(page).catch(() => before)).not.toBe(before);
 }
 
-test('a downloaded book reopens on the same page with no network and an expired token', async ({
+test('a book downloads once there is room, and reopens on the same page with no network and an expired token', async ({
   page,
   context,
   shop,
@@ -44,12 +44,18 @@ test('a downloaded book reopens on the same page with no network and an expired 
 }) => {
   await ownNovel(shop, customer);
   await page.goto('/library');
+  await page.evaluate(() => navigator.serviceWorker.ready);
+  const browser = await context.newCDPSession(page);
+  await browser.send('Storage.overrideQuotaForOrigin', { origin: shop.url, quotaSize: 1 });
   await page.getByRole('button', { name: /^Download.*Parv/ }).click();
+  await expect(page.getByRole('alert')).toHaveText('Not enough space on this device');
+  await browser.send('Storage.overrideQuotaForOrigin', { origin: shop.url });
+
+  await page.getByRole('button', { name: /^Retry.*Parv/ }).click();
   await page.getByRole('button', { name: /^More.*Parv/ }).waitFor();
   await page.getByText('Parv', { exact: true }).first().click();
   await expectWords(page, 'Algus');
   for (let turns = 0; turns < 4; turns++) await turn(page);
-  await page.evaluate(() => navigator.serviceWorker.ready);
 
   await context.setOffline(true);
   await turn(page);
@@ -100,6 +106,27 @@ test('the controls search, jump back, show notes and restyle the book', async ({
   const words = await wordsShown(page);
   await page.keyboard.press('ArrowRight');
   await expect.poll(() => wordsShown(page).catch(() => words)).not.toBe(words);
+});
+
+test('a highlight grows a piece at a time, however long it gets', async ({ page, shop, customer }) => {
+  await page.goto(`/read/${await ownNovel(shop, customer)}`);
+  await expectWords(page, 'Algus');
+  for (const [paragraph, colour] of [
+    ['#p1', 'Green'],
+    ['#p3', 'Green'],
+    ['#p4', 'Blue'],
+    ['#p2', 'Green'],
+  ] as const) {
+    await bookText(page).locator(paragraph).selectText();
+    await page.getByRole('radio', { name: colour }).click();
+    await bookText(page).locator(`${paragraph} mark`).first().waitFor();
+  }
+  await button(page, 'Contents').click();
+  await page.getByRole('radio', { name: 'Highlights' }).click();
+  await expect(page.getByRole('dialog').getByRole('button', { name: /Lõik/ })).toHaveText([
+    /Lõik 1:.*Lõik 2:.*Lõik 3:/,
+    /Lõik 4:/,
+  ]);
 });
 
 test('two devices keep each other’s offline notes, and the one behind is offered the jump', async ({

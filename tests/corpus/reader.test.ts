@@ -1,22 +1,28 @@
+import { buildWebApp } from '@bookstore/cli/source-tree/web-build';
 import { downloadBook } from '@bookstore/domain/api/library';
 import { compareCfi } from '@bookstore/reader/cfi';
 import type { Location } from '@bookstore/reader/messages';
-import { chromium } from '@playwright/test';
+import { chromium, type Page } from '@playwright/test';
 import { afterAll, expect, it } from 'vitest';
 
 import { ensureBrowser, launchOptions, phone } from '../../e2e/support/browser';
-import { PageDriver } from '../../packages/reader/test/page-driver';
+import { signIn } from '../../e2e/support/session';
+import { PageDriver, wordsShown } from '../../packages/reader/test/page-driver';
 import { corpusEpubs, ownBook } from '../reading/own-book';
-import { startTestShop } from '../support/test-shop';
+import { type Customer, startTestShop } from '../support/test-shop';
 
 const CONTENTS_FOLLOWED = 12;
 const PAGES_TURNED = 8;
 const LETTERS_COMPARED = 12;
 
 ensureBrowser();
-const [shop, browser] = await Promise.all([startTestShop(), chromium.launch(launchOptions())]);
+const [shop, browser, webApp] = await Promise.all([
+  startTestShop(),
+  chromium.launch(launchOptions()),
+  buildWebApp(),
+]);
+shop.serveApp(webApp);
 afterAll(() => Promise.all([shop.close(), browser.close()]));
-const customer = await shop.signUp();
 
 const letters = (text: string): string => text.replace(/[^\p{L}\p{N}]/gu, '');
 const holds = (page: Location, cfi: string): boolean =>
@@ -66,10 +72,37 @@ async function turnPages(reader: PageDriver): Promise<void> {
   for (const page of pages.slice(0, -1).reverse()) expect((await reader.turn(-1)).cfi).toBe(page.cfi);
 }
 
+/** As a customer does it: from Library, through the download, to the same page after a restart. */
+async function readInApp(page: Page, customer: Customer, title: string): Promise<void> {
+  const slider = page.getByRole('slider');
+  const openFromLibrary = () => page.getByRole('link').filter({ hasText: title }).click();
+  const shown = async () => {
+    const isFixed = await page.frameLocator('iframe[name=reader]').locator('.spread').count();
+    return {
+      progress: await slider.inputValue(),
+      words: isFixed ? '' : letters(await wordsShown(page)).slice(0, LETTERS_COMPARED),
+    };
+  };
+
+  await signIn(page, customer, '/library');
+  await openFromLibrary();
+  const sent = page.waitForResponse((response) => /"cfi"/.test(response.request().postData() ?? ''));
+  await slider.fill('0.6');
+  await sent;
+  const left = await shown();
+
+  await page.goto('/library');
+  await page.locator('iframe[name=reader]').waitFor({ state: 'attached' });
+  await openFromLibrary();
+  await slider.waitFor();
+  expect(await shown()).toEqual(left);
+}
+
 it.each(corpusEpubs())('$name is attached, read and returned to', async ({ name, path }) => {
+  const customer = await shop.signUp({ locale: 'en' });
   const book = await ownBook(shop, customer, name, path);
   const { url } = await customer.call(downloadBook, { params: { bookId: book.id } });
-  const context = await browser.newContext({ ...phone, reducedMotion: 'reduce' });
+  const context = await browser.newContext({ ...phone, baseURL: shop.url, reducedMotion: 'reduce' });
   const page = await context.newPage();
   const errors: unknown[] = [];
   page.on('pageerror', (error) => errors.push(error));
@@ -107,6 +140,11 @@ it.each(corpusEpubs())('$name is attached, read and returned to', async ({ name,
   await photograph('rotated');
   await reader.open({ cfi: saved.cfi });
   await expectSameWords('after reopening');
+
+  const app = await context.newPage();
+  app.on('pageerror', (error) => errors.push(error));
+  await readInApp(app, customer, name);
+  await app.screenshot({ path: `test-results/corpus/${name}-app.png` });
 
   expect(errors).toEqual([]);
   await context.close();

@@ -13,6 +13,15 @@ export interface PaintedHighlight extends Passage {
   hasNote: boolean;
 }
 
+export interface Quotation extends Passage {
+  text: string;
+}
+
+export interface Selected extends Quotation {
+  /** By colour: the highlights that the selection touches, and the passage that it makes with them. */
+  joins: Partial<Record<HighlightColour, Quotation & { ids: string[] }>>;
+}
+
 export type Target =
   { cfi: string } | { href: string } | { progress: number } | { passage: Passage; underline: boolean };
 
@@ -92,7 +101,7 @@ export type ReaderEvent =
   | { type: 'past-end' }
   | { type: 'footnote'; text: string; href: string }
   | { type: 'link'; url: string }
-  | { type: 'selection'; selection: (Passage & { text: string }) | null }
+  | { type: 'selection'; selection: Selected | null }
   | { type: 'highlight'; id: string }
   | { type: 'hits'; query: string; hits: SearchHit[]; state: 'searching' | 'complete' | 'capped' }
   | { type: 'failed'; failure: Failure };

@@ -14,7 +14,7 @@ export interface EpubParts {
   files?: Record<string, string | Uint8Array | null>;
 }
 
-export const IDENTIFIER = 'urn:uuid:0d7c5d1e-6a55-4c0e-9a51-3f1f4b8a2c77';
+export const IDENTIFIER = 'urn:isbn:9789949000005';
 
 const WORDS =
   'jõgi kandis hommikul parvemehe üle vaikse lahe ning kaldal ootasid raamatukaupmehed oma kastidega'.split(

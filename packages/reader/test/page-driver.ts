@@ -145,6 +145,21 @@ export class PageDriver {
     await this.after('location', () => this.page.setViewportSize({ width: height, height: width }));
   }
 
+  /** Moves one finger, or two, sideways across the middle of the screen. */
+  async drag(from: number[], to: number[]): Promise<void> {
+    const session = await this.page.context().newCDPSession(this.page);
+    for (const [type, places] of [
+      ['touchStart', from],
+      ['touchMove', to],
+      ['touchEnd', []],
+    ] as const) {
+      await session.send('Input.dispatchTouchEvent', {
+        type,
+        touchPoints: places.map((x, id) => ({ x, y: 400, id })),
+      });
+    }
+  }
+
   get reader(): Frame {
     return this.page.frame('reader')!;
   }

@@ -18,8 +18,8 @@ export function BookFrame({ ref, title, onMessage, onKey }: BookFrameProps): Rea
     if (event.source === frame.current?.contentWindow) onMessage(event.data);
   });
   const press = useEffectEvent(({ key, target, altKey, metaKey }: KeyboardEvent) => {
-    const isCovered = !frame.current?.offsetParent || (target as Element).closest('input, [role=dialog]');
-    if (PAGE_KEYS.includes(key) && !isCovered && !altKey && !metaKey) onKey(key);
+    const isTaken = (target as Element).closest('input, [role=dialog]');
+    if (PAGE_KEYS.includes(key) && !isTaken && !altKey && !metaKey) onKey(key);
   });
 
   // Before the frame can load and say that it is ready.

@@ -1,9 +1,9 @@
 import { BookError } from '../failure';
 import type { Piece, Shipment } from '../messages';
+import { decodeText } from './encoding';
 import { decode } from './paths';
 
 const MAX_ENTRY_BYTES = 64 * 1024 * 1024;
-const DECLARED_ENCODING = /^(?:<\?xml[^>]+encoding=|@charset )["']([\w-]+)/;
 
 export type ReadPiece = (name: string, from: number) => Promise<Piece | null>;
 
@@ -14,14 +14,6 @@ function fromBase64(base64: string): Uint8Array<ArrayBuffer> {
   const bytes = new Uint8Array(binary.length);
   for (let at = 0; at < binary.length; at++) bytes[at] = binary.charCodeAt(at);
   return bytes;
-}
-
-function encodingOf(bytes: Uint8Array): string {
-  if (bytes[0] === 0xff && bytes[1] === 0xfe) return 'utf-16le';
-  if (bytes[0] === 0xfe && bytes[1] === 0xff) return 'utf-16be';
-  const declared = DECLARED_ENCODING.exec(String.fromCharCode(...bytes.subarray(0, 100)))?.[1];
-  // A declaration that could be read as ASCII is not UTF-16, whatever it says.
-  return declared && !/^utf/i.test(declared) ? declared : 'utf-8';
 }
 
 /** The book's files, fetched from the app one at a time. */
@@ -68,8 +60,7 @@ export class Archive {
   }
 
   async text(path: string): Promise<string> {
-    const bytes = await this.bytes(path);
-    return new TextDecoder(encodingOf(bytes)).decode(bytes);
+    return decodeText(await this.bytes(path));
   }
 
   private async unpack(name: string): Promise<ReadableStream<Uint8Array<ArrayBuffer>>> {

@@ -1,5 +1,6 @@
 import { parseCfi } from '../cfi';
 import type { Archive } from './archive';
+import { likelyLanguage } from './language';
 import { parseContent } from './markup';
 import { readObfuscations } from './obfuscation';
 import { type Package, readPackage, type SpineItem } from './package';
@@ -74,6 +75,13 @@ export class Book {
     } catch {
       return new Section(index, { ...item, fixed: false }, parseContent(''), true);
     }
+  }
+
+  languageOf({ document: { documentElement: root } }: Section): string {
+    return likelyLanguage(
+      root.getAttribute('xml:lang') || root.getAttribute('lang') || '',
+      this.description.language,
+    );
   }
 
   /** The next section in reading order, on either side. */

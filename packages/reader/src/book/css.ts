@@ -18,6 +18,14 @@ const FIXED_SIZE = /(\bfont(?:-size)?\s*:[^;{}/\d.]*)([\d.]+)(px|pt)\b/gi;
 const KEYWORD_SIZE = /(\bfont-size\s*:\s*)((?:xx?-)?(?:small|large)|medium)\b/gi;
 const PAGE_BREAK = /\b(?:page-)?break-(before|after)\s*:\s*(?:always|page|left|right|recto|verso)\b/gi;
 const GENERIC_SERIF = /(\bfont-family\s*:(?:[^;{}]*,)?\s*)serif(?=\s*(?:[;},!]|$))/gi;
+const COLOUR_SCHEME = /\(\s*prefers-color-scheme\s*:\s*(\w+)\s*\)/gi;
+
+/** The reader's theme need not be the phone's, so a book's dark rules would turn its line art white on white. */
+export function inLightScheme(css: string): string {
+  return css.replace(COLOUR_SCHEME, (_, scheme: string) =>
+    /dark/i.test(scheme) ? '(width < 0)' : '(width >= 0)',
+  );
+}
 
 /** Gives the properties that EPUB 3.0 prefixed their standard names. */
 export function unprefix(css: string): string {

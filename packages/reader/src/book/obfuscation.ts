@@ -11,18 +11,24 @@ const ENCRYPTION_FILE = 'META-INF/encryption.xml';
 export interface Obfuscation {
   /** How many bytes at the start of the font are masked. */
   length: number;
-  key(identifier: string): Uint8Array;
+  key(identifiers: string[]): Uint8Array;
+}
+
+/** Adobe's key is the book's UUID, also when its unique identifier is the ISBN. */
+function uuidAmong(identifiers: string[]): string {
+  const digits = identifiers.map((identifier) => identifier.replace(/urn:uuid:|[-\s]/gi, ''));
+  return digits.find((candidate) => /^[\da-f]{32}$/i.test(candidate)) ?? '';
 }
 
 // WebCrypto has SHA-1 too, but a WebView showing an HTML string is not a secure context.
 const OBFUSCATIONS = new Map<string, Obfuscation>([
   [
     'http://www.idpf.org/2008/embedding',
-    { length: 1040, key: (identifier) => sha1(utf8ToBytes(identifier.replace(/[ \t\r\n]/g, ''))) },
+    { length: 1040, key: ([unique = '']) => sha1(utf8ToBytes(unique.replace(/[ \t\r\n]/g, ''))) },
   ],
   [
     'http://ns.adobe.com/pdf/enc#RC',
-    { length: 1024, key: (identifier) => hexToBytes(identifier.replace(/urn:uuid:|[-\s]/gi, '')) },
+    { length: 1024, key: (identifiers) => hexToBytes(uuidAmong(identifiers)) },
   ],
 ]);
 
@@ -39,7 +45,7 @@ export async function readObfuscations(archive: Archive): Promise<Map<string, Ob
   return found;
 }
 
-export function unmask(font: Uint8Array, obfuscation: Obfuscation, identifier: string): void {
-  const key = obfuscation.key(identifier);
+export function unmask(font: Uint8Array, obfuscation: Obfuscation, identifiers: string[]): void {
+  const key = obfuscation.key(identifiers);
   font.set(font.subarray(0, obfuscation.length).map((byte, at) => byte ^ (key[at % key.length] ?? 0)));
 }

@@ -17,7 +17,8 @@ export interface SpineItem extends ManifestItem {
 }
 
 export interface Package {
-  identifier: string;
+  /** The unique one first. */
+  identifiers: string[];
   language: string;
   rightToLeft: boolean;
   spine: SpineItem[];
@@ -26,6 +27,7 @@ export interface Package {
 }
 
 export const NCX_TYPE = 'application/x-dtbncx+xml';
+const APPLE_OPTIONS = 'META-INF/com.apple.ibooks.display-options.xml';
 const SHOWABLE = /html|^image\//;
 const MAX_FALLBACKS = 8;
 const RIGHT_TO_LEFT_LANGUAGE = /^(?:ar|fa|he|ur|yi)\b/i;
@@ -35,6 +37,13 @@ function sideOf(properties: string[], spread: string | undefined): SpineItem['si
   if (spread === 'none' || has('spread-none') || has('spread-center')) return 'alone';
   if (has('spread-left')) return 'left';
   return has('spread-right') ? 'right' : null;
+}
+
+/** How picture books said that their pages are fixed before EPUB 3: Kindle's way, and Apple's. */
+async function isFixedTheOldWay(archive: Archive, metas: Element[]): Promise<boolean> {
+  if (metas.some((meta) => meta.matches('[name=fixed-layout][content=true]'))) return true;
+  const options = await archive.text(APPLE_OPTIONS).catch(() => '');
+  return /name=["']fixed-layout["']\s*>\s*true/.test(options);
 }
 
 export async function readPackage(archive: Archive): Promise<Package> {
@@ -47,6 +56,7 @@ export async function readPackage(archive: Archive): Promise<Package> {
   const meta = (property: string): string | undefined =>
     metas.find((element) => element.getAttribute('property') === property)?.textContent.trim();
   const [layout, spread] = [meta('rendition:layout'), meta('rendition:spread')];
+  const isFixed = layout ? layout === 'pre-paginated' : await isFixedTheOldWay(archive, metas);
 
   const items = named(opf, 'item').map((element) => ({
     element,
@@ -69,18 +79,19 @@ export async function readPackage(archive: Archive): Promise<Package> {
       linear: itemref.getAttribute('linear') !== 'no',
       fixed:
         properties.includes('rendition:layout-pre-paginated') ||
-        (layout === 'pre-paginated' && !properties.includes('rendition:layout-reflowable')),
+        (isFixed && !properties.includes('rendition:layout-reflowable')),
       side: sideOf(properties, spread),
     };
   });
   if (!spine.some((item) => archive.find(item.path))) throw new BookError('damaged', 'The book has no pages');
 
   const uniqueId = opf.documentElement.getAttribute('unique-identifier');
-  const identifier = named(opf, 'identifier').find((element) => element.getAttribute('id') === uniqueId);
+  const isUnique = (element: Element): number => Number(element.getAttribute('id') === uniqueId);
+  const identifiers = named(opf, 'identifier').sort((a, b) => isUnique(b) - isUnique(a));
   const language = named(opf, 'language')[0]?.textContent.trim() ?? '';
   const direction = named(opf, 'spine')[0]?.getAttribute('page-progression-direction');
   return {
-    identifier: identifier?.textContent ?? '',
+    identifiers: identifiers.map((element) => element.textContent),
     language,
     rightToLeft: direction === 'rtl' || (direction !== 'ltr' && RIGHT_TO_LEFT_LANGUAGE.test(language)),
     spine,

@@ -46,7 +46,7 @@ export class Resources {
   private async load(name: string): Promise<string> {
     const bytes = await this.archive.bytes(name);
     const obfuscation = this.obfuscations.get(name);
-    if (obfuscation) unmask(bytes, obfuscation, this.description.identifier);
+    if (obfuscation) unmask(bytes, obfuscation, this.description.identifiers);
     // Browsers tell other pictures, and fonts, by their first bytes.
     const type = /\.svg$/i.test(name) ? 'image/svg+xml' : '';
     return URL.createObjectURL(new Blob([bytes], { type }));

@@ -2,6 +2,8 @@ import { describe, expect, it } from 'vitest';
 
 import { spreadOf } from '../view/spreads';
 import { makeReflowable, unprefix } from './css';
+import { decodeText } from './encoding';
+import { likelyLanguage } from './language';
 import { resolveLink } from './paths';
 import { searchPattern } from './search-pattern';
 
@@ -27,6 +29,26 @@ it.each([
   ['html { -epub-writing-mode: vertical-rl }', 'html { writing-mode: vertical-rl }'],
 ])('adapts %s', (css, adapted) => {
   expect(makeReflowable(unprefix(css))).toBe(adapted);
+});
+
+it.each([
+  ['<?xml version="1.0" encoding="windows-1257"?>', [0xf0, 0xf5], 'šõ'],
+  ['<meta http-equiv="Content-Type" content="text/html; charset=windows-1251"/>', [0xff], 'я'],
+  ['<?xml version="1.0" encoding="ISO-8859-1"?>', [0xc3, 0xb5], 'õ'],
+  ['<?xml version="1.0" encoding="UTF-16"?>', [0xc3, 0xb5, 0xff], 'õ\uFFFD'],
+])('decodes what follows %s', (head, bytes, text) => {
+  expect(decodeText(Buffer.concat([Buffer.from(head), Buffer.from(bytes)]))).toBe(head + text);
+});
+
+it.each([
+  ['en-US', 'et', 'et'],
+  ['', 'EST', 'et'],
+  ['ru_RU', 'et', 'ru-RU'],
+  ['et', 'en', 'et'],
+  ['en-GB', 'de', 'en-GB'],
+  ['und', 'rus', 'ru'],
+])('takes a section marked "%s" in a book marked "%s" for %s', (section, book, language) => {
+  expect(likelyLanguage(section, book)).toBe(language);
 });
 
 describe('searching', () => {

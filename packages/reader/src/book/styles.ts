@@ -1,12 +1,12 @@
 import type { Archive } from './archive';
-import { makeReflowable, unprefix } from './css';
+import { inLightScheme, makeReflowable, unprefix } from './css';
 import { words } from './markup';
 import { isExternal, resolveLink } from './paths';
 import type { Resources } from './resources';
 import type { Section } from './section';
 
 const COMMENT = /\/\*.*?\*\//gs;
-const IMPORT = /@import\s*(?:url\(\s*)?["']?([^"');]+)["']?\s*\)?([^;]*);?/gi;
+const IMPORT = /@import\s*(?:url\(\s*)?(?:"([^"]*)"|'([^']*)'|([^"');]+))\s*\)?([^;]*);?/gi;
 // A namespace is named by a URL too, but nothing is loaded from it.
 const URL_VALUE = /@namespace[^;]*;|url\(\s*(?:"([^"]*)"|'([^']*)'|([^)]*?))\s*\)/gi;
 const MAX_IMPORT_DEPTH = 4;
@@ -36,7 +36,7 @@ export class Styles {
         return this.file(element.getAttribute('href') ?? '', path, media, 0);
       }),
     );
-    return sheets.flat().map(({ css, media }) => ({ css: adapt(css, section), media }));
+    return sheets.flat().map(({ css, media }) => ({ css: adapt(css, section), media: inLightScheme(media) }));
   }
 
   /** For a `style` attribute. Its `!important` goes, since nothing else could outrank it. */
@@ -60,8 +60,8 @@ export class Styles {
 
   private async expand(source: string, base: string, media: string, depth: number): Promise<Sheet[]> {
     const css = source.replace(COMMENT, '');
-    const imports = Array.from(css.matchAll(IMPORT), ([, href = '', ownMedia = '']) =>
-      this.file(href, base, ownMedia.trim() || media, depth + 1),
+    const imports = Array.from(css.matchAll(IMPORT), ([, double, single, bare = '', ownMedia = '']) =>
+      this.file(double ?? single ?? bare, base, ownMedia.trim() || media, depth + 1),
     );
     const own = await this.relink(css.replace(IMPORT, ''), base, { keep: true });
     return [...(await Promise.all(imports)).flat(), { css: own, media }];
@@ -80,5 +80,6 @@ export class Styles {
 }
 
 function adapt(css: string, section: Section): string {
-  return section.item.fixed ? unprefix(css) : makeReflowable(unprefix(css));
+  const standard = inLightScheme(unprefix(css));
+  return section.item.fixed ? standard : makeReflowable(standard);
 }

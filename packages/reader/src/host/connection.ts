@@ -6,8 +6,8 @@ import { type BookFile, readDirectory, readPacked } from './zip';
 /** The most that crosses into the page in one message. */
 const PIECE_BYTES = 512 * 1024;
 const CHARACTERS_A_CALL = 8192;
-/** Every book is opened by these files, so they go with the opening and the page need not ask. */
-const FIRST_READ = { name: /^META-INF\/(?:container|encryption)\.xml$|\.opf$/, count: 3 };
+/** A book is opened by these files, so they go with the opening and the page need not ask. */
+const FIRST_READ = { name: /^META-INF\/.+\.xml$|\.opf$/, count: 5 };
 
 export interface Host {
   post(message: string): void;

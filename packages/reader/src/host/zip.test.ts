@@ -5,6 +5,7 @@ import JSZip from 'jszip';
 import { expect, it } from 'vitest';
 
 import { failureOf } from '../failure';
+import { readingAhead } from './read-ahead';
 import { type BookFile, readDirectory, readPacked } from './zip';
 
 const fileOf = (bytes: Uint8Array): BookFile => ({
@@ -63,4 +64,17 @@ it('calls a zip with a password locked', async () => {
   const bytes = await smallZip();
   bytes[bytes.indexOf('PK\x01\x02') + 8] = 1;
   expect(await unzip(bytes).catch(failureOf)).toBe('locked');
+});
+
+it('reads ahead without changing what is read', async () => {
+  const bytes = Buffer.from(Array.from({ length: 700_000 }, (_, at) => at % 251));
+  const spans = fc.array(fc.tuple(fc.nat(bytes.length), fc.nat(150_000)), { minLength: 10 });
+  const property = fc.asyncProperty(spans, async (reads) => {
+    const file = readingAhead(fileOf(bytes));
+    for (const [offset, length] of reads) {
+      const wanted = bytes.subarray(offset, offset + length);
+      expect(wanted.equals(await file.read(offset, wanted.length))).toBe(true);
+    }
+  });
+  await fc.assert(property, { seed: 8, numRuns: 50 });
 });

@@ -3,7 +3,6 @@ import { Book } from '../book/book';
 import { Contents } from '../book/contents';
 import { footnoteText } from '../book/footnotes';
 import { formatLink, isExternal, resolveLink } from '../book/paths';
-import { search } from '../book/search';
 import { failureOf } from '../failure';
 import type { Command, Opening } from '../messages';
 import { pageColours, type Settings } from '../settings';
@@ -13,10 +12,11 @@ import { post } from './bridge';
 import { debounce } from './debounce';
 import { type Gestures, type Side, watchGestures } from './gestures';
 import { Reading } from './reading';
+import { whenPainted, whenSized } from './screen';
+import { runSearch } from './searching';
 import { watchSelection } from './selection';
 import { Zoom } from './zoom';
 
-const MAX_HITS = 300;
 const SETTLE_MILLISECONDS = 120;
 const SMALLEST_ZOOMED_PICTURE = 48;
 const OPENABLE_LINK = /^(?:https?|mailto):/i;
@@ -31,7 +31,6 @@ export class Controller implements Gestures {
   private queue = Promise.resolve();
   private isOpened = false;
   private title = '';
-  private searches = 0;
   private readonly restSoon = debounce(() => this.run((reading) => reading.rest()), SETTLE_MILLISECONDS);
 
   constructor() {
@@ -82,7 +81,8 @@ export class Controller implements Gestures {
       case 'key':
         return void this.key(command.key);
       case 'search':
-        return void this.search(command.query).catch(fail);
+        // Not waited for, so that pages turn meanwhile.
+        return this.run(({ book }) => void runSearch(book, command.query).catch(fail));
       case 'deselect':
         return this.deselect();
     }
@@ -103,18 +103,13 @@ export class Controller implements Gestures {
   }
 
   tapMiddle(target: Element): void {
-    const url = target.matches('img, image') && (target.getAttribute('src') ?? target.getAttribute('href'));
-    const isText = !(this.reading?.stage.view instanceof FixedView);
-    if (url && isText && target.getBoundingClientRect().height >= SMALLEST_ZOOMED_PICTURE) {
-      this.zoom.showPicture(url, target.getAttribute('alt') ?? '');
-    } else {
-      post({ type: 'tap' });
-    }
+    if (!this.zoomPicture(target)) post({ type: 'tap' });
   }
 
-  magnify(): void {
+  magnify(target: Element): void {
     const view = this.reading?.stage.view;
-    if (view instanceof FixedView && view.element && !this.zoom.isOpen) this.zoom.magnify(view.element);
+    if (this.zoom.isOpen || this.zoomPicture(target)) return;
+    if (view instanceof FixedView && view.element) this.zoom.magnify(view.element);
   }
 
   activate(target: Element): void {
@@ -131,7 +126,16 @@ export class Controller implements Gestures {
     });
   }
 
-  private run(work: Work): void {
+  /** False for anything but a picture among flowing text. */
+  private zoomPicture(target: Element): boolean {
+    const url = target.matches('img, image') && (target.getAttribute('src') ?? target.getAttribute('href'));
+    const isText = !(this.reading?.stage.view instanceof FixedView);
+    if (!url || !isText || target.getBoundingClientRect().height < SMALLEST_ZOOMED_PICTURE) return false;
+    this.zoom.showPicture(url, target.getAttribute('alt') ?? '');
+    return true;
+  }
+
+  private run(work: (reading: Reading) => Promise<void> | void): void {
     this.queue = this.queue
       .then(whenSized)
       .then(() => (this.reading ? work(this.reading) : undefined))
@@ -152,21 +156,6 @@ export class Controller implements Gestures {
     for (const frame of this.reading?.stage.frames ?? []) frame.document.getSelection()?.removeAllRanges();
   }
 
-  /** Runs beside the queue, so that pages turn meanwhile. A newer search ends it. */
-  private async search(query: string): Promise<void> {
-    const turn = ++this.searches;
-    await this.queue;
-    if (!this.reading) return;
-    let found = 0;
-    for await (const hits of search(this.reading.book, query, MAX_HITS)) {
-      if (turn !== this.searches) return;
-      found += hits.length;
-      if (hits.length > 0) post({ type: 'hits', query, hits, state: 'searching' });
-    }
-    if (turn === this.searches)
-      post({ type: 'hits', query, hits: [], state: found < MAX_HITS ? 'complete' : 'capped' });
-  }
-
   private createTextFrame(): Frame {
     const frame = this.createFrame(document.body);
     frame.addLiterata();
@@ -178,21 +167,10 @@ export class Controller implements Gestures {
     const frame = new Frame(parent);
     frame.element.title = this.title;
     watchGestures(frame.document, this);
-    watchSelection(frame);
+    watchSelection(frame, (section) => this.reading?.marksIn(section) ?? []);
     return frame;
   }
 }
-
-/** A screen that is covered by another one has no size, and nothing can be laid out in it. */
-async function whenSized(): Promise<void> {
-  while (window.innerWidth === 0 || window.innerHeight === 0) {
-    await new Promise((resolve) => window.addEventListener('resize', resolve, { once: true }));
-  }
-}
-
-/** A frame's callbacks run before it is painted, so this waits for the one after. */
-const whenPainted = (): Promise<unknown> =>
-  new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve)));
 
 function paint({ theme }: Settings): void {
   const { paper, ink } = pageColours[theme];

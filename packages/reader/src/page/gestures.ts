@@ -11,7 +11,8 @@ export interface Gestures {
   turn(side: Side): void;
   tapMiddle(target: Element): void;
   activate(target: Element): void;
-  magnify(): void;
+  /** A pinch or a double tap. */
+  magnify(target: Element): void;
   /** True if the key was used. */
   key(key: string): boolean;
 }
@@ -35,7 +36,7 @@ export function watchGestures(document: Document, gestures: Gestures): void {
       event.isPrimary && event.button === 0 && !onOverlay
         ? { event, dismissesSelection: isSelecting() }
         : null;
-    if (!event.isPrimary && !onOverlay) gestures.magnify();
+    if (!event.isPrimary && !onOverlay) gestures.magnify(event.target as Element);
   });
 
   document.addEventListener('pointerup', (event) => {
@@ -71,7 +72,7 @@ export function watchGestures(document: Document, gestures: Gestures): void {
     if (event.detail > 1 && sideOf(event)) event.preventDefault();
   });
   document.addEventListener('dblclick', (event) => {
-    if (!sideOf(event)) gestures.magnify();
+    if (!sideOf(event)) gestures.magnify(event.target as Element);
   });
 
   document.addEventListener('keydown', (event) => {

@@ -12,11 +12,10 @@ import { PagedView } from '../view/paged-view';
 import { ScrolledView } from '../view/scrolled-view';
 import type { Scene, Step } from '../view/view';
 import { post } from './bridge';
+import { screenSize } from './screen';
 import { type FrameMaker, Stage } from './stage';
 
 const EXCERPT_LENGTH = 140;
-
-const screenSize = (): string => `${window.innerWidth}×${window.innerHeight}`;
 
 /** An open book and the reader's place in it. Its methods must be called one at a time. */
 export class Reading implements Scene {

@@ -65,6 +65,10 @@ export class Copier {
       else if (isElement(child)) copy.append(this.whole(child) ?? '');
     }
     if (source.localName === 'mfenced') fence(copy, source);
+    // Calibre wraps a cover in a drawing that stretches it to any shape of screen.
+    if (!this.section.item.fixed && copy.matches('svg[preserveAspectRatio=none]:has(> image:only-child)')) {
+      copy.removeAttribute('preserveAspectRatio');
+    }
     return copy;
   }
 

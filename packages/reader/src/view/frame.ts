@@ -13,11 +13,6 @@ export interface Drawing {
   hyphenate: Hyphenate | null;
 }
 
-export function languageOf(book: Book, { document }: Section): string {
-  const root = document.documentElement;
-  return root.getAttribute('xml:lang') || root.getAttribute('lang') || book.description.language;
-}
-
 /** A document of its own for the book's content, so that the book's CSS meets the `html` and `body` it expects. */
 export class Frame {
   readonly element = document.createElement('iframe');
@@ -93,7 +88,8 @@ export class Frame {
     const root = this.document.documentElement;
     for (const attribute of Array.from(root.attributes)) root.removeAttributeNode(attribute);
     for (const attribute of draft.attributes) root.setAttributeNode(attribute.cloneNode() as Attr);
-    root.lang = languageOf(book, section);
+    root.lang = book.languageOf(section);
+    root.removeAttribute('xml:lang');
     this.section = section;
 
     // Most chapters share their sheets, and keeping those keeps their fonts loaded.

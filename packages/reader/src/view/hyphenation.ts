@@ -12,7 +12,7 @@ const hyphenators = new Map<string, Hyphenate>();
 
 /** Null for a language that is left to the browser's own dictionaries. */
 export function hyphenatorFor(languageTag: string): Hyphenate | null {
-  const language = HYPHENATED_LANGUAGES.find((code) => languageTag.toLowerCase().split('-')[0] === code);
+  const language = HYPHENATED_LANGUAGES.find((code) => languageTag.split('-')[0] === code);
   if (!language) return null;
   if (!hyphenators.has(language)) {
     const hyphenateWord = createHyphenator(readAsset(language), { html: false }) as Hyphenate;

@@ -1,5 +1,5 @@
 import type { Section, Span } from '../book/section';
-import { type Frame, languageOf } from './frame';
+import type { Frame } from './frame';
 import { hyphenatorFor } from './hyphenation';
 import { type PageBox, pageBox, typography, type Writing } from './typography';
 import type { Scene } from './view';
@@ -78,7 +78,7 @@ export class Typesetter {
     const { frame, scene } = this;
     const { book, settings } = scene;
     const entering = frame.section !== section;
-    const hyphenate = settings.hyphenate ? hyphenatorFor(languageOf(book, section)) : null;
+    const hyphenate = settings.hyphenate ? hyphenatorFor(book.languageOf(section)) : null;
     const browserHyphenates = settings.hyphenate && !hyphenate;
     await frame.draw({ book, section, span, marks: scene.marksIn(section), hyphenate });
 

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { memo, useEffect, useRef, useState, type ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
@@ -21,6 +22,7 @@ import { Unreadable } from './Unreadable';
 
 /** The page and its controls. They are made before there is a book, and its coming redraws as little as it can. */
 export const Reader = memo(function Reader({ book }: { book: OpenBook | undefined }): ReactNode {
+  const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const settings = useReadingSettings();
   const frame = useRef<BookFrameHandle>(null);
@@ -49,7 +51,7 @@ export const Reader = memo(function Reader({ book }: { book: OpenBook | undefine
               ref={frame}
               title={book?.title}
               onMessage={session.receive}
-              onKey={(key) => session.send({ type: 'key', key })}
+              onKey={(key) => navigation.isFocused() && session.send({ type: 'key', key })}
             />
             <OverPage scrolls={settings.flow === 'scroll'} />
           </Column>

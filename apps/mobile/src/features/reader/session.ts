@@ -7,9 +7,9 @@ import type {
   ContentsEntry,
   Location,
   PaintedHighlight,
-  Passage,
   ReaderEvent,
   SearchHit,
+  Selected,
   Target,
 } from '@bookstore/reader/messages';
 import type { Settings } from '@bookstore/reader/settings';
@@ -22,6 +22,7 @@ import { openExternally } from '@/platform/external-link';
 import { toast } from '@/ui/toast';
 
 import { recordPace } from './pace';
+import { inWholeBook } from './progress';
 import { placeToOpen, stampPosition } from './sync/positions';
 
 /** How many page turns after a jump the way back is still shown. */
@@ -43,7 +44,7 @@ export interface ReaderState {
   failure: Failure | null;
   showsControls: boolean;
   panel: Panel | null;
-  selection: (Passage & { text: string }) | null;
+  selection: Selected | null;
   /** The pages that jumps have left, the latest last. */
   trail: { cfi: string; progress: number }[];
   search: { query: string; hits: SearchHit[]; state: 'searching' | 'complete' | 'capped' };
@@ -100,7 +101,7 @@ export function createSession(firstSettings: Settings, post: Host['post']): Sess
     if (!book || cause === 'layout') return setState({ location });
 
     cfi = location.cfi;
-    stampPosition(book.id, cfi, location.progress * (book.sampleShare ?? 1));
+    stampPosition(book.id, cfi, inWholeBook(book, location));
     if (cause === 'turn' && last?.chapter === location.chapter) {
       recordPace(last.charactersLeftInChapter - location.charactersLeftInChapter, Date.now() - movedAt);
     }

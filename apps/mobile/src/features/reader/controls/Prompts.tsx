@@ -1,4 +1,4 @@
-import type { Passage } from '@bookstore/reader/messages';
+import type { Selected } from '@bookstore/reader/messages';
 import type { HighlightColour } from '@bookstore/reader/settings';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import X from 'lucide-react-native/icons/x';
@@ -15,6 +15,7 @@ import { IconButton } from '@/ui/IconButton';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/Text';
 
+import { inWholeBook } from '../progress';
 import { useReader, useSession, useShownPage } from '../session-context';
 import { addMark } from '../sync/marks';
 import { answerOffers, furtherOn, usePositions } from '../sync/positions';
@@ -31,21 +32,17 @@ function Card({ onClose, children }: { onClose?: () => void; children: ReactNode
   );
 }
 
-function SelectionActions({
-  selection,
-  progress,
-}: {
-  selection: Passage & { text: string };
-  progress: number;
-}): ReactNode {
+function SelectionActions({ selection }: { selection: Selected }): ReactNode {
   const { t } = useI18n();
   const { store, send, showPanel } = useSession();
-  const { book } = useShownPage();
+  const { book, location } = useShownPage();
 
   const highlight = (colour: HighlightColour, then?: (id: string) => void): void =>
     withAccount(() => {
-      const { cfi, endCfi, text } = selection;
-      const id = addMark({ bookId: book.id, cfi, endCfi, excerpt: text, progress, colour });
+      const joined = selection.joins[colour];
+      const { cfi, endCfi, text } = joined ?? selection;
+      const progress = inWholeBook(book, location);
+      const id = addMark({ bookId: book.id, cfi, endCfi, excerpt: text, progress, colour }, joined?.ids);
       send({ type: 'deselect' });
       store.setState({ selection: null });
       then?.(id);
@@ -82,9 +79,7 @@ export function Prompts({ scrolls }: { scrolls: boolean }): ReactNode {
   let prompt: ReactNode = null;
 
   if (selection) {
-    prompt = (
-      <SelectionActions selection={selection} progress={location.progress * (book.sampleShare ?? 1)} />
-    );
+    prompt = <SelectionActions selection={selection} />;
   } else if (isSample && isPastEnd) {
     prompt = (
       <Column style={[styles.card, styles.wide, styles.offer]}>

@@ -16,6 +16,7 @@ import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/Text';
 import { Touchable } from '@/ui/Touchable';
 
+import { inWholeBook } from '../progress';
 import { useReader, useSession, useShownPage, WithPage } from '../session-context';
 import { addMark, editMark, useMarks } from '../sync/marks';
 
@@ -34,7 +35,7 @@ function BookmarkButton({ hidesUnlessSet }: { hidesUnlessSet: boolean }): ReactN
       <IconButton icon={Bookmark} label={t('reader.removeBookmark')} color="accent" filled onPress={remove} />
     );
   }
-  const progress = location.progress * (book.sampleShare ?? 1);
+  const progress = inWholeBook(book, location);
   const add = (): void =>
     void addMark({ bookId: book.id, cfi, endCfi: null, excerpt, progress, colour: 'yellow' });
   return (

@@ -48,11 +48,24 @@ export function useMarks(bookId: string): Mark[] {
   );
 }
 
-export function addMark(draft: Omit<Mark, 'id' | 'note' | 'removed' | 'revision'>): string {
+/** `absorbed` names the highlights that the new one takes the place of. */
+export function addMark(
+  draft: Omit<Mark, 'id' | 'note' | 'removed' | 'revision'>,
+  absorbed: string[] = [],
+): string {
+  const id = randomUUID();
   const excerpt = clip(storable(draft.excerpt), MAX_EXCERPT_LENGTH);
-  const mark = { ...draft, id: randomUUID(), excerpt, note: '', removed: false, revision: 0 };
-  change(mark.bookId, (marks) => [...marks, { ...mark, base: editOf(mark) }]);
-  return mark.id;
+  change(draft.bookId, (marks) => {
+    // A note may have arrived from another device since the words were selected.
+    const gone = marks.filter((mark) => absorbed.includes(mark.id) && mark.note === '');
+    const progress = Math.min(draft.progress, ...gone.map((mark) => mark.progress));
+    const added = { ...draft, id, excerpt, progress, note: '', removed: false, revision: 0 };
+    return [
+      ...marks.map((mark) => (gone.includes(mark) ? { ...mark, removed: true } : mark)),
+      { ...added, base: editOf(added) },
+    ];
+  });
+  return id;
 }
 
 export function editMark({ id, bookId }: Mark, edit: Partial<MarkEdit>): void {
