@@ -284,6 +284,9 @@ test('deleting the account keeps the sale and forgets the buyer', async () => {
   const { body, key, refund } = await pay('app_store', mari.intentId);
   await mari.call(sendReceipt, { body });
   await shop.sql('delete from auth.users where id = $1', [mari.id]);
+  expect(await (await shop.signUp()).refusal(sendReceipt, { body })).toMatchObject({
+    reason: 'other_account',
+  });
   await refund();
   expect(
     await shop.sql(

@@ -34,9 +34,9 @@ export const receiptRoute = routeInSteps(
 
     // The book has gone to whoever made the intent, never to whoever sent the receipt.
     const { outcome, givesBook, bookId, isRefunded } = settled;
-    if (settled.customerId !== null && settled.customerId !== customerId) {
-      throw new Refusal('receipt_mismatch', { reason: 'other_account' });
-    }
+    // With no buyer, a purchase that gave a book belonged to an account that has since been deleted.
+    const isAnothers = settled.customerId === null ? givesBook : settled.customerId !== customerId;
+    if (isAnothers) throw new Refusal('receipt_mismatch', { reason: 'other_account' });
     if (isRefunded) return { status: 'cancelled' as const, bookId };
     if (!givesBook) throw new Refusal('receipt_mismatch', { reason: outcome });
     return { status: 'granted' as const, bookId };
