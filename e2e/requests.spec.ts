@@ -31,7 +31,7 @@ test('a signed-in customer’s screens ask for one thing each, however old the r
     expect.soft(asked.splice(0), page.url()).toEqual(paths);
   }
 
-  await expectOnly(link('On the shelf'));
+  await expectOnly(link('On the shelf'), '/stores');
   await expectOnly(button('Back'), '/books/:id');
   await expectOnly(button('All reviews'), '/books/:id/reviews');
   await expectOnly(button('Write review'));

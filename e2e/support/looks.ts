@@ -26,15 +26,17 @@ async function reportLargeText(page: Page): Promise<void> {
   });
 }
 
-/** What a phone set to 200% does. Covers keep their size, and headers and tabs stop at 130%. */
+/** What a phone set to 200% does. Covers and tabs' titles keep their size, and other headers stop at 130%. */
 function enlargeText(): void {
   const texts = [
     ...document.querySelectorAll<HTMLElement>('[dir=auto]:not([aria-hidden=true] *, [data-enlarged])'),
   ];
   const sizes = texts.map((text) => {
     const { fontSize, lineHeight } = getComputedStyle(text);
-    const isCapped = text.matches('[role=tab] *') || text.getBoundingClientRect().top < 44;
-    const scale = isCapped ? 1.3 : 2;
+    const isHeader = text.matches('[role=dialog] h2') || text.getBoundingClientRect().top < 44;
+    // A phone shrinks a tab's label until it fits.
+    const isKept = text.matches('[role=tab] *') || (isHeader && fontSize === '30px');
+    const scale = isKept ? 1 : isHeader ? 1.3 : 2;
     return { fontSize: `calc(${fontSize} * ${scale})`, lineHeight: `calc(${lineHeight} * ${scale})` };
   });
   texts.forEach((text, index) => {

@@ -1,6 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { listAlerts } from '@bookstore/domain/api/alerts';
 import { getBook } from '@bookstore/domain/api/catalogue';
 import { getHome } from '@bookstore/domain/api/home';
 import { getDiscover } from '@bookstore/domain/api/lists';
@@ -45,6 +46,8 @@ async function makeHistory(shop: TestShop, customer: Customer, page: Page) {
   const bought = await shop.addBook({ title: 'Talvine valgus' });
   const order = await (await tillOf(shop)).buy(customer, [copies(bought, 2)], courier);
   webhooks.mode = mode;
+  // The lower price and the order. One that came later would raise a banner and refresh the screen under it.
+  await expect.poll(async () => (await customer.call(listAlerts, { query: {} })).items).toHaveLength(2);
 
   await page.evaluate(
     (value) => localStorage.setItem('device\\cart', JSON.stringify({ version: 1, value })),

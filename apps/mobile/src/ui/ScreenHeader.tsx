@@ -36,7 +36,8 @@ export function ScreenHeader({ title, actions }: { title?: string; actions?: Rea
             preset={isRoot ? 'display' : 'heading'}
             heading={1}
             numberOfLines={2}
-            maxFontSizeMultiplier={1.3}
+            // A tab's title is large already, and shares its line with three buttons.
+            maxFontSizeMultiplier={isRoot ? 1 : 1.3}
           >
             {title}
           </Text>

@@ -90,7 +90,7 @@ function Panel({ onClose, title, footer, scroll = true, clear, children }: Props
         ]}
       >
         <Row justify="space-between" style={styles.header}>
-          <Text preset="heading" heading={2}>
+          <Text preset="heading" heading={2} maxFontSizeMultiplier={1.3}>
             {title}
           </Text>
           <IconButton icon={X} label={t('common.close')} onPress={onClose} />

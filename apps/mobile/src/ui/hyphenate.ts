@@ -2,7 +2,7 @@ const LETTERS = 'a-zà-öø-žа-яё';
 const VOWELS = 'aeiouyõäöüаеёиоуыэюя';
 const SOFT_HYPHEN = '\u00ad';
 /** At the usual text size, this many letters of a title fill a row of the narrowest phone. */
-const LONG_WORD = 16;
+const LONG_WORD = 18;
 const SHORTEST_PART = 2;
 
 const WORD = new RegExp(`[${LETTERS}]{${LONG_WORD / 2},}`, 'gi');

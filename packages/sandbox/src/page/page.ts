@@ -8,15 +8,24 @@ import { LOOPBACK } from '../net/listen';
 import { layout } from './layout';
 import { offlineCookie } from './offline';
 import type { Card, Html, PanelContext } from './panel';
-import { alertsAndReviewsPanel } from './panels/alerts-and-reviews';
+import { alertsPanel } from './panels/alerts';
 import { checkoutPanel } from './panels/checkout';
 import { discoveryPanel } from './panels/discovery';
 import { ebooksPanel } from './panels/ebooks';
 import { faultsPanel } from './panels/faults';
+import { reviewsPanel } from './panels/reviews';
 import { scanPanel } from './panels/scan';
 import { script } from './script';
 
-const panels = [discoveryPanel, scanPanel, alertsAndReviewsPanel, checkoutPanel, ebooksPanel, faultsPanel];
+const panels = [
+  discoveryPanel,
+  scanPanel,
+  alertsPanel,
+  reviewsPanel,
+  checkoutPanel,
+  ebooksPanel,
+  faultsPanel,
+];
 const AFTER_THE_CHECKS = 100;
 const cards = panels
   .flatMap((panel) => panel.cards)

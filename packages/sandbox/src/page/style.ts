@@ -16,6 +16,8 @@ h2 { display: flex; gap: 12px; align-items: center; font-size: 19px; }
 a { color: var(--accent); }
 section { margin-top: 16px; padding: 20px; border: 1px solid var(--line); border-radius: 12px; background: var(--surface); }
 section svg, section img { max-width: 100%; }
+figure { margin: 12px 0; }
+figure svg { display: block; width: 240px; }
 ol { margin: 12px 0; padding-left: 22px; }
 pre { margin: 4px 0; font: inherit; white-space: pre-wrap; overflow-wrap: anywhere; }
 mark, .number { padding: 5px 12px; border-radius: 8px; background: var(--soft); color: var(--accent); font: 600 14px/1.5 system-ui, sans-serif; }

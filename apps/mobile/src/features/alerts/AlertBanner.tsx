@@ -1,7 +1,9 @@
 import { combinedNews, type News } from '@bookstore/domain/alert-news';
 import { type Alert, listAlerts } from '@bookstore/domain/api/alerts';
 import { getBook } from '@bookstore/domain/api/catalogue';
+import { getHome } from '@bookstore/domain/api/home';
 import { getOrder, listOrders } from '@bookstore/domain/api/orders';
+import { searchBooks } from '@bookstore/domain/api/search';
 import { getWishlist, listPurchases } from '@bookstore/domain/api/wishlist';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useCallback, useEffect, useState } from 'react';
@@ -24,7 +26,16 @@ import { openSubject, subjectOf } from './open-subject';
 
 const SHOWN_MS = 8000;
 /** What an alert makes out of date. */
-const AFFECTED = [listAlerts, getWishlist, getBook, listPurchases, getOrder, listOrders];
+const AFFECTED = [
+  listAlerts,
+  getWishlist,
+  getBook,
+  getHome,
+  searchBooks,
+  listPurchases,
+  getOrder,
+  listOrders,
+];
 
 /** Tells of new alerts over whichever screen is open. */
 export function AlertBanner(): ReactNode {

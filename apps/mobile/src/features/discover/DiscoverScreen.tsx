@@ -52,7 +52,7 @@ function ListTile({ list, width }: { list: BookList; width: number }): ReactNode
 
 function Shelves({ lists, bestsellers }: Discover): ReactNode {
   const { t } = useI18n();
-  const { cellWidth } = useGrid(130, 5);
+  const { cellWidth } = useGrid(130, 4);
   return (
     <>
       {lists.length > 0 && (
@@ -79,13 +79,13 @@ export function DiscoverScreen(): ReactNode {
 
   return (
     <Screen title={t('tabs.Discover')} actions={<CartButton />} onRefresh={query.refetch} wide>
-      <Column gap="sm">
-        <Button label={t('discover.recommend')} icon={Sparkles} onPress={() => open('Recommend')} />
-        <ChipRow wrap>
+      <Row gap="sm" wrap>
+        <Button grow label={t('discover.recommend')} icon={Sparkles} onPress={() => open('Recommend')} />
+        <Row wrap style={styles.chips}>
           <LanguagesChip />
           <LinkChip icon={Store} label={t('stores.title')} to={['Stores']} />
-        </ChipRow>
-      </Column>
+        </Row>
+      </Row>
       <QueryView query={query} skeleton={<BookShelfSkeleton />}>
         {(discover) => <Shelves {...discover} />}
       </QueryView>
@@ -102,5 +102,6 @@ export function DiscoverScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   grid: { columnGap: GRID_GAP, rowGap: space.xl },
+  chips: { flexShrink: 1, columnGap: space.sm },
   tile: { gap: space.sm },
 });

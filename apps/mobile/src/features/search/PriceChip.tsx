@@ -26,7 +26,9 @@ const rangeSchema = z.object({ from: typedPrice, to: typedPrice }).transform(({ 
   return { minPriceCents: isReversed ? to : from, maxPriceCents: isReversed ? from : to };
 });
 
-function describe({ minPriceCents: min, maxPriceCents: max }: Range, { t, money }: I18n): string | undefined {
+function describe({ minPriceCents: min, maxPriceCents: max }: Range, i18n: I18n): string | undefined {
+  const { t } = i18n;
+  const money = (cents: number): string => i18n.money(cents).replace(/[.,]00(?!\d)/, '');
   if (min === undefined) return max === undefined ? undefined : t('search.priceUpTo', { price: money(max) });
   return max === undefined ? t('search.priceFrom', { price: money(min) }) : `${money(min)} – ${money(max)}`;
 }

@@ -7,11 +7,13 @@ import type { ReactNode } from 'react';
 import { spacedPhone } from '@/i18n/spaced-phone';
 import { useI18n } from '@/i18n/use-i18n';
 import { openExternally, phoneLink, showRoute } from '@/platform/external-link';
+import { space } from '@/theme/tokens';
+import { anchorProps } from '@/ui/anchor';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { Column, Row } from '@/ui/layout';
 import { Sheet } from '@/ui/Sheet';
-import { Text } from '@/ui/Text';
+import { Span, Text } from '@/ui/Text';
 
 import { openingText } from './opening-text';
 
@@ -49,8 +51,10 @@ export function StoreSheet({
       <Column gap="xs">
         <Text selectable>{store.addressLine}</Text>
         {!!phone && (
-          <Text selectable color="muted">
-            {spacedPhone(phone)}
+          <Text selectable>
+            <Span {...anchorProps(phoneLink(phone))} color="accent">
+              {spacedPhone(phone)}
+            </Span>
           </Text>
         )}
         <Text preset="label" color={opening.state === 'open' ? 'success' : 'muted'}>
@@ -63,7 +67,7 @@ export function StoreSheet({
           const color = day.isHoliday ? 'accent' : 'text';
           const name = daysAhead === 0 ? t('stores.today') : date(day.date, { weekday: 'long' });
           return (
-            <Row key={day.date} accessible justify="space-between" gap="md">
+            <Row key={day.date} accessible wrap justify="space-between" style={{ columnGap: space.md }}>
               <Text preset={preset} color={color}>
                 {name.charAt(0).toUpperCase() + name.slice(1)}
                 {day.isHoliday && ` · ${t('stores.specialHours')}`}

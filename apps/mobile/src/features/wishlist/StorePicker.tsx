@@ -25,6 +25,9 @@ export function StorePicker({ shelves, chosenId, onChoose }: Props): ReactNode {
   const stores = nearestFirst(shelves.stores, position, locale);
   const nearestId = position && stores[0]?.id;
 
+  const describeShelf = (count: number): string =>
+    count > 0 ? t('wishlist.store.onShelf', { count }) : t('wishlist.store.noneOnShelf');
+
   useEffect(() => {
     if (wantsNearest && nearestId) onChoose(nearestId);
   }, [wantsNearest, nearestId, onChoose]);
@@ -47,7 +50,7 @@ export function StorePicker({ shelves, chosenId, onChoose }: Props): ReactNode {
           <OptionCard
             key={store.id}
             title={store.name}
-            detail={t('wishlist.store.onShelf', { count: shelves.booksIn(store.id).length })}
+            detail={describeShelf(shelves.booksIn(store.id).length)}
             trailing={store.km === null ? undefined : distance(store.km)}
             selected={store.id === chosenId}
             onPress={() => onChoose(store.id)}

@@ -71,7 +71,7 @@ export const alertsPanel: Panel = {
       check: 6,
       title: 'Low-stock alert',
       steps: [
-        'Set a wished book’s stock to 5, and then to 2. One alert arrives.',
+        'Heart a printed book. Set its stock to 5 here, and then to 2. One alert arrives.',
         html`Set it to 1. The ${appLink('/alerts', 'inbox')} gets no second alert.`,
       ],
       render: (context) => wishedBooks(context, stockRow),

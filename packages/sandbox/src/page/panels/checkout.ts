@@ -92,7 +92,7 @@ const sentMail: Card = {
           ({ to, subject, text }) =>
             html`<details class="grow">
               <summary>${subject} <span class="muted">to ${to}</span></summary>
-              <pre style="white-space: pre-wrap; overflow-wrap: anywhere">${text}</pre>
+              <pre>${text}</pre>
             </details>`,
         ),
       'None since the shop started.',

@@ -45,13 +45,17 @@ export const reviewsPanel: Panel = {
     {
       check: 8,
       title: 'Review validation',
-      steps: [html`In “Write review”, submit ${copyable('Great')}.`, 'It says how long a review must be.'],
+      steps: [
+        html`In “Write review” or “Edit review”, submit ${copyable('Great')}.`,
+        'It says how long a review must be.',
+      ],
     },
     {
       check: 12,
       title: 'Feedback',
       steps: [
-        html`Signed out, open ${appLink('/feedback', 'Feedback')}.`,
+        html`If you are signed in, sign out at the end of ${appLink('/account', 'Account')}. Open
+        ${appLink('/feedback', 'Feedback')}.`,
         html`Send ${copyable('The Tartu store has the kindest staff I have met!!')}.`,
         'A thank-you shows, and the record appears here with a null user.',
       ],

@@ -9,7 +9,7 @@ const showIt = 'Hold this barcode up to it from another screen or a print-out, o
 async function barcode(isbn: string, caption: string): Promise<Html> {
   const { ean13, drawingSVG } = await import('bwip-js/generic');
   const options = { bcid: 'ean13', text: isbn, height: 16, padding: 10, backgroundcolor: 'ffffff' };
-  return html`<figure style="width: 240px; margin: 12px 0">
+  return html`<figure>
     ${raw(ean13(options, drawingSVG()))}
     <figcaption>${copyable(isbn)} ${caption}</figcaption>
   </figure>`;
@@ -45,7 +45,8 @@ export const scanPanel: Panel = {
       check: 4,
       title: 'Manual ISBN entry',
       steps: [
-        html`${appLink('/scan', 'Open Scan')} and refuse the camera.`,
+        html`${appLink('/scan', 'Open Scan')} and refuse the camera. If you allowed it earlier, block it from
+        the icon in the address bar.`,
         html`Enter ${copyable('9780000000001')}.`,
         'It says “Not a book barcode”.',
       ],
