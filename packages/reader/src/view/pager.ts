@@ -53,7 +53,8 @@ export class Pager {
   /** Near the start of a section, pages are counted from there, as in a printed book. */
   show(section: Section, offset: number, from: number): Promise<void> {
     const size = this.batchSize;
-    return this.layOutFrom(section, offset < size ? 0 : offset - from < size ? from : offset, offset);
+    const start = offset - from < size ? from : offset;
+    return this.layOutFrom(section, start < size ? 0 : start, offset);
   }
 
   canTurn(step: Step): boolean {
