@@ -101,31 +101,35 @@ create function shop.words_far(typed text) returns json
 language plpgsql stable set search_path = '' as $$
 declare
   plain constant text := shop.plain_letters(typed);
-  keys constant integer[] := array(
-    select distinct unnest(shop.typo_keys(mended))
-    from generate_series(1, least(length(plain), 7)) as place
-    cross join lateral (
-      select overlay(plain placing '' from place for 1)
-      union all select overlay(plain placing reverse(substr(plain, place, 2)) from place for 2)
-    ) slips (mended)
-    union
-    select hashtext(left(overlay(plain placing letter from place for replaced), 7 - shortened))
-    from generate_series(1, least(length(plain), 7)) as place,
-      string_to_table('abdefghiklmnoprstuvz', null) as letter,
-      (values (0, 0), (0, 1), (1, 1)) as kinds (replaced, shortened)
-    where length(plain) > 4
-  );
+  letters constant text[] := '{a,b,d,e,f,g,h,i,k,l,m,n,o,p,r,s,t,u,v,z}';
+  keys integer[] := '{}';
+  head text;
+  tail text;
 begin
+  for place in 1..least(length(plain), 7) loop
+    head := left(plain, place - 1);
+    tail := substr(plain, place);
+    keys := keys || shop.typo_keys(head || substr(tail, 2))
+      || shop.typo_keys(head || reverse(left(tail, 2)) || substr(tail, 3));
+    continue when length(plain) <= 4;
+    -- A letter was left out here, or mistyped.
+    keys := keys || array(
+      select hashtext(left(head || letter || rest, size))
+      from (values (tail, 7), (tail, 6), (substr(tail, 2), 6)) as kinds (rest, size), unnest(letters) as letter
+    );
+  end loop;
+
   return array_to_json(array(
     select json_build_array(word, books, sound) from (
-      select distinct word, books, sound from unnest(keys) as key
+      select distinct word, books, sound, slips from (select distinct unnest(keys)) as tried (key)
       cross join lateral (
-        select * from shop.search_words
+        select word, books, sound, extensions.levenshtein_less_equal(left(word, 99), typed, 4) as slips
+        from shop.search_words
         where sound is not null and shop.typo_keys(shop.plain_letters(word)) @> array[key] limit 30
       ) keyed
+      where slips <= 4
     ) found
-    where extensions.levenshtein_less_equal(left(word, 99), typed, 4) <= 4
-    order by extensions.levenshtein_less_equal(left(word, 99), typed, 4), books desc, word
+    order by slips, books desc, word
     limit 40
   ));
 end

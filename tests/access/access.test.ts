@@ -1,4 +1,3 @@
-import { personalData } from '@bookstore/api/features/account/personal-data';
 import { deleteAccount, exportMyData } from '@bookstore/domain/api/account';
 import { getBook } from '@bookstore/domain/api/catalogue';
 import type { Endpoint } from '@bookstore/domain/api/endpoint';
@@ -37,6 +36,8 @@ test('"Download my data" has every table that names a customer', async () => {
   expect(secretsIn(JSON.stringify(data))).toEqual(secrets);
 });
 
+const ownersData = () => owner.sql('select shop.personal_data()');
+
 describe('routes', () => {
   test('each one in the OpenAPI document has a rule', async () => {
     const { paths } = (await (await shop.guest.fetch('/openapi.json')).json()) as {
@@ -49,9 +50,9 @@ describe('routes', () => {
   });
 
   test.each(Object.entries(rules))('%s', async (route, [who]) => {
-    const before = await personalData(shop.db, owner.id);
+    const before = await ownersData();
     const [asGuest, asOther] = [await send(shop.guest, route), await send(other, route)];
-    expect(await personalData(shop.db, owner.id), 'others changed the owner’s data').toEqual(before);
+    expect(await ownersData(), 'others changed the owner’s data').toEqual(before);
     expect(secretsIn(asGuest.body + asOther.body)).toEqual([]);
 
     const asOwner = await send(owner, route);

@@ -5,12 +5,15 @@ import {
   type Profile,
   updateProfile,
 } from '@bookstore/domain/api/account';
+import type { ReplyOf } from '@bookstore/domain/api/endpoint';
+import { sql } from 'kysely';
 
-import type { Database } from '../../database/database';
+import { type Database, valueOf } from '../../database/database';
 import type { Feature } from '../../feature';
 import { route, routeInSteps } from '../../http/route';
 import { closeAccount } from './close-account';
-import { personalData } from './personal-data';
+
+type PersonalData = ReplyOf<typeof exportMyData>['data'];
 
 const PROFILE = [
   'id',
@@ -39,12 +42,12 @@ export const account: Feature = {
         .executeTakeFirstOrThrow(),
     ),
 
-    routeInSteps(
+    route(
       exportMyData,
-      async ({ shop, transact, customerId }) => {
-        const profile = await transact((db) => profileOf(db, customerId));
-        return { exportedAt: new Date(), data: await personalData(shop.db, profile.id) };
-      },
+      async ({ db }) => ({
+        exportedAt: new Date(),
+        data: await valueOf(db, sql<PersonalData>`shop.personal_data()`),
+      }),
       { allowance: { most: 10, perSeconds: 3600 } },
     ),
 

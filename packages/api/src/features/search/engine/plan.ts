@@ -10,6 +10,10 @@ export interface Condition {
   cost: number;
 }
 
+interface Probe extends Omit<Condition, 'cost'> {
+  likelyBooks: number;
+}
+
 /** The arguments of `shop.search_candidates` that follow from the words. */
 export interface Plan {
   terms: Term[];
@@ -70,7 +74,7 @@ export function facetCondition(facets: string[], counts: Record<string, number>)
  * The conditions worth asking the index for: the rarest, and each other one whose entries cost less to read
  * than the rows that it spares. The rows found are tested for the rest.
  */
-export function probeOf(conditions: Condition[], allBooks: number): Omit<Condition, 'cost'> {
+export function probeOf(conditions: Condition[], allBooks: number): Probe {
   const rarestFirst = conditions.toSorted((a, b) => a.books - b.books);
   const chosen = rarestFirst.slice(0, 1);
   const fewest = Math.min(...conditions.map(({ books }) => books));
@@ -82,7 +86,7 @@ export function probeOf(conditions: Condition[], allBooks: number): Omit<Conditi
     chosen.push(condition);
     rows *= kept;
   }
-  return { query: allOf(chosen), books: fewest };
+  return { query: allOf(chosen), books: fewest, likelyBooks: Math.ceil(rows) };
 }
 
 /** The likeliest whole titles that the terms spell. */

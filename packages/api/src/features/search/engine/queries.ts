@@ -59,7 +59,8 @@ export async function gatherCandidates(
     db,
     sql<Gathered>`shop.search_candidates(
       ${headings}, ${beginning}, ${conditions.map(allOf)},
-      ${probes.map(({ query }) => query)}, ${probes.map(({ books }) => books)}, ${allOf(facets)},
+      ${probes.map(({ query }) => query)}, ${probes.map(({ books }) => books)},
+      ${probes.map(({ likelyBooks }) => likelyBooks)}, ${allOf(facets)},
       ${filters.language ?? null}, ${saleFilter(filters)}, ${scan}, ${keep}
     )`,
   );
