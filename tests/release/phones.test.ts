@@ -102,6 +102,8 @@ test('both platforms compile to Hermes bytecode, with their settings and none of
     const path = join(folder, fileMetadata[platform].bundle);
     const bytecode = readFileSync(path);
     expect(bytecode.subarray(0, 8).toString('hex'), "Hermes's magic number").toBe('c61fbc03c103191f');
+    console.log(`Hermes bundle for ${platform}: ${(bytecode.length / 1e6).toFixed(2)} MB`);
+    expect(bytecode.length).toBeLessThan(7e6);
     expect(bytecode.includes(STORE_BUILD.EXPO_PUBLIC_SUPABASE_URL)).toBe(true);
 
     const { sources } = JSON.parse(readFileSync(`${path}.map`, 'utf8')) as { sources: string[] };

@@ -8,6 +8,10 @@ export type BookRow = Selectable<Books>;
 
 let serial = 0;
 
+export function restartIsbns(): void {
+  serial = 0;
+}
+
 /** A valid ISBN that no other book of this test file, and no demo book, has. */
 export function nextIsbn(): string {
   serial += 1;

@@ -3,19 +3,17 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 import { strToU8, zipSync } from 'fflate';
-import { afterAll } from 'vitest';
+import { onTestFinished } from 'vitest';
 
 import { openBookFeed } from '../src/books/read';
 import type { FeedRecord } from '../src/books/record';
 
-const folder = mkdtempSync(join(tmpdir(), 'bookstore-files-'));
-afterAll(() => rmSync(folder, { recursive: true }));
-let files = 0;
-
+/** A file that lasts as long as the test. */
 export function saved(content: string | Uint8Array): string {
-  const path = join(folder, `file-${(files += 1)}`);
-  writeFileSync(path, content);
-  return path;
+  const folder = mkdtempSync(join(tmpdir(), 'bookstore-files-'));
+  onTestFinished(() => rmSync(folder, { recursive: true }));
+  writeFileSync(join(folder, 'file'), content);
+  return join(folder, 'file');
 }
 
 export async function recordsIn(

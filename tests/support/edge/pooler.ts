@@ -1,4 +1,4 @@
-import { spawn, type ChildProcess } from 'node:child_process';
+import type { ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { chmodSync, writeFileSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
@@ -6,6 +6,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import { selfSigned } from '@bookstore/sandbox/net/certificate';
 import { freePort, isListening } from '@bookstore/sandbox/net/listen';
+import { execa } from 'execa';
 
 export interface Pooler {
   process: ChildProcess;
@@ -48,8 +49,12 @@ export async function startPooler(folder: string, databaseUrl: string): Promise<
   const env = { PATH: `${process.env.PATH}${delimiter}/usr/sbin` };
   if (process.getuid?.() === 0) chmodSync(folder, 0o711);
   const asUser = process.getuid?.() === 0 ? ['--user', 'nobody'] : [];
-  const child = spawn('pgbouncer', [...asUser, config], { env, stdio: 'ignore' });
-  process.once('exit', () => child.kill('SIGKILL'));
+  const child = execa('pgbouncer', [...asUser, config], {
+    env,
+    stdio: 'ignore',
+    reject: false,
+    killSignal: 'SIGKILL',
+  });
   await once(child, 'spawn');
   while (!(await isListening(port))) {
     if (child.exitCode !== null) throw new Error('PgBouncer did not start.');
