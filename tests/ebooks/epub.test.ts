@@ -1,6 +1,6 @@
 import { MAX_EPUB_BYTES, MAX_EPUB_TEXT_BYTES } from '@bookstore/domain/ebooks';
 import { EpubError } from '@bookstore/feeds/epub/epub-error';
-import { openEpub } from '@bookstore/feeds/epub/open';
+import { APPLE_OPTIONS, openEpub } from '@bookstore/feeds/epub/open';
 import { cutSample } from '@bookstore/feeds/epub/sample';
 import fc from 'fast-check';
 import { SaxesParser } from 'saxes';
@@ -202,6 +202,29 @@ describe('cutting a sample', () => {
     const files = await sampleOf({ chapters: Array(15).fill(page), metadata });
     expect(Object.values(files).filter((file) => file === xhtml(page))).toHaveLength(2);
     expect(await cutSample(await open(makeEpub({ chapters: [page], metadata })))).toBeNull();
+  });
+
+  test.each([
+    ['Amazon’s', { metadata: '<meta name="fixed-layout" content="true"/>' }],
+    [
+      'Apple’s',
+      {
+        files: {
+          [APPLE_OPTIONS]: '<display_options><option name="fixed-layout">true</option></display_options>',
+        },
+      },
+    ],
+  ])('keeps whole pages of a picture book that is marked in %s way', async (_, parts) => {
+    const page = filler('page', 50);
+    const files = await sampleOf({ chapters: Array(15).fill(page), ...parts });
+    expect(Object.values(files).filter((file) => file === xhtml(page))).toHaveLength(2);
+    expect(APPLE_OPTIONS in files).toBe('files' in parts);
+  });
+
+  test('finds a chapter that is named in another letter case and Unicode form', async () => {
+    const file = 'Peatükk.xhtml'.normalize('NFD');
+    const files = await sampleOf({ chapters: [{ body: filler('õigus', 100), file, href: 'peatükk.xhtml' }] });
+    expect(files[`OEBPS/text/${file}`]).toBe(xhtml(filler('õigus', 10)));
   });
 
   test.each([

@@ -15,9 +15,14 @@ const TEXT_FILE = /\.(?:x?html?|xml|opf|ncx|css)$/i;
 export interface Archive {
   names: string[];
   has(name: string): boolean;
+  /** The file's own name, also when it is asked for in another letter case or Unicode form. */
+  find(name: string): string | undefined;
   /** Unpacks one file and checks it against its checksum. */
   read(name: string): Promise<Buffer>;
 }
+
+/** A Mac zips `ü` as two characters, and Windows lets `Cover.xhtml` pass for `cover.xhtml`. */
+const foldedName = (name: string): string => name.normalize().toLowerCase();
 
 function refuseOver(limit: number, size: number, what: string): void {
   if (size > limit) throw new EpubError('too_large', `${what} is over the limit of ${limit / 2 ** 20} MB.`);
@@ -59,9 +64,12 @@ export async function openArchive(bytes: Buffer): Promise<Archive> {
     throw cause instanceof EpubError ? cause : new EpubError('damaged', 'The file is damaged.', { cause });
   });
 
+  const folded = new Map([...entries.keys()].map((name) => [foldedName(name), name]));
+
   return {
     names: [...entries.keys()],
     has: (name) => entries.has(name),
+    find: (name) => (entries.has(name) ? name : folded.get(foldedName(name))),
     async read(name) {
       const entry = entries.get(name);
       if (!entry) throw new EpubError('damaged', `${name} is missing from the book.`);
@@ -85,6 +93,7 @@ export function resolveLink(
   const [, path = '', fragment = ''] = /^([^?#]*)[^#]*#?(.*)$/s.exec(link.trim()) ?? [];
   const name = [unescape(path), path]
     .map((spelling) => (spelling ? posix.resolve('/', posix.dirname(from), spelling).slice(1) : from))
-    .find((candidate) => archive.has(candidate));
+    .map((candidate) => archive.find(candidate))
+    .find(Boolean);
   return name === undefined ? null : { name, fragment: unescape(fragment) };
 }

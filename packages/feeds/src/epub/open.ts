@@ -6,6 +6,7 @@ import { type Element, findAll, hasToken, type Markup, ownText, parseMarkup } fr
 
 export const CONTAINER = 'META-INF/container.xml';
 export const ENCRYPTION = 'META-INF/encryption.xml';
+export const APPLE_OPTIONS = 'META-INF/com.apple.ibooks.display-options.xml';
 
 /** These only scramble a font's first bytes, and any reading system can undo them. */
 const FONT_OBFUSCATION = ['http://www.idpf.org/2008/embedding', 'http://ns.adobe.com/pdf/enc#RC'];
@@ -60,11 +61,24 @@ async function findPackage(archive: Archive): Promise<string> {
   return target.name;
 }
 
-function readSpine(root: Element, manifest: ManifestItem[]): Section[] {
-  const items = new Map(manifest.map((item) => [item.element.attributes.id, item]));
-  const layout = findAll(root, 'meta').find(({ attributes }) => attributes.property === 'rendition:layout');
-  const isFixedBook = layout !== undefined && ownText(layout) === 'pre-paginated';
+/** Picture books from before EPUB 3 say it in Amazon's way or in Apple's. */
+async function isFixedLayoutBook(archive: Archive, root: Element): Promise<boolean> {
+  const metas = findAll(root, 'meta');
+  const layout = metas.find(({ attributes }) => attributes.property === 'rendition:layout');
+  if (layout) return ownText(layout) === 'pre-paginated';
 
+  const options = archive.has(APPLE_OPTIONS)
+    ? findAll(parseMarkup(await archive.read(APPLE_OPTIONS)).root, 'option')
+    : [];
+  return [...metas, ...options].some(
+    (element) =>
+      element.attributes.name === 'fixed-layout' &&
+      (element.attributes.content ?? ownText(element)) === 'true',
+  );
+}
+
+function readSpine(root: Element, manifest: ManifestItem[], isFixedBook: boolean): Section[] {
+  const items = new Map(manifest.map((item) => [item.element.attributes.id, item]));
   const spine = findAll(root, 'itemref').map((itemref) => {
     const { idref, linear, properties } = itemref.attributes;
     const item = items.get(idref);
@@ -97,6 +111,10 @@ export async function openEpub(bytes: Buffer): Promise<Epub> {
       name: href ? (resolveLink(archive, packageName, href)?.name ?? null) : null,
     };
   });
-  const spine = readSpine(packageDocument.root, manifest);
+  const spine = readSpine(
+    packageDocument.root,
+    manifest,
+    await isFixedLayoutBook(archive, packageDocument.root),
+  );
   return { archive, packageName, packageDocument, manifest, spine };
 }

@@ -11,7 +11,7 @@ import {
   parseMarkup,
   removeAttribute,
 } from './markup';
-import { CONTAINER, ENCRYPTION, type Epub } from './open';
+import { APPLE_OPTIONS, CONTAINER, ENCRYPTION, type Epub } from './open';
 import { chooseOpening } from './opening';
 import { findResources } from './resources';
 
@@ -133,6 +133,7 @@ export async function cutSample(epub: Epub): Promise<Sample | null> {
   }
   const kept = new Set([...sections, ...pages.keys(), ...(await findResources(epub, shown))]);
   for (const name of [CONTAINER, ...kept]) if (!files.has(name)) files.set(name, await archive.read(name));
+  if (archive.has(APPLE_OPTIONS)) files.set(APPLE_OPTIONS, await archive.read(APPLE_OPTIONS));
   files.set(epub.packageName, applyEdits(epub.packageDocument, packageEdits(epub, kept, excerpts.length)));
   const fontKeys = await keptFontKeys(epub, kept);
   if (fontKeys) files.set(ENCRYPTION, fontKeys);
