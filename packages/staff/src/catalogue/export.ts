@@ -11,19 +11,26 @@ import {
 import type { Dialect } from '@bookstore/feeds/table/write';
 import { sql, type Expression } from 'kysely';
 
-const BATCH_ROWS = 2000;
+/** A larger batch outlives the collector's quick passes, and is slower. */
+const BATCH_ROWS = 250;
 
 /** CSV, or a line of JSON a row. */
 type Form = Dialect | 'json';
 
-/** A query's rows as they stood at one moment. */
+/** A query's rows as they stood at one moment. Postgres reads the next batch while one is written. */
 async function* inBatches<Row>(db: Database, query: Expression<Row>): AsyncGenerator<Row[]> {
   const snapshot = await db.startTransaction().execute();
   const fetchBatch = async () =>
     (await sql<Row>`fetch ${sql.lit(BATCH_ROWS)} from exported`.execute(snapshot)).rows;
   try {
     await sql`declare exported no scroll cursor for ${query}`.execute(snapshot);
-    for (let rows = await fetchBatch(); rows.length > 0; rows = await fetchBatch()) yield rows;
+    for (let rows = await fetchBatch(); rows.length > 0;) {
+      const next = fetchBatch();
+      // Its failure is met below, and must not count as unhandled before that.
+      next.catch(() => undefined);
+      yield rows;
+      rows = await next;
+    }
   } finally {
     await snapshot.rollback().execute();
   }

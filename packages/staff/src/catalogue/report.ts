@@ -110,7 +110,8 @@ export async function oldPriceNotes(db: Database): Promise<string[]> {
     cross join lateral (
       select old_price_cents from shop.listed_books where id = book_id and format = 'print' limit 1
     ) shown
-    where before ?| array['price_cents', 'old_price_cents'] and coalesce(shown.old_price_cents, 0) < given.old_price_cents
+    where before ?| array['price_cents', 'old_price_cents'] and given.old_price_cents is not null
+      and coalesce(shown.old_price_cents, 0) < given.old_price_cents
     group by 1 order by 1
   `.execute(db);
   return rows.map(({ isReduction, books, example }) => {
