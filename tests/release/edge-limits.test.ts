@@ -5,8 +5,9 @@ import { afterAll, expect, test } from 'vitest';
 
 import { reads } from '../../bench/api/reads';
 import type { Call } from '../../bench/api/scenario';
-import { growShop, sampleWorld } from '../../bench/api/world';
+import { sampleWorld } from '../../bench/api/world';
 import { writes } from '../../bench/api/writes';
+import { growShop } from '../../bench/support/grown-shop';
 import { createCaller } from '../support/caller';
 import { startTestShop } from '../support/test-shop';
 
