@@ -8,6 +8,9 @@ import { settled } from './tour';
 /** A folder. When it is set, every look is walked, and a picture of each stop is saved there. */
 const { SCREENSHOTS } = process.env;
 
+/** What the browser says of its own software WebGL, of the reader's frame, and of the test's blocked worker. */
+const BROWSERS_OWN = /GL Driver Message|can escape its sandboxing|blocked by Playwright/;
+
 const looks = [
   { name: 'phone', locale: 'en', colorScheme: 'light', width: 390, largeText: false },
   { name: 'narrow', locale: 'et', colorScheme: 'dark', width: 320, largeText: false },
@@ -17,7 +20,7 @@ const looks = [
 
 /** react-native-web always says that text is at 100%, and some layouts ask. */
 async function reportLargeText(page: Page): Promise<void> {
-  await page.route('**/index-*.js', async (route) => {
+  await page.context().route('**/index-*.js', async (route) => {
     const script = await (await route.fetch()).text();
     await route.fulfill({
       contentType: 'text/javascript',
@@ -71,7 +74,13 @@ export function inEachLook(declare: (look: Look) => void): void {
   for (const { name, locale, colorScheme, width, largeText } of SCREENSHOTS ? looks : looks.slice(0, 1)) {
     test.describe(name, () => {
       test.use({ locale, colorScheme, viewport: { width, height: 844 } });
-      if (largeText) test.beforeEach(({ page }) => reportLargeText(page));
+      test.beforeEach(async ({ page, browserErrors }) => {
+        page.on('console', (message) => {
+          if (message.type() === 'warning' && !BROWSERS_OWN.test(message.text()))
+            browserErrors.push(message.text());
+        });
+        if (largeText) await reportLargeText(page);
+      });
 
       async function inspect(page: Page, stop: string): Promise<void> {
         await settled(page);

@@ -14,6 +14,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useI18n } from '@/i18n/use-i18n';
+import { useFocusReturn } from '@/platform/focus-return';
 import { makeStyles } from '@/theme/theme';
 import { GUTTER, radius, space } from '@/theme/tokens';
 
@@ -55,6 +56,7 @@ function Panel({ onClose, title, footer, scroll = true, clear, children }: Props
   const { width, height } = useWindowDimensions();
   const isCentred = !clear && width >= ROOMY.width && height >= ROOMY.height;
   const isStill = useReducedMotion();
+  useFocusReturn();
   const [translateY] = useState(() => new Animated.Value(isStill ? 0 : RISE));
 
   useEffect(() => {
