@@ -11,7 +11,10 @@ inEachLook(({ locale, inspect }) => {
     await signIn(page, await shop.signUp({ locale }), '/config.json');
     for (const [name, path] of Object.entries(SCREENS)) {
       await page.route('**/api/**', (route) =>
-        route.fulfill({ status: 429, json: { status: 429, code: 'too_many_requests' } }),
+        route.fulfill({
+          status: 429,
+          json: { type: 'about:blank', title: 'Too many requests', status: 429, code: 'too_many_requests' },
+        }),
       );
       await page.goto(path);
       const retry = page.getByRole('button', { name: /Try again|Proovi uuesti|Повторить/ });

@@ -84,8 +84,8 @@ export function inEachLook(declare: (look: Look) => void): void {
 
       async function inspect(page: Page, stop: string): Promise<void> {
         await settled(page);
-        if (largeText) await page.evaluate(enlargeText);
         await expect.soft(expectAccessible(page), stop).resolves.toBeUndefined();
+        if (largeText) await page.evaluate(enlargeText);
         expect.soft(await overflowing(page), `what overflows on ${stop}`).toEqual([]);
         if (SCREENSHOTS) await page.screenshot({ path: join(SCREENSHOTS, name, `${stop}.png`) });
       }

@@ -1,11 +1,11 @@
 const LETTERS = 'a-zà-öø-žа-яё';
 const VOWELS = 'aeiouyõäöüаеёиоуыэюя';
 const SOFT_HYPHEN = '\u00ad';
-/** At the usual text size, this many letters of a title fill a row of the narrowest phone. */
-const LONG_WORD = 18;
+/** This many letters of a title fill a row of the narrowest phone, at the usual text size and at 200%. */
+const LONG_WORD = { usual: 18, doubled: 8 };
 const SHORTEST_PART = 2;
 
-const WORD = new RegExp(`[${LETTERS}]{${LONG_WORD / 2},}`, 'gi');
+const WORD = new RegExp(`[${LETTERS}]{${LONG_WORD.doubled},}`, 'gi');
 /** Estonian and Russian break before the last consonant ahead of a vowel. English keeps "sh" and its kin whole. */
 const SYLLABLE = new RegExp(`[${VOWELS}][^${VOWELS}]*?(?=(?:[cgpstw]h|[^${VOWELS}йъь])[${VOWELS}])`, 'gi');
 
@@ -14,8 +14,9 @@ const SYLLABLE = new RegExp(`[${VOWELS}][^${VOWELS}]*?(?=(?:[cgpstw]h|[^${VOWELS
  * follows the system's language, while a title may be in any.
  */
 export function hyphenate(text: string, fontScale: number): string {
+  const longWord = LONG_WORD.usual - (LONG_WORD.usual - LONG_WORD.doubled) * (fontScale - 1);
   return text.replace(WORD, (word) =>
-    word.length * fontScale < LONG_WORD
+    word.length < longWord
       ? word
       : word.replace(SYLLABLE, (part, start: number) => {
           const end = start + part.length;

@@ -13,6 +13,7 @@ import { Icon } from '@/ui/Icon';
 import { Column, Row } from '@/ui/layout';
 import { Link } from '@/ui/Link';
 import { Text } from '@/ui/Text';
+import { useIsLargeText } from '@/ui/use-is-large-text';
 
 import { useProfile } from './profile';
 
@@ -20,6 +21,7 @@ import { useProfile } from './profile';
 export function AccountCard(): ReactNode {
   const { t } = useI18n();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const account = useAccount();
   const name = useProfile().data?.displayName;
 
@@ -39,11 +41,13 @@ export function AccountCard(): ReactNode {
     <Link accessibilityHint={t('account.profile.title')} to={['Profile']}>
       <Card>
         <Row gap="lg">
-          <View aria-hidden style={styles.initial}>
-            <Text preset="title" color="accent" allowFontScaling={false}>
-              {[...(name || account.email)][0]?.toUpperCase()}
-            </Text>
-          </View>
+          {!isLargeText && (
+            <View aria-hidden style={styles.initial}>
+              <Text preset="title" color="accent" allowFontScaling={false}>
+                {[...(name || account.email)][0]?.toUpperCase()}
+              </Text>
+            </View>
+          )}
           <Column gap="xxs" grow>
             <Text preset="heading">{name || t('account.profile.title')}</Text>
             <Text preset="caption" color="muted" numberOfLines={1}>
