@@ -80,6 +80,7 @@ describe('an ONIX record', () => {
   it.each([
     ['XHTML', '<p>One <em>&lt; two</em></p><ul><li>a</li><li>b</li></ul>', 'One < two\n\n• a\n• b'],
     ['CDATA', '<![CDATA[<p onclick="x()">A<br>B&nbsp;C</p><script>alert(1)</script>]]>', 'A\nB\u00a0C'],
+    ['self-closed frame’s', '<![CDATA[<p>A<iframe src="x"/> B</p>]]>', 'A B'],
     ['twice-escaped HTML', '&amp;lt;b&amp;gt;Bold&amp;lt;/b&amp;gt;', 'Bold'],
     ['plain text', 'If a &lt; b,\n  then R&amp;D', 'If a < b,\nthen R&D'],
   ])('has its %s description made text', async (_, markup, text) => {
