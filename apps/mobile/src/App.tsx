@@ -18,6 +18,7 @@ import { storedAccount } from '@/storage/stored';
 import { darkTheme, lightTheme, ThemeContext } from '@/theme/theme';
 import { ConfirmDialog } from '@/ui/ConfirmDialog';
 import { ErrorState } from '@/ui/ErrorState';
+import { useIsDrawn } from '@/ui/use-is-drawn';
 
 import { Backgrounds } from './Backgrounds';
 import { UpdateNotice } from './UpdateNotice';
@@ -42,24 +43,31 @@ function Shop(): ReactNode {
   );
 }
 
+/** The first frame leaves things out, so the splash stays for the second. */
+function SplashEnd(): null {
+  const isDrawn = useIsDrawn();
+  useLayoutEffect(() => {
+    if (isDrawn) hideSplash();
+  }, [isDrawn]);
+  return null;
+}
+
 function Start(): ReactNode {
   const { data, error, isPending, refetch } = useQuery({
     queryKey: [PUBLIC, 'start'],
     queryFn: () => Promise.all([loadConfig(), loadFonts()]),
     staleTime: 'static',
   });
-  useLayoutEffect(() => {
-    if (!isPending) hideSplash();
-  }, [isPending]);
+  if (isPending) return null;
 
-  if (data) {
-    return (
+  return (
+    <>
       <CrashBoundary frame={(message) => message}>
-        <Shop />
+        {data ? <Shop /> : <ErrorState error={error} onRetry={() => void refetch()} />}
       </CrashBoundary>
-    );
-  }
-  return error && <ErrorState error={error} onRetry={() => void refetch()} />;
+      <SplashEnd />
+    </>
+  );
 }
 
 export function App(): ReactNode {

@@ -8,11 +8,10 @@ import { useTheme } from '@/theme/theme';
 import { space } from '@/theme/tokens';
 
 import { Button } from './Button';
-import { Column, Inset } from './layout';
+import { Column } from './layout';
 import { List, type ListProps } from './List';
 import { QueryView } from './QueryView';
 import { Text } from './Text';
-import { useIsDrawn } from './use-is-drawn';
 
 export type PagesQuery<Item> = UseInfiniteQueryResult<InfiniteData<Page<Item>, unknown>>;
 
@@ -55,7 +54,6 @@ export function EndlessList<Item>({
   ...list
 }: Props<Item>): ReactNode {
   const { data, hasNextPage, fetchNextPage, refetch } = query;
-  const isDrawn = useIsDrawn();
   // An edit between two pages can move an item from one into the other.
   const items = useMemo(
     () => [...new Map(data?.pages.flatMap((page) => page.items).map((item) => [keyOf(item), item])).values()],
@@ -67,9 +65,6 @@ export function EndlessList<Item>({
     if (query.isRefetching) await refetch({ cancelRefetch: false });
     await fetchNextPage({ cancelRefetch: false });
   }
-
-  // Laying out rows takes several frames, so the screen opens without them. A header could not wait.
-  if (!isDrawn && !list.header) return <Inset>{skeleton}</Inset>;
 
   return (
     <List

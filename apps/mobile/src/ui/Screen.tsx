@@ -11,7 +11,9 @@ import { ColumnLimit } from './column';
 import { Column, Inset } from './layout';
 import { OfflineBanner } from './OfflineBanner';
 import { ScreenHeader } from './ScreenHeader';
+import { TextSkeleton } from './Skeleton';
 import { ToastHost } from './ToastHost';
+import { useIsDrawn } from './use-is-drawn';
 import { useRefreshControl } from './use-refresh-control';
 
 interface Props {
@@ -27,6 +29,8 @@ interface Props {
   padded?: boolean;
   /** For grids and shelves, which use more of a large screen than prose does. */
   wide?: boolean;
+  /** Puts the children in the first frame, in place of a skeleton. They must keep that frame light. */
+  instant?: boolean;
   onRefresh?: () => Promise<unknown>;
   children?: ReactNode;
 }
@@ -60,6 +64,7 @@ export function Screen({
   scroll = true,
   padded = scroll,
   wide,
+  instant,
   onRefresh,
   children,
 }: Props): ReactNode {
@@ -72,8 +77,13 @@ export function Screen({
 
   useLayoutEffect(() => navigation.setOptions({ title: pageTitle }), [navigation, pageTitle]);
 
+  // A tap is answered with the title, however much the screen holds.
+  const isDrawn = useIsDrawn();
+  const isReady = isDrawn || instant;
   const body = (
-    <View style={[column, scroll ? styles.grow : styles.fill, padded && styles.padded]}>{children}</View>
+    <View style={[column, scroll ? styles.grow : styles.fill, (padded || !isReady) && styles.padded]}>
+      {isReady ? children : <TextSkeleton />}
+    </View>
   );
   const safeArea = {
     paddingTop: top,
@@ -86,7 +96,7 @@ export function Screen({
     <View role="main" style={[styles.screen, safeArea]}>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <View style={column}>
-          <ScreenHeader title={title} actions={actions} />
+          <ScreenHeader title={title} actions={isDrawn && actions} />
         </View>
         <OfflineBanner />
         <Column grow>
@@ -95,7 +105,7 @@ export function Screen({
           </ColumnLimit>
           <FocusedToasts />
         </Column>
-        {!!footer && (
+        {isDrawn && !!footer && (
           <View style={styles.footer}>
             <Inset gap="sm" style={column}>
               {footer}

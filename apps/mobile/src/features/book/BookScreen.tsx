@@ -34,7 +34,7 @@ export function BookScreen({ params: { id } }: ScreenProps<{ id: string }>): Rea
   // The tap's own frame has only the cover and the names.
   const isDrawn = useIsDrawn();
 
-  const actions = isDrawn && (
+  const actions = (
     <>
       {book && (
         <ShareButton title={[book.title, ...book.authors.slice(0, 1)].join(' – ')} path={`/books/${id}`} />
@@ -48,12 +48,15 @@ export function BookScreen({ params: { id } }: ScreenProps<{ id: string }>): Rea
     <Screen
       pageTitle={book?.title}
       actions={actions}
-      footer={isDrawn && book && <MainAction book={book} details={details} />}
+      footer={book && <MainAction book={book} details={details} />}
+      instant
       onRefresh={query.refetch}
     >
       {book ? <BookHead book={book} details={details} /> : query.isPending && <BookHeadSkeleton />}
       {isDrawn && book && <FormatChoice book={book} details={details} isLoading={query.isPending} />}
-      {isDrawn && <QueryView query={query}>{(loaded) => <BookAbout key={loaded.id} book={loaded} />}</QueryView>}
+      {isDrawn && (
+        <QueryView query={query}>{(loaded) => <BookAbout key={loaded.id} book={loaded} />}</QueryView>
+      )}
     </Screen>
   );
 }

@@ -145,7 +145,7 @@ export function HomeScreen(): ReactNode {
     </>
   );
   return (
-    <Screen title={brand.name} actions={actions} scroll={false} wide>
+    <Screen title={brand.name} actions={actions} scroll={false} wide instant>
       <Feed />
     </Screen>
   );

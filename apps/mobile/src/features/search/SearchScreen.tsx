@@ -13,6 +13,7 @@ import { IconButton } from '@/ui/IconButton';
 import { Inset, Row } from '@/ui/layout';
 import { Screen } from '@/ui/Screen';
 import { TextField } from '@/ui/TextField';
+import { useIsDrawn } from '@/ui/use-is-drawn';
 
 import { FilterBar, type Refinement } from './FilterBar';
 import { rememberSearch } from './recent';
@@ -25,6 +26,7 @@ export function SearchScreen({ params }: ScreenProps<{ q?: string } | undefined>
   const [text, setText] = useSearchText(q);
   const [refinement, setRefinement] = useState<Refinement>({});
   const box = useRef<TextInput>(null);
+  const isDrawn = useIsDrawn();
   const isTooLong = [...q].length > MAX_QUERY_LENGTH;
 
   function search(query: string): void {
@@ -38,7 +40,7 @@ export function SearchScreen({ params }: ScreenProps<{ q?: string } | undefined>
   }
 
   return (
-    <Screen pageTitle={t('tabs.Search')} scroll={false}>
+    <Screen pageTitle={t('tabs.Search')} scroll={false} instant>
       <Inset style={{ paddingTop: space.lg, paddingBottom: space.sm }}>
         <TextField
           ref={box}
@@ -65,8 +67,8 @@ export function SearchScreen({ params }: ScreenProps<{ q?: string } | undefined>
           }
         />
       </Inset>
-      <FilterBar value={refinement} onChange={setRefinement} />
-      {!isTooLong && (
+      {isDrawn && <FilterBar value={refinement} onChange={setRefinement} />}
+      {isDrawn && !isTooLong && (
         <SearchResults
           q={q}
           refinement={refinement}
