@@ -6,7 +6,7 @@ import { RESPONSE_ALREADY_SENT } from '@hono/node-server/utils/response';
 import { createProxyServer } from 'httpxy';
 import { afterAll, expect, test } from 'vitest';
 
-import { growShop } from '../../bench/api/world';
+import { growShop } from '../../bench/support/grown-shop';
 import { percentile } from '../../bench/support/benchmark';
 import { hurryRetries, scrape, waitingWork } from '../operations/metrics';
 import { startBookstore } from '../support/command';
