@@ -10,7 +10,12 @@ afterAll(shop.close);
 const till = await tillOf(shop);
 
 test('a group named alone lists, and a mistyped command is named', async () => {
-  const [listed, mistyped] = await Promise.all([shop.bookstore('stores'), shop.bookstore('stores', 'clsoe')]);
+  const [listed, mistyped, misplaced] = await Promise.all([
+    shop.bookstore('stores'),
+    shop.bookstore('stores', 'clsoe'),
+    shop.bookstore('stores', '--json', 'close', 'narva'),
+  ]);
+  expect(misplaced).toMatchObject({ code: 1, stderr: expect.stringContaining("options after 'close'") });
   expect(listed).toMatchObject({ code: 0, stdout: expect.stringContaining('Tartu Kesklinn') });
   expect(mistyped).toMatchObject({ code: 1, stdout: '', stderr: expect.stringContaining("command 'clsoe'") });
 });

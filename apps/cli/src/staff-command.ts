@@ -18,8 +18,10 @@ export function staffCommand(parent: Command, name: string, summary: string): Co
 export function listCommand(group: Command, summary: string): Command<[], StaffOptions> {
   const list = staffCommand(new Command().copyInheritedSettings(group), 'list', `${summary} (the default)`);
   group.addCommand(list, { isDefault: true });
-  // A mistyped command arrives here as an argument.
+  // A command that is mistyped, or comes after an option, arrives here as an argument.
   return list.allowExcessArguments().hook('preAction', ({ args: [stray] }) => {
+    if (group.commands.some((known) => known.name() === stray))
+      list.error(`error: put the options after '${stray}'`);
     if (stray) list.error(`error: unknown command '${stray}'; see "bookstore ${group.name()} --help"`);
   });
 }

@@ -20,7 +20,7 @@ export async function withProgress<Result>(work: (progress: Progress) => Promise
       // A label that differs only in its counts is the same step.
       const step = label.replace(/[\d,]+/g, '');
       if (stderr.isTTY) stderr.write(CLEAR_LINE + line.slice(0, (stderr.columns || 80) - 1));
-      else if (step !== lastStep) stderr.write(`${line}\n`);
+      else if (step !== lastStep) stderr.write(`${label}\n`);
       lastStep = step;
     });
   } finally {
