@@ -47,8 +47,9 @@ test.describe('on the same network', () => {
     const lan = await openToLan(shop.gateway, '127.0.0.1', shop.folder, 0);
     try {
       const response = await page.goto(`${lan.secureUrl}/sale`);
+      // The page's own first script, and the reader's.
       expect(response?.headers()['content-security-policy']).toMatch(
-        /script-src 'self' 'wasm-unsafe-eval' 'sha256-[^']+';/,
+        /script-src 'self' 'wasm-unsafe-eval'( 'sha256-[^']+'){2};/,
       );
       await expect(page.getByText(/€/).filter({ visible: true }).first()).toBeVisible();
     } finally {
