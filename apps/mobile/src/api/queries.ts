@@ -82,6 +82,15 @@ function useRefetchOnReturn(queryKey: QueryKey, isWanted: boolean): void {
   }, [navigation, hash, isWanted]);
 }
 
+/**
+ * The library redraws a component only for the fields that have been read. A screen's body is drawn a moment after
+ * its frame, and would keep its skeleton for ever if the answer came in between.
+ */
+function withAnswerWatched<Result extends { data: unknown; error: unknown }>(result: Result): Result {
+  void [result.data, result.error];
+  return result;
+}
+
 /** An endpoint's query, for `queryClient`. A personal one is keyed by the account that is signed in now. */
 export function apiQuery<E extends Readable>(
   endpoint: E,
@@ -107,13 +116,14 @@ export function useApiQuery<E extends Readable, Data = ReplyOf<E>>(
   const mayAsk = useMayAsk(endpoint);
   const queryKey = keyOf(endpoint, input);
   useRefetchOnReturn(queryKey, options.refetchOnWindowFocus !== false);
-  return useQuery<ReplyOf<E>, Error, Data>({
+  const result = useQuery<ReplyOf<E>, Error, Data>({
     ...options,
     ...(persist && mayAsk && persistence<ReplyOf<E>>(endpoint, queryKey, () => endpoint.reply)),
     queryKey,
     queryFn: () => call(endpoint, input),
     enabled: enabled && mayAsk,
   });
+  return withAnswerWatched(result);
 }
 
 /** Reads an endpoint that pages by cursor. */
@@ -136,7 +146,7 @@ export function useApiPages<E extends Paged>(
     pageParams: pageParams.slice(0, SAVED_PAGES),
   });
 
-  return useInfiniteQuery<ReplyOf<E>, Error, Pages<E>, QueryKey, string | null>({
+  const result = useInfiniteQuery<ReplyOf<E>, Error, Pages<E>, QueryKey, string | null>({
     ...options,
     ...(persist && mayAsk && persistence(endpoint, queryKey, schema, firstPages)),
     queryKey,
@@ -146,4 +156,5 @@ export function useApiPages<E extends Paged>(
     getNextPageParam: (page) => (page as Page<unknown>).nextCursor,
     enabled: enabled && mayAsk,
   });
+  return withAnswerWatched(result);
 }
