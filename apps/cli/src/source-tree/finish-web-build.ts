@@ -37,7 +37,7 @@ export async function finishWebBuild(folder: string): Promise<void> {
   const id = createHash('sha1')
     .update(page + files.join())
     .digest('hex');
-  const build = { id, files: ['/', ...files] };
+  const build = { id, files: ['/', ...files], folders: IMMUTABLE_FOLDERS };
   writeFileSync(at('worker-files.js'), `self.build = ${JSON.stringify(build)};`);
 
   const scripts = files.filter((path) => path.endsWith('.js')).map((path) => readFileSync(at(path), 'utf8'));

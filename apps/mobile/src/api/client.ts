@@ -46,7 +46,7 @@ async function exchange(endpoint: Endpoint, input: Input, token: string | null):
     method: endpoint.method,
     headers: {
       apikey: getConfig().publishableKey,
-      // The web app has none: it is always the latest.
+      // The web app has none: it updates itself.
       ...(nativeApplicationVersion && { 'X-App-Version': nativeApplicationVersion }),
       ...(token && { Authorization: `Bearer ${token}` }),
       ...(hasBody && { 'Content-Type': 'application/json' }),

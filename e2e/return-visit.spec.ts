@@ -1,7 +1,7 @@
-import { expect, test } from './support/fixtures';
+import { cpSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
 
-// A worker would answer in place of the routes below.
-test.use({ serviceWorkers: 'block' });
+import { expect, test } from './support/fixtures';
 
 test("a return visit shows the last Home before the app's script has run, and never another account's", async ({
   page,
@@ -39,4 +39,31 @@ test("a return visit shows the last Home before the app's script has run, and ne
   await page.getByRole('button', { name: 'Sign out' }).click();
   await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
   await expect.poll(isKept).toBe(false);
+});
+
+test.describe('with the offline worker', () => {
+  test.use({ serviceWorkers: 'allow' });
+  test.afterEach(({ shop }) => shop.serveApp(process.env.E2E_WEB_FOLDER!));
+
+  test('a return visit opens the kept page without waiting for the network, and a reload gets the latest', async ({
+    page,
+    shop,
+  }) => {
+    await page.goto('/');
+    await page.waitForFunction(() => navigator.serviceWorker.controller);
+    const newer = join(shop.folder, 'newer');
+    cpSync(process.env.E2E_WEB_FOLDER!, newer, { recursive: true });
+    writeFileSync(join(newer, 'index.html'), '<h1>Newer</h1>');
+    shop.serveApp(newer);
+
+    await page.goto('/sale');
+    await expect(page.getByRole('heading', { name: 'Sale' })).toBeVisible();
+    await page.reload();
+    await expect(page.getByRole('heading', { name: 'Newer' })).toBeVisible();
+
+    // That page's files are not kept yet, so it must not become the offline one.
+    await page.goto('/discover');
+    await expect(page.getByRole('heading', { name: 'Discover' })).toBeVisible();
+    expect(await (await page.goto('/config.json'))!.json()).toHaveProperty('supabaseUrl');
+  });
 });
