@@ -38,7 +38,7 @@ function Shop(): ReactNode {
       <Navigation />
       {isDrawn && <Backgrounds />}
       <ConfirmDialog />
-      <UpdateNotice />
+      {isDrawn && <UpdateNotice />}
     </>
   );
 }
