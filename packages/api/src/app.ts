@@ -8,7 +8,7 @@ import type { Connection } from './http/caller';
 import { door } from './http/door';
 import { describeApi } from './http/openapi';
 import { Refusal } from './http/refusal';
-import { publicReply } from './http/reply';
+import { publicReplies } from './http/reply';
 import type { Route } from './http/route';
 import type { Importance } from './http/shedding';
 import type { Shop } from './shop';
@@ -44,12 +44,12 @@ export function createApp(shop: Shop, { prefix = API_PATH, extra = [] }: AppOpti
     );
   }
 
-  let description: object | undefined;
+  let describe: ReturnType<typeof publicReplies> | undefined;
   app.get(
     '/openapi.json',
     door(shop, 'GET /openapi.json', 'browsing', (context) => {
-      description ??= describeApi(routes.map((route) => route.endpoint));
-      return Promise.resolve(publicReply(description, context.req));
+      describe ??= publicReplies(describeApi(routes.map((route) => route.endpoint)));
+      return Promise.resolve(describe(context.req));
     }),
   );
 

@@ -1,5 +1,6 @@
 import { id } from '@bookstore/domain/api/fields';
 import { createRemoteJWKSet, errors, jwtVerify, type JWTVerifyGetKey } from 'jose';
+import QuickLRU from 'quick-lru';
 
 import type { Settings } from '../settings';
 import { Refusal } from './refusal';
@@ -7,7 +8,13 @@ import { Refusal } from './refusal';
 /** Gives the id of the customer whom an access token was issued to. */
 export type TokenReader = (token: string) => Promise<string>;
 
-export function createTokenReader({ SUPABASE_URL, SUPABASE_JWT_SECRET }: Settings): TokenReader {
+/** One screen's requests all carry the same token, and checking its signature costs as much as a small query. */
+const REMEMBERED = { maxSize: 10_000, maxAge: 60_000 };
+
+export function createTokenReader({
+  SUPABASE_URL,
+  SUPABASE_JWT_SECRET,
+}: Pick<Settings, 'SUPABASE_URL' | 'SUPABASE_JWT_SECRET'>): TokenReader {
   const publicKeys = createRemoteJWKSet(new URL(`${SUPABASE_URL}/auth/v1/.well-known/jwks.json`));
   const hmac = { name: 'HMAC', hash: 'SHA-256' };
   const sharedKey = SUPABASE_JWT_SECRET
@@ -27,14 +34,20 @@ export function createTokenReader({ SUPABASE_URL, SUPABASE_JWT_SECRET }: Setting
     }
   };
 
+  const verified = new QuickLRU<string, { customerId: string; expiresAt: number }>(REMEMBERED);
+
   return async (token) => {
+    const known = verified.get(token);
+    if (known && Date.now() < known.expiresAt) return known.customerId;
     try {
       const { payload } = await jwtVerify(token, keyFor, {
         algorithms: ['HS256', 'ES256', 'RS256'],
         audience: 'authenticated',
         requiredClaims: ['exp'],
       });
-      return id.parse(payload.sub);
+      const customerId = id.parse(payload.sub);
+      verified.set(token, { customerId, expiresAt: 1000 * (payload.exp ?? 0) });
+      return customerId;
     } catch (cause) {
       throw cause instanceof Refusal ? cause : new Refusal('not_signed_in');
     }
