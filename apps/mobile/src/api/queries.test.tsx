@@ -15,16 +15,16 @@ const wrapper = ({ children }: { children: ReactNode }) => (
 test('a reply or a failure that comes before a screen’s body is drawn still reaches it', async () => {
   serve(listStores, () => ({ items: [] }));
   serve(listSale, () => refuse('internal_error'));
-  // Each reads only what a screen's frame does.
-  const stores = renderHook(() => ((query) => ({ query, _: query.refetch }))(useApiQuery(listStores, {})), {
-    wrapper,
-  });
-  const sale = renderHook(
-    () => ((query) => ({ query, _: query.data }))(useApiPages(listSale, { query: {} })),
+  // It reads only what a screen's frame does.
+  const { result } = renderHook(
+    () => {
+      const [stores, sale] = [useApiQuery(listStores, {}), useApiPages(listSale, { query: {} })];
+      return { stores, sale, readByFrame: [stores.refetch, sale.data] };
+    },
     { wrapper },
   );
   await waitFor(() => expect(queryClient.isFetching()).toBe(0));
 
-  await waitFor(() => expect(stores.result.current.query.data).toEqual({ items: [] }));
-  await waitFor(() => expect(sale.result.current.query.error).toMatchObject({ code: 'internal_error' }));
+  await waitFor(() => expect(result.current.stores.data).toEqual({ items: [] }));
+  await waitFor(() => expect(result.current.sale.error).toMatchObject({ code: 'internal_error' }));
 });
