@@ -1,11 +1,10 @@
 import { searchBooks } from '@bookstore/domain/api/search';
-import { afterAll, expect, test, vi } from 'vitest';
+import { afterAll, expect, test } from 'vitest';
 
 import { startTestShop } from '../support/test-shop';
 
 const shop = await startTestShop({ settings: (sandbox) => sandbox.standIns.klevu.settingsToUse });
 afterAll(shop.close);
-vi.spyOn(console, 'error').mockReturnValue();
 
 const { klevu } = shop.standIns;
 const search = (query: object) => shop.guest.call(searchBooks, { query });

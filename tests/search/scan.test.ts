@@ -1,12 +1,11 @@
 import { lookUpIsbn } from '@bookstore/domain/api/scan';
-import { afterAll, afterEach, expect, test, vi } from 'vitest';
+import { afterAll, afterEach, expect, test } from 'vitest';
 
 import { nextIsbn } from '../support/books';
 import { startTestShop } from '../support/test-shop';
 
 const shop = await startTestShop();
 afterAll(shop.close);
-vi.spyOn(console, 'error').mockReturnValue();
 
 const google = shop.standIns.googleBooks;
 const lookUp = (code: string) => shop.guest.call(lookUpIsbn, { params: { code } });

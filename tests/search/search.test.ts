@@ -271,6 +271,23 @@ describe('among thousands of matches', () => {
     expect(items.filter(({ priceCents }) => priceCents > 1010)).toEqual([]);
   });
 
+  test('a best-known book is found though the index gave only some, and a phrase pages past its titles', async () => {
+    await shop.sql(`
+      insert into shop.books (isbn, title, language, price_cents, popularity)
+      select '9791' || lpad(n::text, 9, '0'), case when n <= 40 then 'Üks kord ammu ' else 'Ammu, kord üks ' end || n,
+        'et', 2000, case when n = 1000 then 900000 else 0 end
+      from generate_series(1, 1000) as n
+    `);
+    expect((await titles('kord'))[0]).toBe('Ammu, kord üks 1000');
+
+    const first = await search('üks kord ammu', { limit: 35 });
+    const second = await search('üks kord ammu', { limit: 35, cursor: first.nextCursor! });
+    const found = [...first.items, ...second.items].map(({ title }) => title);
+    expect(found.slice(0, 30).filter((title) => !title.startsWith('Üks kord ammu'))).toEqual([]);
+    expect(found).toContain('Ammu, kord üks 1000');
+    expect(new Set(found).size).toBe(70);
+  });
+
   test('an order by price says when it covers only some of them', async () => {
     expect(await search('lugu', { sort: 'price' })).toMatchObject({ isSortedInPart: true });
     expect(await search('kross', { sort: 'price' })).toMatchObject({ isSortedInPart: false });
