@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { percent } from '@/features/reader/wording';
 import { useI18n } from '@/i18n/use-i18n';
 import { Column, Row } from '@/ui/layout';
 import { ProgressBar } from '@/ui/ProgressBar';
@@ -28,9 +29,7 @@ export function ReadingLine({ progress }: { progress: number | undefined }): Rea
         />
       </Column>
       <Text preset="caption" color="muted">
-        {isFinished
-          ? t('library.finished')
-          : t('library.percentRead', { percent: Math.round(progress * 100) })}
+        {isFinished ? t('library.finished') : percent(progress)}
       </Text>
     </Row>
   );
