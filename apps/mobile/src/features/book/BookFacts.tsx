@@ -4,6 +4,7 @@ import Library from 'lucide-react-native/icons/library';
 import type { ReactNode } from 'react';
 
 import { useI18n } from '@/i18n/use-i18n';
+import { space } from '@/theme/tokens';
 import { Card } from '@/ui/Card';
 import { ChipRow, LinkChip } from '@/ui/Chip';
 import { Row } from '@/ui/layout';
@@ -39,7 +40,14 @@ export function BookFacts({ book }: { book: BookDetails }): ReactNode {
         {facts
           .filter(([, value]) => value)
           .map(([name, value]) => (
-            <Row key={name} accessible gap="lg" align="flex-start" justify="space-between">
+            <Row
+              key={name}
+              accessible
+              wrap
+              style={{ columnGap: space.lg }}
+              align="flex-start"
+              justify="space-between"
+            >
               <Text preset="caption" color="muted">
                 {name}
               </Text>
