@@ -45,6 +45,15 @@ for (const file of readdirSync(SOURCE, { recursive: true, encoding: 'utf8' })) {
     require(join(SOURCE, file));
 }
 
+const read = (file: string): Snapshot => JSON.parse(readFileSync(join(RELEASES, file), 'utf8'));
+
+function keysMissingFrom(snapshots: Snapshot[]) {
+  const written = snapshots.flatMap((snapshot) =>
+    scopes.flatMap((scope) => Object.keys(snapshot[scope]).map((key) => `${scope}.${key}`)),
+  );
+  return [...defined.keys()].filter((name) => !written.includes(name));
+}
+
 async function record(file: string) {
   await liveWithPhone();
   for (const [name, value] of Object.entries(samples)) defined.get(name)!.set(value);
@@ -53,14 +62,12 @@ async function record(file: string) {
     return Object.fromEntries(keys.map((key) => [key, disks[scope].getString(key)!]));
   });
   const snapshot: Snapshot = { keychain: Object.fromEntries(keychain), device: device!, account: account! };
-
-  const written = scopes.flatMap((scope) => Object.keys(snapshot[scope]).map((key) => `${scope}.${key}`));
-  expect([...defined.keys()].filter((name) => !written.includes(name))).toEqual([]);
+  expect(keysMissingFrom([snapshot])).toEqual([]);
   writeFileSync(join(RELEASES, file), `${JSON.stringify(snapshot, null, 2)}\n`);
 }
 
 function restore(file: string): Snapshot {
-  const snapshot: Snapshot = JSON.parse(readFileSync(join(RELEASES, file), 'utf8'));
+  const snapshot = read(file);
   for (const [key, text] of Object.entries(snapshot.keychain)) keychain.set(key, text);
   for (const scope of scopes) {
     for (const [key, text] of Object.entries(snapshot[scope])) disks[scope].set(key, text);
@@ -70,6 +77,10 @@ function restore(file: string): Snapshot {
 
 const toRecord = process.env.RECORD_RELEASE ? [`${process.env.RECORD_RELEASE}.json`] : [];
 for (const file of toRecord) test(`every key is written to ${file}`, () => record(file));
+
+test('every key that the app stores is in a recorded release', () => {
+  expect(keysMissingFrom(readdirSync(RELEASES).map(read))).toEqual([]);
+});
 
 describe.each([...new Set([...readdirSync(RELEASES), ...toRecord])])(
   'a phone with the storage of %s',

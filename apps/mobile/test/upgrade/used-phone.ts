@@ -43,6 +43,7 @@ function copyOf(owner: string, sampleShare: number | null) {
 export const samples: Record<string, unknown> = {
   'device.asked-for-pushes': true,
   'device.cart': [{ book: aBook({ title: 'Kevade' }), qty: 2, giftToken: anId(9) }],
+  'account.delivery': { isGift: false, own: { method: 'courier', ...address }, gift: {} },
   'device.delivery': { isGift: true, own: { method: 'pickup', storeId: anId(8) }, gift: address },
   'device.last-push-tap': 'tap-1',
   'device.library.samples': copyOf('sample', 0.1),
