@@ -4,6 +4,7 @@ import { Gauge, Registry } from 'prom-client';
 import type { Shop } from '../../shop';
 
 interface Sample {
+  gauge: string;
   label: string;
   value: number;
 }
@@ -21,7 +22,7 @@ const SHOP_GAUGES = [
     name: 'bookstore_queue_rows',
     help: 'Work that is waiting, including what rests before a retry.',
     label: 'queue',
-    query: sql<Sample>`
+    query: sql`
       select queue as label, count(due_at)::float8 as value
       from unnest(array['refunds', 'mail', 'pushes', 'alerts', 'play_purchases']) queue
       left join (${dueRows}) waiting using (queue) group by queue`,
@@ -30,7 +31,7 @@ const SHOP_GAUGES = [
     name: 'bookstore_queue_overdue_seconds',
     help: 'How long the oldest due work has waited. It grows when jobs are not running.',
     label: 'queue',
-    query: sql<Sample>`
+    query: sql`
       select queue as label, greatest(extract(epoch from now() - min(due_at)), 0)::float8 as value
       from (${dueRows}) waiting group by queue`,
   },
@@ -38,18 +39,25 @@ const SHOP_GAUGES = [
     name: 'bookstore_job_failing',
     help: "1 when a periodic job's last run failed.",
     label: 'job_name',
-    query: sql<Sample>`select name as label, (last_error is not null)::integer as value from shop.job_schedule`,
+    query: sql`select name as label, (last_error is not null)::integer as value from shop.job_schedule`,
   },
   {
     name: 'bookstore_unrefunded_cents',
     help: 'Money owed to customers that Adyen has not confirmed paying back.',
     label: 'status',
-    query: sql<Sample>`
+    query: sql`
       select status::text as label, coalesce(sum(amount_cents), 0)::float8 as value
       from unnest('{pending,sent,failed}'::shop.refund_status[]) status
       left join (select * from shop.refunds where status <> 'succeeded') owed using (status) group by status`,
   },
 ];
+
+const samples = sql<Sample>`${sql.join(
+  SHOP_GAUGES.map(
+    ({ name, query }) => sql`select ${sql.lit(name)} as gauge, label, value from (${query}) series`,
+  ),
+  sql` union all `,
+)}`;
 
 /** Prometheus text. This process's own figures are still given when the database is down. */
 export async function readMetrics(shop: Shop): Promise<string> {
@@ -63,10 +71,10 @@ export async function readMetrics(shop: Shop): Promise<string> {
 
   const isUp = gauge('bookstore_database_up', '1 when the database answered this scrape.');
   try {
-    for (const { name, help, label, query } of SHOP_GAUGES) {
-      const { rows } = await query.execute(shop.db);
+    const { rows } = await samples.execute(shop.db);
+    for (const { name, help, label } of SHOP_GAUGES) {
       const series = gauge(name, help, [label]);
-      for (const row of rows) series.labels(row.label).set(row.value);
+      for (const row of rows) if (row.gauge === name) series.labels(row.label).set(row.value);
     }
     isUp.set(1);
   } catch (cause) {
