@@ -92,7 +92,9 @@ test('each profile installs beside the others, and a store build needs its setti
   await expect(resolve({ ...STORE_BUILD, EXPO_PUBLIC_SUPABASE_URL: '' })).rejects.toThrow();
 });
 
-test('both platforms compile to Hermes bytecode, with their settings and none of the web twins', async () => {
+test('both platforms compile to Hermes bytecode, with their settings and none of the web twins', async ({
+  annotate,
+}) => {
   const folder = mkdtempSync(join(tmpdir(), 'bookstore-phones-'));
   onTestFinished(() => rmSync(folder, { recursive: true }));
   await expo(['export', '-p', 'ios', '-p', 'android', '--source-maps', '--output-dir', folder], STORE_BUILD);
@@ -102,7 +104,7 @@ test('both platforms compile to Hermes bytecode, with their settings and none of
     const path = join(folder, fileMetadata[platform].bundle);
     const bytecode = readFileSync(path);
     expect(bytecode.subarray(0, 8).toString('hex'), "Hermes's magic number").toBe('c61fbc03c103191f');
-    console.log(`Hermes bundle for ${platform}: ${(bytecode.length / 1e6).toFixed(2)} MB`);
+    await annotate(`Hermes bundle for ${platform}: ${(bytecode.length / 1e6).toFixed(2)} MB`);
     expect(bytecode.length).toBeLessThan(7e6);
     expect(bytecode.includes(STORE_BUILD.EXPO_PUBLIC_SUPABASE_URL)).toBe(true);
 
