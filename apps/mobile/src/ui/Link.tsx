@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { Pressable, type StyleProp, type ViewStyle } from 'react-native';
 
 import { anchorProps } from './anchor';
 import type { LinkTarget } from './link-target';
+import { dimmedWhilePressed } from './Touchable';
 
 interface Props {
   to: LinkTarget;
@@ -15,13 +16,5 @@ interface Props {
 
 /** Something tapped that leads elsewhere. */
 export function Link({ to, onPress, style, ...props }: Props): ReactNode {
-  return (
-    <Pressable
-      {...anchorProps(to, onPress)}
-      {...props}
-      style={({ pressed }) => [style, pressed && styles.pressed]}
-    />
-  );
+  return <Pressable {...anchorProps(to, onPress)} {...props} style={dimmedWhilePressed(style)} />;
 }
-
-const styles = StyleSheet.create({ pressed: { opacity: 0.6 } });

@@ -8,6 +8,10 @@ interface Props extends Omit<PressableProps, 'style' | 'onPress'> {
   style?: StyleProp<ViewStyle>;
 }
 
+export function dimmedWhilePressed(style: StyleProp<ViewStyle>): PressableProps['style'] {
+  return ({ pressed }) => [style, pressed && styles.pressed];
+}
+
 /** The base of everything that can be tapped. It dims while pressed, and is a button unless told otherwise. */
 export function Touchable({ role = 'button', onPress, disabled, style, ...props }: Props): ReactNode {
   return (
@@ -17,7 +21,7 @@ export function Touchable({ role = 'button', onPress, disabled, style, ...props 
       onPress={onPress && (() => onPress())}
       {...(!disabled && pressByKey(role, onPress))}
       {...props}
-      style={({ pressed }) => [style, pressed && styles.pressed]}
+      style={dimmedWhilePressed(style)}
     />
   );
 }
