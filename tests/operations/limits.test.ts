@@ -30,6 +30,20 @@ test('a body of undeclared length is cut off at the limit', async () => {
   expect(response.status).toBe(413);
 });
 
+test.each([
+  { status: 401, path: '/reading/sync' },
+  { status: 404, path: '/no-such-route' },
+  { status: 413, path: '/feedback', bytes: MAX_BODY_BYTES + 1 },
+  { status: 426, path: '/feedback', headers: { 'x-app-version': '1.0' } },
+])('a $status that is given before a long body is read reaches the caller', async (refused) => {
+  const { status, path, headers, bytes = MAX_BODY_BYTES } = refused;
+  for (let attempt = 0; attempt < 20; attempt++) {
+    const response = await shop.guest.fetch(path, { method: 'POST', headers, body: ' '.repeat(bytes) });
+    expect(response.status).toBe(status);
+    expect(await response.json()).toMatchObject({ status });
+  }
+});
+
 test('a forged forwarding header lifts no limit, and customers at that address are not held up', async () => {
   const replies: Response[] = [];
   for (let attempt = 1; attempt <= 11; attempt++) {

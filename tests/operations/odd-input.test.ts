@@ -40,9 +40,11 @@ async function expectNoFault(endpoint: Endpoint, address: string, body?: BodyIni
   const reply = await response.text();
   // 431 is the HTTP server's own answer to an address that is too long.
   if (response.ok || response.status === 431) return;
+  const sent = `${address.slice(0, 300)} ${String(body).slice(0, 600)}`;
+  expect(response.headers.get('content-type'), `${response.status} for ${sent}`).toContain('problem+json');
   const { code, status } = problemSchema.parse(JSON.parse(reply));
   const isExpected = status < 500 || endpoint.problems?.includes(code);
-  expect(isExpected, `${code} for ${address.slice(0, 300)} ${String(body).slice(0, 600)}`).toBe(true);
+  expect(isExpected, `${code} for ${sent}`).toBe(true);
   if (code === 'too_many_requests') await shop.db.deleteFrom('rateWindows').execute();
 }
 

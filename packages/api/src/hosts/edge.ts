@@ -1,3 +1,4 @@
+import { problemStatus } from '@bookstore/domain/api/problems';
 import type { Environment } from '@bookstore/vendors/settings';
 import { z } from 'zod';
 
@@ -15,6 +16,21 @@ const DEFAULTS = {
   // Supabase's functions stand behind Cloudflare, which sets this header itself.
   CLIENT_ADDRESS_HEADER: 'cf-connecting-ip',
 };
+
+const OVERSIZED_BODY_WAIT_MS = 250;
+
+/**
+ * Deno drops a connection whose request it has not read to the end, and the gateway then loses the reply,
+ * such as the 401 that tells the app to renew its token.
+ */
+async function finishReading(request: Request, response: Response): Promise<void> {
+  const isOversized = response.status === problemStatus.too_large;
+  if (isOversized) response.headers.set('connection', 'close');
+  if (request.bodyUsed) return;
+  const signal = isOversized ? AbortSignal.timeout(OVERSIZED_BODY_WAIT_MS) : undefined;
+  // The reply stands, whether the caller hung up or the wait ran out.
+  await request.body?.pipeTo(new WritableStream(), { signal }).catch(() => undefined);
+}
 
 /** The API as a Supabase Edge Function named `api`. Until it can work, it says why in its log and answers 503. */
 export function edgeFunction(
@@ -35,7 +51,7 @@ export function edgeFunction(
     return createApp(shop, { prefix: '/api', extra: [edgeJobs] });
   }
 
-  return async (request) => {
+  async function answer(request: Request): Promise<Response> {
     try {
       const app = await (starting ??= start());
       return await app.fetch(request);
@@ -47,5 +63,11 @@ export function edgeFunction(
         cause instanceof SchemaMismatch ? { detail: cause.message } : {},
       ).toResponse();
     }
+  }
+
+  return async (request) => {
+    const response = await answer(request);
+    await finishReading(request, response);
+    return response;
   };
 }

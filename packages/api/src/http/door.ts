@@ -61,9 +61,9 @@ export function door(
 
   async function answer(context: Context, requestId: string): Promise<Response> {
     try {
+      if (context.req.method !== 'GET') await limitBody(context);
       if (shouldShed(importance, shop.queues)) return BUSY.toResponse();
       refuseOldApp(context.req.header('x-app-version'), settings.MIN_APP_VERSION);
-      if (context.req.method !== 'GET') await limitBody(context);
       return await respond(context, shop);
     } catch (cause) {
       if (!(cause instanceof Refusal)) log.error('request_failed', cause, { requestId, route });
