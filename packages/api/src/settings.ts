@@ -1,4 +1,5 @@
-import { baseUrl, type Environment, parseSettings, SettingsError } from '@bookstore/vendors/settings';
+import { baseUrl } from '@bookstore/domain/base-url';
+import { type Environment, parseSettings, SettingsError } from '@bookstore/vendors/settings';
 import { vendorsInUse } from '@bookstore/vendors/vendors';
 import { decodeJwt } from 'jose';
 import { z } from 'zod';

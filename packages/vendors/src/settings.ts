@@ -1,9 +1,6 @@
-import { z } from 'zod';
+import type { z } from 'zod';
 
 export type Environment = Record<string, string | undefined>;
-
-/** An address that paths are added to, so it ends in no slash. */
-export const baseUrl = z.url({ protocol: /^https?$/ }).transform((url) => url.replace(/\/+$/, ''));
 
 export class SettingsError extends Error {
   override name = 'SettingsError';

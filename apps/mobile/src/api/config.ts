@@ -1,16 +1,15 @@
+import { baseUrl } from '@bookstore/domain/base-url';
 import { z } from 'zod';
 
 import { readConfig } from '@/platform/config-source';
 
-const address = z.url().transform((url) => url.replace(/\/+$/, ''));
-
 const configSchema = z.object({
-  supabaseUrl: address,
+  supabaseUrl: baseUrl,
   /** For an API that is not an edge function of the same Supabase project. */
-  apiUrl: address.optional(),
+  apiUrl: baseUrl.optional(),
   publishableKey: z.string().min(1),
   /** Where the web app is served. Shared links point there. */
-  webUrl: address.optional(),
+  webUrl: baseUrl.optional(),
   mapboxToken: z.string().optional(),
   /** The shop runs on stand-ins. */
   sandbox: z.boolean().default(false),

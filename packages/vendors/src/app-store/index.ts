@@ -1,8 +1,8 @@
+import { baseUrl } from '@bookstore/domain/base-url';
 import { importPKCS8, SignJWT } from 'jose';
 import { z } from 'zod';
 
 import { call, jsonOf } from '../call';
-import { baseUrl } from '../settings';
 import { type Changes, type ChangesQuery, probeChanges } from '../store-purchase';
 import { defineVendor } from '../vendor';
 import { APPLE_ROOT } from './signed-data';

@@ -1,8 +1,8 @@
+import { baseUrl } from '@bookstore/domain/base-url';
 import { z } from 'zod';
 
 import { call, jsonOf } from '../call';
 import { jsonText } from '../json-text';
-import { baseUrl } from '../settings';
 import { defineVendor, VendorError } from '../vendor';
 
 const NAME = 'Expo Push';

@@ -1,9 +1,9 @@
 import type { OutsideBook } from '@bookstore/domain/api/scan';
+import { baseUrl } from '@bookstore/domain/base-url';
 import { parseIsbn } from '@bookstore/domain/isbn';
 import { z } from 'zod';
 
 import { call, jsonOf } from '../call';
-import { baseUrl } from '../settings';
 import { defineVendor } from '../vendor';
 
 const NAME = 'Google Books';

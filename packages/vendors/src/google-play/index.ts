@@ -1,8 +1,8 @@
+import { baseUrl } from '@bookstore/domain/base-url';
 import { z } from 'zod';
 
 import { type Call, call, jsonOf } from '../call';
 import { serviceAccount, serviceAccountSetting } from '../google/service-account';
-import { baseUrl } from '../settings';
 import {
   type Changes,
   type ChangesQuery,

@@ -1,6 +1,5 @@
+import { baseUrl } from '@bookstore/domain/base-url';
 import { z } from 'zod';
-
-import { baseUrl } from '../settings';
 
 export const NAME = 'Klevu';
 

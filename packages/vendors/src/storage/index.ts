@@ -1,8 +1,8 @@
+import { baseUrl } from '@bookstore/domain/base-url';
 import { z } from 'zod';
 
 import { call, jsonOf, type Call } from '../call';
 import { serviceAccount, serviceAccountSetting } from '../google/service-account';
-import { baseUrl } from '../settings';
 import { defineVendor, VendorError } from '../vendor';
 import { objectUrl, signUrl } from './signed-url';
 
