@@ -1,9 +1,20 @@
-import type { Locator } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
 import { expect, test } from './support/fixtures';
-import { planTour, settled } from './support/tour';
+import { demoBook, planTour, settled } from './support/tour';
 
 const ID = /[0-9a-f-]{36}/;
+
+/** Fills with the API's paths as they are asked for. */
+function recordRequests(page: Page): string[] {
+  const asked: string[] = [];
+  page.on('request', (request) => {
+    const path = /\/api(\/[^?]*)/.exec(request.url())?.[1];
+    // The top of the inbox is polled, whichever screen is open.
+    if (path && !request.url().endsWith('/alerts?limit=10')) asked.push(path.replace(ID, ':id'));
+  });
+  return asked;
+}
 
 test('a signed-in customer’s screens ask for one thing each, however old the rest has grown', async ({
   page,
@@ -17,12 +28,7 @@ test('a signed-in customer’s screens ask for one thing each, however old the r
   await page.clock.install();
   await page.goto(tour.Book, { waitUntil: 'networkidle' });
 
-  const asked: string[] = [];
-  page.on('request', (request) => {
-    const path = /\/api(\/[^?]*)/.exec(request.url())?.[1];
-    // The top of the inbox is polled, whichever screen is open.
-    if (path && !request.url().endsWith('/alerts?limit=10')) asked.push(path.replace(ID, ':id'));
-  });
+  const asked = recordRequests(page);
   async function expectOnly(control: Locator, ...paths: string[]): Promise<void> {
     await page.clock.fastForward(60_000);
     await control.click();
@@ -46,4 +52,26 @@ test('a signed-in customer’s screens ask for one thing each, however old the r
   await expectOnly(button('Back'));
   await expectOnly(link('Orders'), '/orders');
   await expectOnly(link('Talvine valgus'), '/orders/:id');
+});
+
+test('a link to a book’s reviews, or to writing one, adds one request to those of any start', async ({
+  page,
+  shop,
+  customer: _,
+}) => {
+  const { id } = await demoBook(shop, `title = 'Kevade' and format = 'print'`);
+  const asked = recordRequests(page);
+  async function askedAt(path: string): Promise<string[]> {
+    await page.goto('about:blank');
+    asked.length = 0;
+    await page.goto(path, { waitUntil: 'networkidle' });
+    await settled(page);
+    return [...asked].sort();
+  }
+
+  // An account's first start also tells the shop its language.
+  await askedAt('/feedback');
+  const atAnyStart = await askedAt('/feedback');
+  expect(await askedAt(`/books/${id}/reviews`)).toEqual([...atAnyStart, '/books/:id/reviews'].sort());
+  expect(await askedAt(`/books/${id}/review`)).toEqual([...atAnyStart, '/books/:id'].sort());
 });

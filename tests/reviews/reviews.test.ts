@@ -43,16 +43,23 @@ describe('moderation', () => {
     expect((await mari.call(getMyReviews)).items).toContainEqual({ ...review, status: 'pending' });
     expect((await jaan.call(getMyReviews)).items).toEqual([]);
     expect(await details(book)).toMatchObject({ ratingAvg: null, reviews: [] });
-    expect((await jaan.call(listReviews, { params: { bookId: book.id }, query: {} })).items).toEqual([]);
+    const listed = () => jaan.call(listReviews, { params: { bookId: book.id }, query: {} });
+    expect(await listed()).toMatchObject({
+      items: [],
+      book: { ratingAvg: null, ratingCount: 0, starCounts: [0, 0, 0, 0, 0] },
+    });
 
     await setStatus(review.id, 'published');
     await published(jaan, book, 5);
+    const rating = { ratingAvg: 4.5, ratingCount: 2, starCounts: [0, 0, 0, 1, 1] };
     expect(await details(book)).toMatchObject({
-      ratingAvg: 4.5,
-      ratingCount: 2,
-      starCounts: [0, 0, 0, 1, 1],
+      ...rating,
       reviews: [{ authorName: 'Jaan' }, { authorName: 'Mari' }],
     });
+    expect((await listed()).book).toEqual({ id: book.id, workId: book.workId, title: book.title, ...rating });
+
+    await shop.sql('update shop.books set hidden = true where id = $1', [book.id]);
+    expect(await listed()).toEqual({ items: [], nextCursor: null, book: null });
   });
 
   test('a second review, of any edition, replaces the first and is pending again', async () => {

@@ -5,7 +5,7 @@ import { genres } from '../genres';
 import { endpoint } from './endpoint';
 import { cents, id, idParams, instant, staffText } from './fields';
 import { ebookOfferSchema } from './library';
-import { reviewSchema } from './reviews';
+import { ratingSchema, reviewSchema } from './reviews';
 import { storePlaceSchema } from './stores';
 
 /** One edition in one format, as every list shows it. */
@@ -46,9 +46,7 @@ export const bookDetailsSchema = bookSchema
     series: z.string().nullable(),
     seriesNumber: z.number().nullable(),
     ageBand: z.enum(ageBands).nullable(),
-    ratingAvg: z.number().nullable(),
-    ratingCount: z.int(),
-    starCounts: z.array(z.int()).describe('How many reviews gave one star, two stars, and so on.'),
+    ...ratingSchema.shape,
     offer: z.object({ id, endsAt: instant, appOnly: z.boolean() }).nullable(),
     ebook: ebookOfferSchema.nullable().describe('Null unless this is an e-book with a file.'),
     editions: z.array(bookSchema).describe('The other formats and editions of the same work.'),

@@ -40,6 +40,16 @@ export const reviewFormSchema = z.object({ stars, text: prose(REVIEW_LENGTH) });
 
 export type ReviewForm = z.infer<typeof reviewFormSchema>;
 
+export const ratingSchema = z.object({
+  ratingAvg: z.number().nullable(),
+  ratingCount: z.int(),
+  starCounts: z.array(z.int()).describe('How many reviews gave one star, two stars, and so on.'),
+});
+
+const ratedBookSchema = z.object({ id, workId: id, title: z.string(), ...ratingSchema.shape });
+
+export type RatedBook = z.infer<typeof ratedBookSchema>;
+
 export const listReviews = endpoint({
   method: 'GET',
   path: '/books/{bookId}/reviews',
@@ -47,7 +57,9 @@ export const listReviews = endpoint({
   access: 'public',
   params: bookIdParams,
   query: pageQuery.extend({ stars: z.coerce.number<number>().pipe(stars).optional() }),
-  reply: pageOf(reviewSchema),
+  reply: pageOf(reviewSchema).extend({
+    book: ratedBookSchema.nullable().describe('On the first page only.'),
+  }),
 });
 
 export const writeReview = endpoint({

@@ -1,5 +1,4 @@
-import { type BookDetails, getBook } from '@bookstore/domain/api/catalogue';
-import { getMyReviews } from '@bookstore/domain/api/reviews';
+import { getMyReviews, type RatedBook } from '@bookstore/domain/api/reviews';
 import { useFocusEffect } from '@react-navigation/native';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import { type ReactNode, useCallback, useEffect, useRef } from 'react';
@@ -14,7 +13,7 @@ import { Card } from '@/ui/Card';
 import { Row } from '@/ui/layout';
 import { Text } from '@/ui/Text';
 
-import { useDeleteReview, useMyReviews } from './queries';
+import { refreshRatings, useDeleteReview, useMyReviews } from './queries';
 import { ReviewBody } from './ReviewBody';
 
 const tones = { pending: 'info', published: 'success', rejected: 'warning' } as const;
@@ -24,13 +23,13 @@ function useModerationNews(isPending: boolean): void {
   useFocusEffect(useCallback(() => void (isPending && invalidate(getMyReviews)), [isPending]));
   const wasPending = useRef(isPending);
   useEffect(() => {
-    if (wasPending.current && !isPending) void invalidate(getBook);
+    if (wasPending.current && !isPending) refreshRatings();
     wasPending.current = isPending;
   }, [isPending]);
 }
 
 /** The customer's own review of a work, whatever its state, or the button to write one. */
-export function OwnReview({ book }: { book: BookDetails }): ReactNode {
+export function OwnReview({ book }: { book: RatedBook }): ReactNode {
   const { t } = useI18n();
   const review = useMyReviews().data?.items.find(({ workId }) => workId === book.workId);
   const remove = useDeleteReview();

@@ -1,4 +1,4 @@
-import type { BookDetails } from '@bookstore/domain/api/catalogue';
+import type { RatedBook } from '@bookstore/domain/api/reviews';
 import type { ReactNode } from 'react';
 
 import { useI18n } from '@/i18n/use-i18n';
@@ -14,7 +14,7 @@ export const BEST_FIRST = [5, 4, 3, 2, 1];
 export function RatingSummary({
   book: { ratingAvg, ratingCount, starCounts },
 }: {
-  book: BookDetails;
+  book: RatedBook;
 }): ReactNode {
   const { t, number } = useI18n();
   if (ratingAvg === null) return <Text color="muted">{t('reviews.none')}</Text>;

@@ -1,5 +1,4 @@
-import type { BookDetails } from '@bookstore/domain/api/catalogue';
-import { listReviews, type Review } from '@bookstore/domain/api/reviews';
+import { listReviews, type RatedBook, type Review } from '@bookstore/domain/api/reviews';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import { type ReactNode, useState } from 'react';
 
@@ -22,7 +21,7 @@ import { ReviewItem } from './ReviewItem';
 const keyOf = (review: Review): string => review.id;
 
 interface HeaderProps {
-  book: BookDetails;
+  book: RatedBook;
   stars: number | undefined;
   onFilter: (stars: number | undefined) => void;
 }
@@ -54,7 +53,7 @@ export function ReviewsScreen({ params }: ScreenProps<{ bookId: string }>): Reac
   const { t } = useI18n();
   const [stars, setStars] = useState<number>();
   const isForMe = useIsForMe();
-  const book = useKnownBook(params.bookId).data;
+  const known = useKnownBook(params.bookId, { enabled: false }).data;
   const query = useApiPages(
     listReviews,
     { params, query: { stars } },
@@ -65,6 +64,10 @@ export function ReviewsScreen({ params }: ScreenProps<{ bookId: string }>): Reac
       }),
     },
   );
+  // The header holds the filter, so it must stay while another filter's reply is awaited, or fails.
+  const [book, setBook] = useState<RatedBook | undefined>(known);
+  const latest = query.data?.pages[0]?.book;
+  if (latest && latest !== book) setBook(latest);
 
   return (
     <Screen title={t('reviews.title')} scroll={false}>

@@ -37,10 +37,14 @@ export function useIsForMe(): (review: Review) => boolean {
     );
 }
 
-/** Replacing or deleting a published review changes the book's rating too. */
-function refreshAfterOwnChange(): Promise<void> {
+export function refreshRatings(): void {
   void invalidate(getBook);
   void invalidate(listReviews);
+}
+
+/** Replacing or deleting a published review changes the book's rating too. */
+function refreshAfterOwnChange(): Promise<void> {
+  refreshRatings();
   return invalidate(getMyReviews);
 }
 

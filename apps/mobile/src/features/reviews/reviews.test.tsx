@@ -2,13 +2,14 @@ import { getBook } from '@bookstore/domain/api/catalogue';
 import {
   blockAuthor,
   getMyReviews,
+  listReviews,
   type OwnReview,
   reportReview,
   type Review,
   writeReview,
 } from '@bookstore/domain/api/reviews';
 import { aBook, aBookDetails, anId } from '@test/books';
-import { serve, setOffline } from '@test/fake-api';
+import { refuse, serve, setOffline } from '@test/fake-api';
 import { renderApp } from '@test/render-app';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
@@ -71,4 +72,20 @@ test('a reported review and a blocked author’s review leave the screen', async
   await press(/^Block Troll/);
   await waitFor(() => expect(screen.getAllByText(/^Written by/)).toHaveLength(1));
   expect(screen.getByText('Written by Jaan')).toBeTruthy();
+});
+
+test('a link to the reviews needs no other request, and its filter outlasts a failure', async () => {
+  const bookCalls = serve(getBook, () => aBookDetails());
+  const rated = { ...book, ratingAvg: 4.5, ratingCount: 2, starCounts: [0, 0, 0, 1, 1] };
+  serve(listReviews, ({ query }) =>
+    query.stars ? refuse('internal_error') : { items: [aReview(1, 'Jaan')], nextCursor: null, book: rated },
+  );
+  await renderApp({ path: `/books/${book.id}/reviews` });
+  await screen.findByText('2 reviews');
+
+  fireEvent.press(screen.getByRole('radio', { name: '4 stars' }));
+  await screen.findByText('That didn’t load');
+  fireEvent.press(screen.getByRole('radio', { name: 'All' }));
+  await screen.findByText('Written by Jaan');
+  expect(bookCalls).toEqual([]);
 });

@@ -70,23 +70,22 @@ const skeleton = (
   </Inset>
 );
 
-function StoresWithBook({ all, bookId }: { all: Store[]; bookId: string }): ReactNode {
+export function StoresScreen({ params: { bookId } }: ScreenProps<{ bookId?: string }>): ReactNode {
   const { t } = useI18n();
-  return (
-    <QueryView query={useKnownBook(bookId)} skeleton={skeleton}>
+  const book = useKnownBook(bookId ?? '', { enabled: !!bookId });
+
+  const withBook = (all: Store[]): ReactNode => (
+    <QueryView query={book} skeleton={skeleton}>
       {({ title, shelves }) => (
         <Stores all={all} only={shelves.map(({ id }) => id)} note={t('stores.withBook', { title })} />
       )}
     </QueryView>
   );
-}
 
-export function StoresScreen({ params: { bookId } }: ScreenProps<{ bookId?: string }>): ReactNode {
-  const { t } = useI18n();
   return (
     <Screen title={t('stores.title')} scroll={false}>
       <QueryView query={useStores()} skeleton={skeleton}>
-        {(all) => (bookId ? <StoresWithBook all={all} bookId={bookId} /> : <Stores all={all} />)}
+        {(all) => (bookId ? withBook(all) : <Stores all={all} />)}
       </QueryView>
     </Screen>
   );
