@@ -61,9 +61,10 @@ export function EndlessList<Item>({
   );
 
   async function loadMore(): Promise<void> {
+    const after = await fetchNextPage({ cancelRefetch: false });
     // A refresh under way is joined, not cut short, and then the next page is still to be fetched.
-    if (query.isRefetching) await refetch({ cancelRefetch: false });
-    await fetchNextPage({ cancelRefetch: false });
+    if (after.isSuccess && after.data.pages.length === data?.pages.length)
+      await fetchNextPage({ cancelRefetch: false });
   }
 
   return (

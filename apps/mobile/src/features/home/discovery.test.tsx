@@ -14,6 +14,7 @@ import * as Location from 'expo-location';
 import { Linking, Platform, Share } from 'react-native';
 
 import { checkConnection } from '@/api/connection';
+import { invalidate } from '@/api/queries';
 import { queryClient } from '@/api/query-client';
 import { shakeEnabled } from '@/features/shake/shake';
 import { open } from '@/navigation/navigate';
@@ -144,6 +145,25 @@ test('Sale pages by cursor, and keeps to the format and languages chosen', async
   await waitFor(() =>
     expect(calls.at(-1)?.query).toMatchObject({ sort: 'price', format: 'ebook', languages: ['et', 'ru'] }),
   );
+});
+
+test('reaching the end of a list while it is being refreshed still brings the next page', async () => {
+  let refreshed = Promise.resolve();
+  let finishRefresh = () => {};
+  // Long enough for the end to be out of reach at first.
+  const first = Array.from({ length: 80 }, (_, n) => aDeal(n + 1));
+  const calls = serve(listSale, async ({ query }) => {
+    await refreshed;
+    return query.cursor ? { items: [aDeal(81)], nextCursor: null } : { items: first, nextCursor: 'next' };
+  });
+  await (await renderApp({ path: '/sale' })).findByText('Deal 1');
+
+  refreshed = new Promise((resolve) => (finishRefresh = resolve));
+  void invalidate(listSale);
+  await waitFor(() => expect(calls).toHaveLength(2));
+  fireEvent(screen.getByText('Deal 1'), 'endReached');
+  finishRefresh();
+  await waitFor(() => expect(calls.map(({ query }) => query.cursor)).toEqual([undefined, undefined, 'next']));
 });
 
 test('each recommendation gives its reason, and a friend’s takes genres and an age', async () => {
