@@ -41,6 +41,13 @@ test("a return visit shows the last Home before the app's script has run, and ne
   await expect.poll(isKept).toBe(false);
 });
 
+test('a damaged copy of Home is passed over, and replaced', async ({ page }) => {
+  await page.goto('/config.json');
+  await page.evaluate(() => localStorage.setItem('splash', '{"cut short'));
+  await page.goto('/');
+  await expect.poll(() => page.evaluate(() => localStorage.getItem('splash'))).toMatch(/^\{"conditions"/);
+});
+
 test.describe('with the offline worker', () => {
   test.use({ serviceWorkers: 'allow' });
   test.afterEach(({ shop }) => shop.serveApp(process.env.E2E_WEB_FOLDER!));

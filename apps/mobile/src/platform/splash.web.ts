@@ -60,8 +60,17 @@ export function forgetSplash(): void {
   localStorage.removeItem(ID);
 }
 
+function keptPicture(): Picture | null {
+  try {
+    return JSON.parse(localStorage.getItem(ID) ?? 'null') as Picture | null;
+  } catch {
+    // Home replaces a damaged one.
+    return null;
+  }
+}
+
 export function showSplash(): void {
-  const picture = JSON.parse(localStorage.getItem(ID) ?? 'null') as Picture | null;
+  const picture = keptPicture();
   if (location.pathname !== '/' || picture?.conditions !== conditions() || picture.until <= Date.now())
     return;
   document.body.insertAdjacentHTML(
