@@ -26,6 +26,12 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   ref?: Ref<TextInput>;
 }
 
+/**
+ * iOS brings the caret above the keyboard by moving the nearest thing that scrolls, so there a box of several lines
+ * must not scroll itself. Elsewhere a box left to grow would carry the caret under the keyboard.
+ */
+const GROWS = Platform.OS === 'ios';
+
 export function TextField({
   label,
   hideLabel,
@@ -62,11 +68,15 @@ export function TextField({
           {...(Platform.OS === 'web' && { 'aria-invalid': !!error, 'aria-describedby': note && noteId })}
           maxFontSizeMultiplier={2}
           placeholderTextColor={colors.muted}
-          selectionColor={colors.accent}
+          // Android paints a selection in the very colour given, which would hide the text.
+          selectionColor={Platform.OS === 'android' ? `${colors.accent}55` : colors.accent}
+          cursorColor={colors.accent}
+          selectionHandleColor={colors.accent}
           keyboardAppearance={isDark ? 'dark' : 'light'}
           secureTextEntry={secureTextEntry && !isRevealed}
           // Otherwise the keyboard drops and rises again between two fields.
           submitBehavior={input.enterKeyHint === 'next' ? 'submit' : undefined}
+          scrollEnabled={input.multiline && !GROWS}
           {...input}
           style={[styles.input, input.multiline && styles.multiline]}
           onFocus={(event) => {
@@ -128,6 +138,5 @@ const useStyles = makeStyles(({ colors }) => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  // Left to grow, a phone's box would carry the caret under the keyboard.
-  multiline: { minHeight: 140, maxHeight: 200, textAlignVertical: 'top' },
+  multiline: { minHeight: 140, maxHeight: GROWS ? undefined : 200, textAlignVertical: 'top' },
 }));

@@ -12,6 +12,7 @@ import { aBook, aBookDetails, anId } from '@test/books';
 import { refuse, serve, setOffline } from '@test/fake-api';
 import { renderApp } from '@test/render-app';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 const book = aBook();
 const press = async (name: string | RegExp) => fireEvent.press(await screen.findByRole('button', { name }));
@@ -58,6 +59,15 @@ test('a review is measured as a person would, needs a connection, and then shows
   await press('Submit review');
   await screen.findByText('Pending');
   expect(mine.items).toMatchObject([{ stars: 4, text: 'A fine, warm story!!' }]);
+});
+
+test('an iPhone’s review box grows and leaves the scrolling to its screen, while Android’s scrolls', async () => {
+  await openBookWith([]);
+  await press('Write review');
+  const { scrollEnabled, style } = (await screen.findByLabelText('Your review')).props;
+  expect([scrollEnabled, StyleSheet.flatten(style).maxHeight]).toEqual(
+    Platform.OS === 'ios' ? [false, undefined] : [true, 200],
+  );
 });
 
 test('a reported review and a blocked author’s review leave the screen', async () => {
