@@ -1,6 +1,7 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
+import { AccessibilityInfo } from 'react-native';
 
 import { useI18n } from '@/i18n/use-i18n';
 import { makeStyles } from '@/theme/theme';
@@ -22,13 +23,20 @@ interface Props {
 export function Stepper({ label, value, min = 1, max, onChange }: Props): ReactNode {
   const { t } = useI18n();
   const styles = useStyles();
+
+  function change(to: number): void {
+    onChange(to);
+    // The count is a live region only in a browser.
+    AccessibilityInfo.announceForAccessibility(String(to));
+  }
+
   return (
     <Row role="group" aria-label={label} style={styles.stepper}>
       <IconButton
         icon={Minus}
         label={t('common.decrease', { label })}
         disabled={value <= min}
-        onPress={() => onChange(value - 1)}
+        onPress={() => change(value - 1)}
       />
       <Text preset="label" align="center" aria-live="polite" style={styles.value}>
         {value}
@@ -37,7 +45,7 @@ export function Stepper({ label, value, min = 1, max, onChange }: Props): ReactN
         icon={Plus}
         label={t('common.increase', { label })}
         disabled={value >= max}
-        onPress={() => onChange(value + 1)}
+        onPress={() => change(value + 1)}
       />
     </Row>
   );

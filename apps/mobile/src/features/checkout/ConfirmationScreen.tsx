@@ -15,6 +15,7 @@ import { EmptyState } from '@/ui/EmptyState';
 import { Column } from '@/ui/layout';
 import { QueryView } from '@/ui/QueryView';
 import { Screen } from '@/ui/Screen';
+import { useAnnouncement } from '@/ui/use-announcement';
 
 import { continuePayment, useWatchedOrder } from './payment';
 import { useHasWaited } from './use-has-waited';
@@ -86,22 +87,24 @@ export function ConfirmationScreen({
   const { query, isOverdue } = useWatchedOrder(params.id, POLL_EVERY_MS);
   const isConfirming = !useHasWaited(CONFIRMING_MS) && params.sessionResult !== undefined;
   const outcome = query.data ? outcomeOf(query.data, isConfirming, isOverdue) : 'confirming';
+  const title = t(`checkout.outcomes.${outcome}.title`);
+  useAnnouncement(query.data && title);
 
   return (
     <Screen
-      pageTitle={t(`checkout.outcomes.${outcome}.title`)}
+      pageTitle={title}
       footer={query.data && outcome !== 'confirming' && <Actions order={query.data} outcome={outcome} />}
       onRefresh={query.refetch}
     >
       <QueryView query={query}>
         {(order) => (
           <>
-            <Column role="status" aria-live="polite">
+            <Column role="status">
               <EmptyState
                 icon={icons[outcome]}
                 isSuccess={outcome === 'paid'}
                 compact={outcome === 'paid'}
-                title={t(`checkout.outcomes.${outcome}.title`)}
+                title={title}
                 message={t(`checkout.outcomes.${outcome}.message`, { number: order.number })}
               />
             </Column>

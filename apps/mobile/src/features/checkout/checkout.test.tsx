@@ -9,7 +9,7 @@ import { currentScreen, renderApp } from '@test/render-app';
 import { ACCOUNT, signInEarlier } from '@test/session';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { openAuthSessionAsync } from 'expo-web-browser';
-import { Linking } from 'react-native';
+import { AccessibilityInfo, Linking } from 'react-native';
 
 import { cart } from '@/features/cart/cart';
 import { storedAccount } from '@/storage/stored';
@@ -77,6 +77,7 @@ test('a returning customer reaches the payment page in three taps, and paying re
   shop.order = aPaidOrder();
   expect(await goToInPage(`${returnUrl}?sessionId=CS1&sessionResult=X`)).toBe(false);
   expect(await screen.findByText('Thank you!')).toBeVisible();
+  await waitFor(() => expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Thank you!'));
   expect(titlesInCart()).toEqual(['2 Kevade', '1 Suvi']);
 });
 
@@ -231,6 +232,9 @@ test('offline, the cart can be changed but not paid', async () => {
   expect(titlesInCart()).toEqual(['1 Suvi']);
   await press('Undo');
   expect(titlesInCart()).toEqual(['1 Kevade', '1 Suvi']);
+  await press('More: Suvi');
+  expect(titlesInCart()).toEqual(['1 Kevade', '2 Suvi']);
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('2');
 });
 
 test('withdrawing takes a confirmation', async () => {
