@@ -36,7 +36,7 @@ function NotSoldHere({ outside, editions }: { outside: OutsideBook; editions: Bo
           </Text>
         </Column>
         <Badge tone="warning" label={t('scan.notSold')} />
-        <Text preset="caption" color="muted">
+        <Text preset="caption" color="muted" align="center">
           {t('scan.source')}
         </Text>
       </Column>
