@@ -88,7 +88,7 @@ export function TabBar({ state, navigation }: TabBarProps): ReactNode {
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  bar: { backgroundColor: colors.surface, borderTopWidth: 1, borderTopColor: colors.line },
+  bar: { zIndex: 1, backgroundColor: colors.surface, borderTopWidth: 1, borderTopColor: colors.line },
   tabs: { flexDirection: 'row', width: '100%', maxWidth: maxWidth.readable, alignSelf: 'center' },
   tab: { flex: 1, alignItems: 'center', gap: space.xs, paddingTop: space.sm, paddingBottom: space.sm },
   label: { fontSize: 11, lineHeight: 14 },

@@ -47,7 +47,8 @@ function TabNavigator({ tabBar, ...props }: TabsProps): ReactNode {
   if (!visited.includes(state.index)) setVisited([...visited, state.index]);
 
   return render(
-    <>
+    <View style={styles.barFirst}>
+      {tabBar({ state, navigation })}
       <View style={styles.fill}>
         {state.routes.map(
           ({ key }, index) =>
@@ -58,12 +59,15 @@ function TabNavigator({ tabBar, ...props }: TabsProps): ReactNode {
             ),
         )}
       </View>
-      {tabBar({ state, navigation })}
-    </>,
+    </View>,
   );
 }
 
 export const Stack: unknown = createNavigatorFactory(StackNavigator)();
 export const BottomTabs: unknown = createNavigatorFactory(TabNavigator)();
 
-const styles = StyleSheet.create({ fill: { flex: 1 } });
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  // The bar is at the bottom, but first for a keyboard, which would never get there through a list with no end.
+  barFirst: { flex: 1, flexDirection: 'column-reverse' },
+});

@@ -23,3 +23,6 @@ export function keepRowOrder(listId: string): void {
   clearTimeout(timers.get(listId));
   timers.set(listId, setTimeout(sortRows, SETTLE_MS, listId));
 }
+
+// Tab may come before the list has settled.
+addEventListener('keydown', ({ key }) => key === 'Tab' && [...timers.keys()].forEach(sortRows), true);
