@@ -1,6 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 
 import { expect, expectAccessible, test } from './support/fixtures';
+import { settled } from './support/tour';
 
 const MOST_STOPS = 60;
 
@@ -33,7 +34,7 @@ async function visitDialog(page: Page, opener: Locator): Promise<void> {
   await expect(opener).toBeFocused();
 }
 
-test('a book is found and ordered by keyboard alone', async ({ page, shop, customer: _ }) => {
+test('a book is found and paid for by keyboard alone', async ({ page, shop, customer: _ }) => {
   const button = (name: string | RegExp) => page.getByRole('button', { name, exact: true });
   const book = await shop.addBook({ title: 'Klahvide laul' });
   const result = page.getByRole('link', { name: /Klahvide laul/ });
@@ -56,7 +57,82 @@ test('a book is found and ordered by keyboard alone', async ({ page, shop, custo
   await press(page, button('Choose a store'));
   await press(page, page.getByRole('dialog').getByRole('radio').first(), 'Space');
   await press(page, button(/^Pay €/));
-  await expect(page.getByLabel('Card number')).toBeVisible();
+  await tabTo(page, page.getByLabel('Card number'));
+  await page.keyboard.type('4111111111111111');
+  await tabTo(page, page.getByLabel('Expiry date'));
+  await page.keyboard.type('03/30');
+  await tabTo(page, page.getByLabel('Security code'));
+  await page.keyboard.type('737\n');
+  await press(page, button('View order'));
+  await expect(page.getByText('Payment received')).toBeVisible();
+});
+
+for (const path of ['/sale', '/bestsellers', '/new-releases', '/genres/fiction', '/search?q=a']) {
+  test(`Tab meets each book of ${path} in turn, as soon as its row is drawn`, async ({ page }) => {
+    const reply = page.waitForResponse(new RegExp(`/api${path.split('?')[0]}`));
+    await page.goto(path);
+    const { items } = (await (await reply).json()) as { items: { id: string }[] };
+    const [first, ...rest] = items.map(({ id }) => `[data-testid=list-row] a[href="/books/${id}"]`);
+    // More than are drawn at once, so rows are recycled.
+    expect(rest.length).toBeGreaterThan(15);
+
+    await tabTo(page, page.locator(first!));
+    for (const link of rest) {
+      await page.waitForFunction((link) => document.querySelector(link), link);
+      // Past the heart.
+      await page.keyboard.press('Tab');
+      await page.keyboard.press('Tab');
+      expect(await page.evaluate((link) => document.activeElement?.matches(link), link), link).toBe(true);
+    }
+  });
+}
+
+test('the tabs come before a list that has no end', async ({ page }) => {
+  await page.goto('/search');
+  await tabTo(page, page.getByRole('searchbox'));
+  await page.keyboard.press('Shift+Tab');
+  await expect(page.getByRole('tab', { name: 'Account' })).toBeFocused();
+});
+
+test('Undo comes to the keyboard, waits for it, and gives the focus back', async ({ page, customer: _ }) => {
+  const undo = page.getByRole('button', { name: 'Undo' });
+  const heart = page.getByRole('button', { name: /wish list/ }).first();
+  await page.clock.install();
+  await page.goto('/sale');
+  await settled(page);
+
+  await press(page, heart);
+  await expect(heart).toHaveAccessibleName(/^Remove/);
+  await page.keyboard.press('Enter');
+  await expect(undo).toBeFocused();
+  await page.clock.fastForward(60_000);
+  await expectAccessible(page);
+  await page.keyboard.press('Enter');
+  await expect(heart).toHaveAccessibleName(/^Remove/);
+  await expect(heart).toBeFocused();
+
+  await page.keyboard.press('Space');
+  await expect(undo).toBeFocused();
+  await page.keyboard.press('Escape');
+  await expect(heart).toHaveAccessibleName(/^Add/);
+  await expect(heart).toBeFocused();
+});
+
+test('Undo leaves a mouse’s focus alone, and goes after its next click', async ({ page, customer: _ }) => {
+  const undo = page.getByRole('button', { name: 'Undo' });
+  const heart = page.getByRole('button', { name: /wish list/ }).first();
+  await page.clock.install();
+  await page.goto('/sale');
+  await heart.click();
+  await expect(heart).toHaveAccessibleName(/^Remove/);
+  await heart.click();
+  await page.clock.fastForward(60_000);
+  await expect(undo).toBeVisible();
+  await expect(heart).toBeFocused();
+
+  await page.getByRole('heading', { name: 'Sale' }).click();
+  await page.clock.fastForward(7000);
+  await expect(undo).toBeHidden();
 });
 
 test('a guest signs in, reviews a book and changes a setting by keyboard alone', async ({ page, shop }) => {

@@ -1,5 +1,5 @@
 import { configure } from '@testing-library/react-native';
-import { PixelRatio } from 'react-native';
+import { AccessibilityInfo, PixelRatio } from 'react-native';
 
 import { resetApp } from './reset-app';
 
@@ -21,6 +21,8 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 
 // React Native's own mock has the text at 200%.
 jest.spyOn(PixelRatio, 'getFontScale').mockReturnValue(1);
+// Its mock answers `false`.
+jest.mocked(AccessibilityInfo.getRecommendedTimeoutMillis).mockImplementation(async (ms) => ms);
 
 configure({ asyncUtilTimeout: 20_000 });
 

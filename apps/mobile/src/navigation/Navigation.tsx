@@ -4,6 +4,7 @@ import type { NativeStackNavigationOptions } from '@react-navigation/native-stac
 import { memo, useMemo, type ReactNode } from 'react';
 
 import { useTheme } from '@/theme/theme';
+import { stopToastWaiting } from '@/ui/toast';
 import { useReducedMotion } from '@/ui/use-reduced-motion';
 
 import { linking } from './linking';
@@ -70,6 +71,11 @@ const documentTitle = {
     options?.title && options.title !== brand.name ? `${options.title} · ${brand.name}` : brand.name,
 };
 
+function onStateChange(): void {
+  onNavigated();
+  stopToastWaiting();
+}
+
 /** Every screen is also in the root stack, so that one above the tabs, such as the scanner, can open a book. */
 export function Navigation(): ReactNode {
   const { isDark, colors } = useTheme();
@@ -89,7 +95,7 @@ export function Navigation(): ReactNode {
       theme={theme}
       documentTitle={documentTitle}
       onReady={onNavigatorReady}
-      onStateChange={onNavigated}
+      onStateChange={onStateChange}
     >
       <Stack.Navigator screenOptions={useStackOptions()}>
         <Stack.Screen name={TABS_ROUTE} component={Tabs} />

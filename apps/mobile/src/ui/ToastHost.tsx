@@ -1,42 +1,43 @@
+import X from 'lucide-react-native/icons/x';
 import { useEffect, useId, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { create } from 'zustand';
 
+import { useI18n } from '@/i18n/use-i18n';
 import { makeStyles } from '@/theme/theme';
 import { radius, space, TARGET } from '@/theme/tokens';
 
+import { IconButton } from './IconButton';
+import { onEscape } from './keyboard';
+import { Row } from './layout';
 import { Text } from './Text';
-import { dismissToast, useToast } from './toast';
+import { dismissToast, useToast, type Toast } from './toast';
 import { Touchable } from './Touchable';
 import { useIsLargeText } from './use-is-large-text';
+
+/** A longer label gets a line of its own, or a narrow phone would have no room for the text. */
+const SHORT_LABEL = 11;
 
 // A sheet covers its screen, so the host that came last shows the toast.
 const useHosts = create<{ ids: string[] }>(() => ({ ids: [] }));
 
-/** Shows the current toast at the bottom of its parent. Screens and sheets have one already. */
-export function ToastHost(): ReactNode {
+function Message({ toast: { text, action, borrowFocus } }: { toast: Toast }): ReactNode {
+  const { t } = useI18n();
   const styles = useStyles();
-  const id = useId();
-  const isOnTop = useHosts(({ ids }) => ids.at(-1) === id);
-  const { current } = useToast();
+  const actionId = useId();
   const isLargeText = useIsLargeText();
-
-  useEffect(() => {
-    useHosts.setState(({ ids }) => ({ ids: [...ids, id] }));
-    return () => useHosts.setState(({ ids }) => ({ ids: ids.filter((other) => other !== id) }));
-  }, [id]);
-
-  if (!current || !isOnTop) return null;
-  const { text, action } = current;
+  const isStacked = isLargeText || (!!action && action.label.length > SHORT_LABEL);
+  useEffect(() => borrowFocus?.(actionId), [borrowFocus, actionId]);
 
   return (
-    <View style={styles.host}>
-      <View role="alert" style={[styles.toast, isLargeText && styles.stacked]}>
-        <Text preset="caption" color="background" style={styles.text}>
-          {text}
-        </Text>
-        {action && (
+    <View role="alert" style={[styles.toast, isStacked && styles.stacked]} {...onEscape(dismissToast)}>
+      <Text preset="caption" color="background" style={styles.text}>
+        {text}
+      </Text>
+      {action && (
+        <Row justify="space-between" style={styles.buttons}>
           <Touchable
+            id={actionId}
             style={styles.action}
             onPress={() => {
               dismissToast();
@@ -47,8 +48,29 @@ export function ToastHost(): ReactNode {
               {action.label}
             </Text>
           </Touchable>
-        )}
-      </View>
+          <IconButton icon={X} color="background" label={t('common.hideMessage')} onPress={dismissToast} />
+        </Row>
+      )}
+    </View>
+  );
+}
+
+/** Shows the current toast at the bottom of its parent. Screens and sheets have one already. */
+export function ToastHost(): ReactNode {
+  const styles = useStyles();
+  const id = useId();
+  const isOnTop = useHosts(({ ids }) => ids.at(-1) === id);
+  const { current } = useToast();
+
+  useEffect(() => {
+    useHosts.setState(({ ids }) => ({ ids: [...ids, id] }));
+    return () => useHosts.setState(({ ids }) => ({ ids: ids.filter((other) => other !== id) }));
+  }, [id]);
+
+  if (!current || !isOnTop) return null;
+  return (
+    <View style={styles.host}>
+      <Message toast={current} />
     </View>
   );
 }
@@ -73,6 +95,7 @@ const useStyles = makeStyles(({ colors }) => ({
   },
   stacked: { flexDirection: 'column', alignItems: 'stretch' },
   text: { flexGrow: 1, padding: space.lg },
-  action: { minHeight: TARGET, justifyContent: 'center', paddingHorizontal: space.lg },
+  buttons: { paddingRight: space.xs },
+  action: { flexShrink: 1, minHeight: TARGET, justifyContent: 'center', paddingHorizontal: space.lg },
   actionLabel: { textDecorationLine: 'underline' },
 }));

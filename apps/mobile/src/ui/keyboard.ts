@@ -25,3 +25,8 @@ export function pressByKey(role: string, onPress: (() => void) | undefined): obj
     },
   };
 }
+
+export function onEscape(close: () => void): object | undefined {
+  if (Platform.OS !== 'web') return undefined;
+  return { onKeyDownCapture: ({ key }: KeyboardEvent) => key === 'Escape' && close() };
+}
