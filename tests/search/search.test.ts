@@ -162,6 +162,15 @@ test('suggests authors, series and titles', async () => {
   );
 });
 
+test('suggests a well-known title before an obscure series, and three of a kind at most', async () => {
+  await add('Lumekuninganna', 'H. C. Andersen', { popularity: 90_000 });
+  for (const series of ['Lumelood', 'Lumemaa', 'Lumesadu', 'Lumetorm'])
+    await add('Talv', series.slice(4), { series });
+  const { suggestions } = await search('lume');
+  expect(suggestions[0]).toEqual({ kind: 'title', text: 'Lumekuninganna' });
+  expect(suggestions.map(({ kind }) => kind)).toEqual(['title', 'series', 'series', 'series']);
+});
+
 test('an author’s page has their works under either order of the name, and a series is in reading order', async () => {
   const author = await shop.guest.call(listAuthorBooks, { query: { name: 'Jaan Kross' } });
   expect(author.items.map(({ title }) => title)).toEqual(['Keisri hull', 'Wikmani poisid']);

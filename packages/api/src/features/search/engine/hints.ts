@@ -5,27 +5,24 @@ import type { Term } from './terms';
 
 const MOST_OF_A_KIND = 3;
 
-/** Authors, series and titles that the query is a part of, from the best matches. */
+/** The author, series and title of this book that the query is a part of. */
+function namesOf(match: Match): Suggestion[] {
+  const { author, isSeries, titleFit, book } = match;
+  const names: Suggestion[] = [];
+  if (author) names.push({ kind: 'author', text: author });
+  if (isSeries && book.series) names.push({ kind: 'series', text: book.series });
+  if (isComplete(match) && titleFit === 'beginning') names.push({ kind: 'title', text: book.hit.title });
+  return names;
+}
+
+/** In the order of their books, since a phone has room for only the first two or three. */
 export function suggestionsOf(matches: Match[]): Suggestion[] {
-  const firstFew = (
-    kind: Suggestion['kind'],
-    textOf: (match: Match) => string | null | undefined | false,
-  ) => {
-    const texts = new Map<string, Suggestion>();
-    for (const match of matches) {
-      const text = texts.size < MOST_OF_A_KIND && textOf(match);
-      if (text && !texts.has(text.toLowerCase())) texts.set(text.toLowerCase(), { kind, text });
-    }
-    return [...texts.values()];
-  };
-  return [
-    ...firstFew('author', ({ author }) => author),
-    ...firstFew('series', ({ isSeries, book }) => isSeries && book.series),
-    ...firstFew(
-      'title',
-      (match) => isComplete(match) && match.titleFit === 'beginning' && match.book.hit.title,
-    ),
-  ];
+  const seen = { author: new Set<string>(), series: new Set<string>(), title: new Set<string>() };
+  return matches.flatMap(namesOf).filter(({ kind, text }) => {
+    const isWanted = seen[kind].size < MOST_OF_A_KIND && !seen[kind].has(text.toLowerCase());
+    if (isWanted) seen[kind].add(text.toLowerCase());
+    return isWanted;
+  });
 }
 
 /** A folded word as the book itself spells it, found by its place among the words around it. */
