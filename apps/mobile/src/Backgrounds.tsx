@@ -8,6 +8,7 @@ import { LibraryBackground } from '@/features/library/LibraryBackground';
 import { ReaderBackground } from '@/features/reader/ReaderBackground';
 import { ShakeBackground } from '@/features/shake/ShakeBackground';
 import { WishlistBackground } from '@/features/wishlist/WishlistBackground';
+import { OfflineAnnouncement } from '@/ui/OfflineBanner';
 
 /** What features keep doing whichever screen is open: syncing, listening, finishing a purchase. */
 export function Backgrounds(): ReactNode {
@@ -18,6 +19,7 @@ export function Backgrounds(): ReactNode {
       <BillingBackground />
       <CheckoutBackground />
       <LibraryBackground />
+      <OfflineAnnouncement />
       <ReaderBackground />
       <ShakeBackground />
       <WishlistBackground />

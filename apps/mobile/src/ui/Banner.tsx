@@ -33,17 +33,11 @@ interface Props {
 /** A message that stays on the screen while it is true. */
 export function Banner({ tone = 'info', title, text, icon = icons[tone], action }: Props): ReactNode {
   const { ground, ink } = tones[tone];
-  useAnnouncement(tone === 'error' ? (title ?? text) : undefined);
+  useAnnouncement(tone === 'info' ? undefined : (title ?? text));
   const isLargeText = useIsLargeText();
   const box = { padding: space.md, borderRadius: radius.md, backgroundColor: useTheme().colors[ground] };
   return (
-    <Row
-      role={tone === 'error' ? 'alert' : 'status'}
-      aria-live={tone === 'error' ? undefined : 'polite'}
-      gap="md"
-      align="flex-start"
-      style={box}
-    >
+    <Row role={tone === 'error' ? 'alert' : 'status'} gap="md" align="flex-start" style={box}>
       {!isLargeText && <Icon icon={icon} color={ink} size={20} />}
       <Column gap="sm" align="flex-start" grow>
         <Column gap="xxs">

@@ -9,6 +9,14 @@ import { space } from '@/theme/tokens';
 import { Icon } from './Icon';
 import { Row } from './layout';
 import { Text } from './Text';
+import { useAnnouncement } from './use-announcement';
+
+/** Every screen has a banner, but a lost connection is to be said once. */
+export function OfflineAnnouncement(): null {
+  const { t } = useI18n();
+  useAnnouncement(useOnline() ? undefined : t('states.offline'));
+  return null;
+}
 
 export function OfflineBanner(): ReactNode {
   const { t } = useI18n();
@@ -18,7 +26,6 @@ export function OfflineBanner(): ReactNode {
   return (
     <Row
       role="status"
-      aria-live="polite"
       gap="sm"
       justify="center"
       style={{ marginBottom: space.xs, padding: space.xs, backgroundColor: colors.sunken }}

@@ -127,6 +127,7 @@ test('a price that changes at the last moment is spelled out, and is paid only b
       /“Kevade” has gone up from €12.95 to €14.95\.\s“Suvi” has sold out.*\sThe new total is €14.95/,
     ),
   ).toBeVisible();
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Your cart has changed');
   expect(placed).toHaveLength(1);
 
   await press('Pay €14.95');

@@ -10,6 +10,7 @@ import { darkTheme, ThemeContext } from '@/theme/theme';
 import { radius, space } from '@/theme/tokens';
 import { IconButton } from '@/ui/IconButton';
 import { Text } from '@/ui/Text';
+import { useAnnouncement } from '@/ui/use-announcement';
 
 import type { Lookup } from './use-lookup';
 
@@ -24,6 +25,7 @@ export function Viewfinder({ isAllowed, lookup, onFail }: Props): ReactNode {
   const { t } = useI18n();
   const isOn = useIsFocused() && isAllowed;
   const [torch, setTorch] = useState(false);
+  useAnnouncement(lookup.isBusy ? t('scan.looking') : undefined);
 
   return (
     <ThemeContext value={darkTheme}>
@@ -37,7 +39,7 @@ export function Viewfinder({ isAllowed, lookup, onFail }: Props): ReactNode {
           />
         )}
         <View style={styles.frame} />
-        <Text preset="caption" align="center" role="status" aria-live="polite" style={styles.hint}>
+        <Text preset="caption" align="center" role="status" style={styles.hint}>
           {t(lookup.isBusy ? 'scan.looking' : 'scan.aim')}
         </Text>
         {isOn && (

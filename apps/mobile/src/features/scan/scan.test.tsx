@@ -7,7 +7,7 @@ import { currentScreen, renderApp } from '@test/render-app';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Camera } from 'expo-camera';
 import { impactAsync } from 'expo-haptics';
-import { AppState, Linking } from 'react-native';
+import { AccessibilityInfo, AppState, Linking } from 'react-native';
 
 import { goBack, navigationRef } from '@/navigation/navigate';
 
@@ -46,6 +46,30 @@ test('a burst of readings opens one book, and after going back only another book
   expect(currentScreen()).toBe('Scan');
   await holdUp(suvi.isbn);
   await waitFor(() => expect(openBookId()).toBe(suvi.id));
+});
+
+test('a screen reader hears that a code is being looked up', async () => {
+  serveShelf();
+  let answer = () => {};
+  serve(lookUpIsbn, () => new Promise((resolve) => (answer = () => resolve({ book: kevade }))));
+  await renderApp({ path: '/scan' });
+
+  await holdUp(kevade.isbn);
+  await screen.findByText('Looking it up…');
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Looking it up…');
+  answer();
+  await waitFor(() => expect(openBookId()).toBe(kevade.id));
+});
+
+test('a screen reader hears once that the phone is offline, however many screens are open', async () => {
+  const said = jest.mocked(AccessibilityInfo.announceForAccessibility);
+  await renderApp({ path: '/scan' });
+  said.mockClear();
+  setOffline();
+
+  await holdUp(kevade.isbn);
+  await screen.findByText('Offline');
+  expect(said.mock.calls.filter(([text]) => text === 'Offline')).toHaveLength(1);
 });
 
 test('a grocery code is refused without asking the shop, and the ISBN beside it still opens', async () => {
