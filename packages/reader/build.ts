@@ -15,6 +15,8 @@ function bundleScript(): string {
     entryPoints: [here('src/page/main.ts')],
     bundle: true,
     minify: true,
+    // The sniffer wants only the names of encodings, and this leaves out 170 KB of their tables.
+    alias: { '@exodus/bytes/encoding.js': '@exodus/bytes/encoding-browser.js' },
     write: false,
     target: ['safari16.4', 'chrome111'],
   });

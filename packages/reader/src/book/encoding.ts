@@ -1,11 +1,10 @@
-const DECLARED_ENCODING = /(?:<\?xml[^>]+encoding=|@charset |<meta[^>]+charset=)["']?((?!utf)[\w-]+)/i;
-const HEAD_BYTES = 1024;
+import { getEncoding } from 'encoding-sniffer/sniffer';
 
-/** Converters often leave a false declaration, and other encodings are hardly ever valid UTF-8, so that is tried first. */
+/** Room for an XML declaration. A `meta` further in means nothing in XML, and is often left over. */
+const DECLARATION_BYTES = 80;
+
+/** As XML has it: by the byte-order mark, then the declaration, and otherwise UTF-8. */
 export function decodeText(bytes: Uint8Array): string {
-  if (bytes[0] === 0xff && bytes[1] === 0xfe) return new TextDecoder('utf-16le').decode(bytes);
-  if (bytes[0] === 0xfe && bytes[1] === 0xff) return new TextDecoder('utf-16be').decode(bytes);
-  const text = new TextDecoder().decode(bytes);
-  const declared = text.includes('\uFFFD') && DECLARED_ENCODING.exec(text.slice(0, HEAD_BYTES))?.[1];
-  return declared ? new TextDecoder(declared).decode(bytes) : text;
+  const encoding = getEncoding(bytes, { defaultEncoding: 'utf-8', maxBytes: DECLARATION_BYTES });
+  return new TextDecoder(encoding).decode(bytes);
 }

@@ -33,11 +33,21 @@ it.each([
 
 it.each([
   ['<?xml version="1.0" encoding="windows-1257"?>', [0xf0, 0xf5], 'šõ'],
-  ['<meta http-equiv="Content-Type" content="text/html; charset=windows-1251"/>', [0xff], 'я'],
-  ['<?xml version="1.0" encoding="ISO-8859-1"?>', [0xc3, 0xb5], 'õ'],
-  ['<?xml version="1.0" encoding="UTF-16"?>', [0xc3, 0xb5, 0xff], 'õ\uFFFD'],
+  [`<?xml version='1.0' encoding='windows-1251'?>`, [0xff], 'я'],
+  ['<?xml version="1.0" encoding="UTF-16"?>', [0xc3, 0xb5], 'õ'],
+  ['<?xml version="1.0" encoding="unheard-of"?>', [0xc3, 0xb5], 'õ'],
+  [
+    '<html xmlns="http://www.w3.org/1999/xhtml"><head><title/><meta http-equiv="Content-Type" content="text/html; charset=windows-1251"/>',
+    [0xc3, 0xb5],
+    'õ',
+  ],
 ])('decodes what follows %s', (head, bytes, text) => {
   expect(decodeText(Buffer.concat([Buffer.from(head), Buffer.from(bytes)]))).toBe(head + text);
+});
+
+it('decodes UTF-16 in either byte order', () => {
+  const bytes = Buffer.from('\uFEFF<p>õ</p>', 'utf16le');
+  expect([decodeText(bytes), decodeText(bytes.swap16())]).toEqual(['<p>õ</p>', '<p>õ</p>']);
 });
 
 it.each([
