@@ -108,6 +108,22 @@ test('the controls search, jump back, show notes and restyle the book', async ({
   await expect.poll(() => wordsShown(page).catch(() => words)).not.toBe(words);
 });
 
+test.describe('in Russian, on a screen as narrow as large text makes it', () => {
+  test.use({ locale: 'ru', viewport: { width: 228, height: 480 } });
+
+  test('the footer shows the whole of the time left', async ({ page, shop }) => {
+    const customer = await shop.signUp({ locale: 'ru' });
+    await signIn(page, customer, `/read/${await ownNovel(shop, customer)}`);
+    const timeLeft = page.getByText('до конца главы');
+    await expect(timeLeft).toBeInViewport({ ratio: 1 });
+    const hidden = timeLeft.evaluate((text) => [
+      text.scrollWidth - text.clientWidth,
+      text.scrollHeight - text.clientHeight,
+    ]);
+    expect(await hidden).toEqual([0, 0]);
+  });
+});
+
 test('a highlight grows a piece at a time, however long it gets', async ({ page, shop, customer }) => {
   await page.goto(`/read/${await ownNovel(shop, customer)}`);
   await expectWords(page, 'Algus');

@@ -19,6 +19,8 @@ import { chapterAt, percent } from '../wording';
 
 const CAPTION_HEIGHT = 20;
 const MAX_CAPTION_SCALE = 1.4;
+/** The narrowest screen on which both captions fit one line in every language, at the usual text size. */
+const ONE_LINE_WIDTH = 320;
 
 function TurnButton({ side }: { side: 'left' | 'right' }): ReactNode {
   const { t } = useI18n();
@@ -81,7 +83,7 @@ function Scrubber({ aim, onAim }: Aiming & { onAim: (aim: number | null) => void
   );
 }
 
-function Captions({ aim }: Aiming): ReactNode {
+function Captions({ aim, lines }: Aiming & { lines: number }): ReactNode {
   const { t } = useI18n();
   const { book, location } = useShownPage();
   const contents = useReader((state) => state.contents);
@@ -97,7 +99,13 @@ function Captions({ aim }: Aiming): ReactNode {
       <Text preset="caption" color="muted" maxFontSizeMultiplier={MAX_CAPTION_SCALE} style={styles.percent}>
         {book.sampleShare === null ? read : t('reader.ofSample', { percent: read })}
       </Text>
-      <Text preset="caption" color="muted" maxFontSizeMultiplier={MAX_CAPTION_SCALE} numberOfLines={1}>
+      <Text
+        preset="caption"
+        color="muted"
+        align="right"
+        maxFontSizeMultiplier={MAX_CAPTION_SCALE}
+        numberOfLines={lines}
+      >
         {aim === null ? location.layout === 'reflowable' && timeLeft : chapterAt(contents, aim)}
       </Text>
     </>
@@ -106,9 +114,11 @@ function Captions({ aim }: Aiming): ReactNode {
 
 /** Progress and time left, and with the controls, the slider. Its height is fixed, so the page never moves. */
 export const BottomBar = memo(function BottomBar(): ReactNode {
-  const { fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   const [aim, setAim] = useState<number | null>(null);
-  const height = CAPTION_HEIGHT * Math.min(fontScale, MAX_CAPTION_SCALE);
+  const scale = Math.min(fontScale, MAX_CAPTION_SCALE);
+  const lines = width < ONE_LINE_WIDTH * scale ? 2 : 1;
+  const height = CAPTION_HEIGHT * scale * lines;
 
   return (
     <Column style={styles.bar}>
@@ -122,7 +132,7 @@ export const BottomBar = memo(function BottomBar(): ReactNode {
       </Row>
       <Row justify="space-between" gap="lg" style={[styles.captions, { height }]}>
         <WithPage>
-          <Captions aim={aim} />
+          <Captions aim={aim} lines={lines} />
         </WithPage>
       </Row>
     </Column>
