@@ -89,6 +89,33 @@ test('the theme and font size win over the book’s, and pictures keep their col
   await expect(zoomed).toBeVisible();
 });
 
+test('what was made for a wide screen is fitted to the page', async ({ page }) => {
+  const head = `<style>.signed { margin-left: 24em } td p { font-size: 12pt } ul { width: 700px }
+    h1 { position: absolute; left: -999em }</style>`;
+  const body = `<h1>Peidus</h1><p class="signed">Sinu Mari</p><ul><li>Loend</li></ul><p><font size="1">Väike</font></p>
+    <table width="900"><tr>${'<td><p>1234567</p></td>'.repeat(7)}</tr></table>
+    <svg xmlns="http://www.w3.org/2000/svg" width="900" height="90"><rect x="810" width="90" height="90"/></svg>`;
+  const reader = await PageDriver.load(page, await makeEpub({ chapters: [{ head, body }], language: 'en' }));
+  await reader.open();
+
+  for (const selector of ['.signed', 'ul', 'td:last-child p', 'rect']) {
+    const { x, width, height } = (await reader.text.locator(selector).boundingBox())!;
+    expect(x + width, `${selector} ends at the margin`).toBeLessThanOrEqual(390 - 24 + 1);
+    expect(height, `${selector} is one line high`).toBeLessThan(selector === 'td:last-child p' ? 20 : 40);
+  }
+  await expect(reader.text.getByText('Väike')).toHaveCSS('font-size', '18px');
+  await expect(reader.text.getByRole('heading')).toHaveCSS('opacity', '0');
+});
+
+test('stray tags in a broken chapter neither close the book nor become real elements', async ({ page }) => {
+  const body = `<p>Vaata <http://example.org/> ja <mari@example.org> siit<o:p></o:p>.</p>
+    <noscript><p>Skriptita</p></noscript><x:iframe></x:iframe>`;
+  const reader = await PageDriver.load(page, await makeEpub({ chapters: [body] }));
+  await reader.open();
+  expect(await reader.words()).toBe('Vaata ja siit. Skriptita');
+  await expect(reader.text.locator('p p, iframe')).toHaveCount(0);
+});
+
 test('notes pop up however a publisher’s tools wrote them', async ({ page }) => {
   const marks = [
     '<span class="raised"><a href="c2.xhtml#a">1</a></span>',
@@ -182,13 +209,20 @@ test('a 200 MB picture book opens by reading only the page that is shown', async
   const picture = Buffer.concat([PIXEL, randomBytes(4 * MEGABYTE)]);
   const numbers = Array.from({ length: 50 }, (_, index) => index);
   const path = testInfo.outputPath('pictures.epub');
-  const chapters = numbers.map((number) => `<img src="../${number}.gif" alt="Pilt ${number}"/>`);
+  // One sheet names every page's picture, as layout programs write it.
+  const sheet = numbers.map((number) => `#page${number}::after { content: url(${number}.gif) }`).join('\n');
+  const chapters = numbers.map((number) => ({
+    head: '<link rel="stylesheet" href="../book.css"/>',
+    body: `<div id="page${number}"><img src="../${number}.gif" alt="Pilt ${number}"/></div>`,
+  }));
   const files = Object.fromEntries(numbers.map((number) => [`OEBPS/${number}.gif`, picture]));
-  writeFileSync(path, await makeEpub({ chapters, files }));
+  writeFileSync(path, await makeEpub({ chapters, files: { ...files, 'OEBPS/book.css': sheet } }));
 
   const reader = await PageDriver.load(page, path);
   await reader.open({ cfi: 'epubcfi(/6/80!/4/2)' });
   await expect(reader.text.getByRole('img', { name: 'Pilt 39' })).toHaveJSProperty('naturalWidth', 1);
+  const drawn = reader.text.locator('div').evaluate((div) => getComputedStyle(div, '::after').content);
+  expect(await drawn).toMatch(/^url\("blob:/);
   expect(await page.evaluate(() => window.host.bytesRead)).toBeLessThan(5 * MEGABYTE);
   expect(await page.evaluate(() => window.host.longestMessage)).toBeLessThan(MEGABYTE);
 });

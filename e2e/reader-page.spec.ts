@@ -14,6 +14,11 @@ const letters = (text: string): string => text.replace(/<[^>]+>|\s/g, '');
 for (const [name, css] of Object.entries({
   'in boxes that cannot break': 'div { display: inline-block } section { overflow: auto; max-height: 50em }',
   'right to left': 'body { direction: rtl }',
+  'in boxes of a set height': 'div { height: 100vh; overflow: hidden } section { height: 10em }',
+  'placed against the screen': 'div { position: absolute; top: 0 } section { position: fixed; bottom: 0 }',
+  'in lines that may not wrap': 'p { white-space: nowrap } section { min-width: 700px }',
+  'beside a float': 'div { float: right; width: 45% }',
+  'in a block that avoids breaks': 'div, section { page-break-inside: avoid }',
   vertical: 'html { -epub-writing-mode: vertical-rl }',
 })) {
   test(`pages show every letter once, forwards and backwards: ${name}`, async ({ page }) => {
@@ -23,6 +28,7 @@ for (const [name, css] of Object.entries({
     while (!(await reader.location()).atBookEnd)
       forwards.push(await reader.turn().then(() => reader.words()));
     expect(letters(forwards.join(''))).toBe(letters(body));
+    expect(forwards).not.toContain('');
 
     // Reopened, so that no page is remembered.
     await reader.open({ cfi: (await reader.location()).cfi });
@@ -33,6 +39,17 @@ for (const [name, css] of Object.entries({
     expect(backwards.length).toBeLessThanOrEqual(forwards.length + 1);
   });
 }
+
+test('a chapter that ends in a short table cell shows all of the long one beside it', async ({ page }) => {
+  const body = `<table><tr><td>${paragraphs(3)}<p>Lõpp</p></td><td valign="top">Kõrval</td></tr></table>`;
+  const reader = await read(
+    page,
+    { chapters: [body, '<p>Järgmine</p>'] },
+    { cfi: 'epubcfi(/6/4!/4/2)', settings: { fontSize: 30 } },
+  );
+  await reader.turn(-1);
+  expect(await reader.words()).toMatch(/Lõpp$/);
+});
 
 test('font changes, rotation, scrolling and reopening keep the words and never count as reading', async ({
   page,

@@ -11,7 +11,7 @@ const NOTHING = 'data:,';
 /** A book's pictures and fonts as blob URLs. The least recently used are let go. */
 export class Resources {
   private readonly held = new Map<string, Promise<string>>();
-  /** What a style sheet names stays, since the sheet's text is kept. */
+  /** Fonts stay, so that chapters with the same sheets go on sharing them. */
   private readonly kept = new Map<string, Promise<string>>();
 
   constructor(

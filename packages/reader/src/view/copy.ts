@@ -7,9 +7,11 @@ const DROPPED = new Set(
   'script style link meta base iframe frame embed source track template case'.split(' '),
 );
 /** Shown as their fallback content. */
-const INERT = new Set('audio video object form canvas'.split(' '));
+const INERT = new Set('audio video object form canvas noscript'.split(' '));
 const UNWANTED_ATTRIBUTE =
   /^(?:on.*|srcset|poster|background|ping|target|download|autofocus|contenteditable)$/i;
+/** Broken markup that is read as HTML makes tags of anything, such as `<o:p>` or `<mari@example.org>`. */
+const PLAIN_NAME = /^[a-z][\w-]*$/i;
 const LINKS = new Set(['a', 'area']);
 
 /** MathML Core, which browsers implement, has no `mfenced`: it is a row with its brackets written out. */
@@ -30,10 +32,24 @@ function fence(row: Element, source: Element): void {
   row.append(operator(source.getAttribute('close') ?? ')'));
 }
 
+/** Without a view box, a drawing that is wider than the page is cropped to it. */
+function makeScalable(drawing: Element): void {
+  const picture = drawing.querySelector(':scope > image:only-child');
+  // Calibre wraps a cover in a drawing that stretches it to any shape of screen.
+  if (picture && drawing.matches('[preserveAspectRatio=none]'))
+    drawing.removeAttribute('preserveAspectRatio');
+  const size = ['width', 'height'].map((side) =>
+    Number((picture ?? drawing).getAttribute(side)?.replace('px', '')),
+  );
+  if (!drawing.hasAttribute('viewBox') && size.every((length) => length > 0)) {
+    drawing.setAttribute('viewBox', `0 0 ${size.join(' ')}`);
+  }
+}
+
 function shownName(source: Element): string {
   if (source.matches('object[type^="image/"]')) return 'img';
   if (source.localName === 'mfenced') return 'mrow';
-  return INERT.has(source.localName) ? 'span' : source.localName.replace(/^.*:/, '');
+  return INERT.has(source.localName) || !PLAIN_NAME.test(source.localName) ? 'span' : source.localName;
 }
 
 /**
@@ -65,10 +81,7 @@ export class Copier {
       else if (isElement(child)) copy.append(this.whole(child) ?? '');
     }
     if (source.localName === 'mfenced') fence(copy, source);
-    // Calibre wraps a cover in a drawing that stretches it to any shape of screen.
-    if (!this.section.item.fixed && copy.matches('svg[preserveAspectRatio=none]:has(> image:only-child)')) {
-      copy.removeAttribute('preserveAspectRatio');
-    }
+    if (source.localName === 'svg' && !this.section.item.fixed) makeScalable(copy);
     return copy;
   }
 

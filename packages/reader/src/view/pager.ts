@@ -36,7 +36,10 @@ export class Pager {
     const { document } = typesetter.frame;
     this.lead = document.createElement('reader-lead');
     this.extent = document.createElement('reader-extent');
-    document.body.before(this.lead, this.extent);
+    this.extent.style.cssText = 'position: absolute; inset-block-start: 0; padding: 1px';
+    document.body.before(this.lead);
+    // Before the text it would offer a break, and a block that avoids breaks would leave the first page blank.
+    document.body.after(this.extent);
   }
 
   /** Leaves the frame as it was found. */
@@ -169,8 +172,7 @@ export class Pager {
   private adopt(batch: Batch, page: number): void {
     this.batch = batch;
     // Columns overflow without their trailing padding, so the last page could not otherwise scroll into place.
-    const length = (batch.lastPage + 1) * this.ruler.screen;
-    this.extent.style.cssText = `position: absolute; inset-block-start: 0; inset-inline-start: ${length}px; padding: 1px`;
+    this.extent.style.insetInlineStart = `${(batch.lastPage + 1) * this.ruler.screen}px`;
     const { section, ...cut } = batch;
     this.seen.set(this.keyOf(section, this.startOf(batch.lastPage + 1)), cut);
     this.goTo(page);

@@ -42,9 +42,12 @@ export class Ruler {
     else this.frame.window.scrollTo(this.axis === 'left' ? -distance : distance, 0);
   }
 
-  /** The box of the last thing that is shown. */
+  /** The box of the last thing on the last screen. In a table or beside a float, later text can end sooner. */
   lastBox(): DOMRect | undefined {
-    const run = this.frame.runs.findLast((candidate) => this.boxOf(candidate));
+    const { runs } = this.frame;
+    const furthest = runs.reduce((distance, run) => Math.max(distance, this.endOf(run)), 0);
+    const lastScreen = furthest - (furthest % this.screen);
+    const run = runs.findLast((candidate) => this.endOf(candidate) >= lastScreen);
     return run && this.boxOf(run);
   }
 

@@ -1,4 +1,5 @@
 import type { Section, Span } from '../book/section';
+import { freeBoxes } from './boxes';
 import type { Frame } from './frame';
 import { hyphenatorFor } from './hyphenation';
 import { type PageBox, pageBox, typography, type Writing } from './typography';
@@ -9,18 +10,6 @@ const LETTER_WIDTH = 0.5;
 const BRACKET = /^\s*[()[\]{}|]\s*$/;
 const SMALLEST_SCALE = 0.45;
 
-/** An inline block cannot break across pages, so one that is taller than a page would lose its end. */
-function freeTallBlocks(frame: Frame, box: PageBox): void {
-  const tall = Array.from(
-    frame.document.querySelectorAll<HTMLElement>('div, section, blockquote, p, table, ul, ol'),
-  )
-    .filter((element) => (box.vertical ? element.offsetWidth : element.offsetHeight) > box.block)
-    .map((element) => ({ element, display: frame.window.getComputedStyle(element).display }));
-  for (const { element, display } of tall) {
-    if (display.startsWith('inline-')) element.style.display = display.replace('inline-', '');
-  }
-}
-
 /** Shrinks formulas and tables that are wider than a line, which would otherwise run into the next page. */
 function fitWideContent(frame: Frame, box: PageBox): void {
   if (box.vertical) return;
@@ -28,13 +17,19 @@ function fitWideContent(frame: Frame, box: PageBox): void {
     const [first] = element.getClientRects();
     // A table that spans several columns has a scroll width to match.
     const width = Math.max(first?.width ?? 0, element.localName === 'math' ? element.scrollWidth : 0);
-    const fontSize = parseFloat(frame.window.getComputedStyle(element).fontSize);
-    return { element, fontSize, scale: box.inline / width };
+    return { element, scale: box.inline / width };
   }).filter(({ scale }) => scale < 0.99);
 
-  for (const { element, fontSize, scale } of overflows) {
-    element.style.fontSize = `${fontSize * Math.max(SMALLEST_SCALE, scale * 0.95)}px`;
-    if (element.localName === 'table') element.style.overflowWrap = 'anywhere';
+  // Each part by itself, since a cell's text may have a size that it does not inherit.
+  const sizes = overflows.flatMap(({ element, scale }) =>
+    [element, ...element.querySelectorAll<HTMLElement>(':not(math *)')].map((part) => ({
+      part,
+      size: parseFloat(frame.window.getComputedStyle(part).fontSize) * Math.max(SMALLEST_SCALE, scale * 0.95),
+    })),
+  );
+  for (const { part, size } of sizes) {
+    Object.assign(part.style, { fontSize: `${size}px`, overflowWrap: 'anywhere' });
+    if (part.matches('td, th')) part.style.paddingInline = '1px';
   }
 }
 
@@ -91,7 +86,7 @@ export class Typesetter {
     const isPlain = this.writing.mode === 'horizontal-tb' && this.writing.direction === 'ltr';
     frame.setStyle(typography(settings, isPlain ? null : this.writing, browserHyphenates));
     await frame.settle();
-    freeTallBlocks(frame, this.box);
+    freeBoxes(frame, this.box);
     fitWideContent(frame, this.box);
     stretchBrackets(frame);
   }

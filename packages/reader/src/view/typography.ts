@@ -3,6 +3,8 @@ import { pageColours, type Settings } from '../settings';
 const MAX_LINE_EMS = 38;
 const MIN_COLUMN_EMS = 19;
 const EDGE = 10;
+const BLOCKS = `div, section, article, aside, main, nav, header, footer, figure, figcaption, table, p, pre, blockquote,
+  ul, ol, li, dl, dt, dd, h1, h2, h3, h4, h5, h6`;
 const FAMILIES = { serif: 'Literata, serif', sans: 'system-ui, Roboto, sans-serif' };
 
 /** How a section's lines run, as its own CSS has it. */
@@ -42,7 +44,7 @@ export function pageBox(settings: Settings, writing: Writing): PageBox {
   };
 }
 
-function important(declarations: string): string {
+export function important(declarations: string): string {
   return declarations.replaceAll(';', ' !important;');
 }
 
@@ -105,7 +107,7 @@ export function typography(settings: Settings, writing: Writing | null, browserH
     }
     body {
       ${important(`margin: 0; padding: 0; width: auto; height: auto; min-width: 0; min-height: 0;
-        max-width: none; max-height: none; overflow: visible; columns: auto; font-size: 1rem;`)}
+        max-width: none; max-height: none; overflow: visible; columns: auto; position: static; font-size: 1rem;`)}
     }
     body, body :not(pre, code, kbd, samp, pre *, code *, math, math *, svg *) { ${face} }
     body, p, li, dd, blockquote, div { ${important(`line-height: ${lineHeight};`)} }
@@ -124,9 +126,14 @@ export function typography(settings: Settings, writing: Writing | null, browserH
     }
     img { vertical-align: middle; }
     img[width][height] { height: auto; }
-    div, section, article, aside, main, figure, table, p, pre, blockquote {
-      ${important('max-inline-size: 100%; max-block-size: none; overflow: visible;')}
+    :is(${BLOCKS}) {
+      ${important(`min-inline-size: 0; max-inline-size: -webkit-fill-available; min-block-size: min-content; max-block-size: none;
+        overflow: visible;`)}
     }
+    :is(${BLOCKS}), td, th, code, pre * { ${important('text-wrap: wrap;')} }
+    table { ${important('table-layout: auto;')} }
+    tr { break-inside: avoid; }
+    font[size] { font-size: inherit; }
     [data-skipped], [data-continued]::before { ${important('display: none;')} }
     body[data-picture] { ${important(`block-size: ${box.block}px; align-content: center; text-align: center;`)} }
     body[data-picture] :not(svg *) { ${important('margin-block: 0; padding-block: 0;')} }
