@@ -3,10 +3,12 @@ import { readFileSync, writeFileSync } from 'node:fs';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 
+import { openEpub } from '@bookstore/feeds/epub/open';
+import { cutSample } from '@bookstore/feeds/epub/sample';
 import { expect, test } from '@playwright/test';
 
 import { pageColours } from '../packages/reader/src/settings';
-import { IDENTIFIER, makeEpub, xhtml } from '../packages/reader/test/make-epub';
+import { IDENTIFIER, makeEpub, paragraphs, xhtml } from '../packages/reader/test/make-epub';
 import { PageDriver } from '../packages/reader/test/page-driver';
 
 const PIXEL = Buffer.from('R0lGODlhAQABAIAAAP8AAAAAACwAAAAAAQABAAACAkQBADs=', 'base64');
@@ -87,6 +89,45 @@ test('the theme and font size win over the book’s, and pictures keep their col
   await expect(zoomed).toBeHidden();
   await reader.drag([170, 220], [70, 320]);
   await expect(zoomed).toBeVisible();
+});
+
+test('an EPUB 2 book and its sample open with their contents, however the paths are spelt', async ({
+  page,
+}) => {
+  const point = (label: string, src: string, inside = '') =>
+    `<navPoint><navLabel><text>${label}</text></navLabel><content src="${src}"/>${inside}</navPoint>`;
+  const files = {
+    'META-INF/container.xml':
+      '<container><rootfiles><rootfile full-path="./100%/book.opf"/></rootfiles></container>',
+    '100%/book.opf': `<package version="2.0"><manifest><item id="ncx" href="toc.ncx" media-type="text/xml"/>
+      <item id="a" href="%C3%BCks%201.html" media-type="application/xhtml+xml"/></manifest>
+      <spine toc="ncx"><itemref idref="a"/></spine></package>`,
+    '100%/toc.ncx': `<ncx><navMap>${point('Üks', '%C3%BCks%201.html', point('Kaks', '%C3%BCks%201.html#p2'))}</navMap></ncx>`,
+    '100%/üks 1.html': xhtml(paragraphs(40)),
+  };
+  const book = Buffer.from(await makeEpub({ chapters: [], files }));
+  for (const bytes of [book, (await cutSample(await openEpub(book)))!.bytes]) {
+    const reader = await PageDriver.load(page, bytes);
+    await reader.open();
+    expect(await reader.words()).toMatch(/^Lõik 1:/);
+    const contents = await reader.contents();
+    expect(contents).toMatchObject([
+      { label: 'Üks', depth: 0 },
+      { label: 'Kaks', depth: 1 },
+    ]);
+    expect(await reader.go({ href: contents[1]!.href! })).toMatchObject({ chapter: 1 });
+  }
+});
+
+test('a dark backdrop goes from behind text in a light theme, and an ornament stays', async ({ page }) => {
+  const head = '<style>h1, hr { background: linear-gradient(#000, #111); color: #fff }</style>';
+  const reader = await PageDriver.load(
+    page,
+    await makeEpub({ chapters: [{ head, body: '<h1>Öö</h1><hr/>' }] }),
+  );
+  await reader.open({ settings: { theme: 'sepia' } });
+  await expect(reader.text.getByRole('heading')).toHaveCSS('background-image', 'none');
+  await expect(reader.text.getByRole('separator')).toHaveCSS('background-image', /gradient/);
 });
 
 test('what was made for a wide screen is fitted to the page', async ({ page }) => {

@@ -108,6 +108,27 @@ test('the controls search, jump back, show notes and restyle the book', async ({
   await expect.poll(() => wordsShown(page).catch(() => words)).not.toBe(words);
 });
 
+test('the button to the next chapter leaves the last lines of a scrolled one in sight', async ({
+  page,
+  shop,
+  customer,
+}) => {
+  await page.goto(`/read/${await ownNovel(shop, customer)}`);
+  await expectWords(page, 'Algus');
+  await button(page, 'Appearance').click();
+  await page.getByRole('radio', { name: 'Scroll' }).click();
+  await button(page, 'Close').click();
+  await expect(async () => {
+    await bookText(page).evaluate((root) => scrollTo(0, root.scrollHeight));
+    expect(await button(page, 'Next chapter').isVisible()).toBe(true);
+  }).toPass();
+
+  const lastLines = (await bookText(page).locator('#p30').boundingBox())!;
+  expect(lastLines.y + lastLines.height).toBeLessThan((await button(page, 'Next chapter').boundingBox())!.y);
+  await button(page, 'Next chapter').click();
+  await expectWords(page, 'Teine 1:');
+});
+
 test.describe('in Russian, on a screen as narrow as large text makes it', () => {
   test.use({ locale: 'ru', viewport: { width: 228, height: 480 } });
 

@@ -37,7 +37,8 @@ function pageOf(markup: Markup, cut: Edit | null): Page {
 function contentsFiles({ manifest }: Epub): string[] {
   return manifest
     .filter(
-      ({ element, mediaType }) => hasToken(element.attributes.properties, 'nav') || /dtbncx/.test(mediaType),
+      ({ element, name, mediaType }) =>
+        hasToken(element.attributes.properties, 'nav') || /dtbncx/.test(mediaType) || name?.endsWith('.ncx'),
     )
     .flatMap(({ name }) => name ?? []);
 }

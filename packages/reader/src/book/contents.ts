@@ -1,7 +1,7 @@
 import type { ContentsEntry } from '../messages';
 import { type Book, offsetOfFragment, type Place } from './book';
 import { childrenNamed, named, parseContent, parseXml, plain, purposes } from './markup';
-import { type ManifestItem, NCX_TYPE } from './package';
+import { isNcx, type ManifestItem } from './package';
 import { formatLink, isExternal, type Link, resolveLink } from './paths';
 import type { Section } from './section';
 
@@ -41,7 +41,7 @@ function ncxHeadings(parent: Element | undefined, depth: number): Heading[] {
 
 async function readHeadings(book: Book, file: ManifestItem): Promise<Heading[]> {
   const text = await book.archive.text(file.path);
-  if (file.mediaType === NCX_TYPE) return ncxHeadings(named(parseXml(text), 'navMap')[0], 0);
+  if (isNcx(file)) return ncxHeadings(named(parseXml(text), 'navMap')[0], 0);
   const navs = named(parseContent(text), 'nav');
   const toc = navs.find((nav) => purposes(nav).includes('toc')) ?? navs[0];
   return navHeadings(toc?.querySelector('ol, ul') ?? undefined, 0);

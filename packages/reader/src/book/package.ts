@@ -26,11 +26,15 @@ export interface Package {
   navigation: ManifestItem[];
 }
 
-export const NCX_TYPE = 'application/x-dtbncx+xml';
 const APPLE_OPTIONS = 'META-INF/com.apple.ibooks.display-options.xml';
 const SHOWABLE = /html|^image\//;
 const MAX_FALLBACKS = 8;
 const RIGHT_TO_LEFT_LANGUAGE = /^(?:ar|fa|he|ur|yi)\b/i;
+
+/** Older tools call it plain XML. */
+export function isNcx({ path, mediaType }: ManifestItem): boolean {
+  return mediaType === 'application/x-dtbncx+xml' || path.endsWith('.ncx');
+}
 
 function sideOf(properties: string[], spread: string | undefined): SpineItem['side'] {
   const has = (ending: string): boolean => properties.some((property) => property.endsWith(ending));
@@ -48,8 +52,7 @@ async function isFixedTheOldWay(archive: Archive, metas: Element[]): Promise<boo
 
 export async function readPackage(archive: Archive): Promise<Package> {
   const container = parseXml(await archive.text('META-INF/container.xml'));
-  const path = named(container, 'rootfile')[0]?.getAttribute('full-path');
-  if (!path) throw new BookError('damaged', 'The container names no package');
+  const { path } = resolveLink(named(container, 'rootfile')[0]?.getAttribute('full-path') ?? '', '');
   const opf = parseXml(await archive.text(path));
 
   const metas = named(opf, 'meta');
@@ -97,7 +100,7 @@ export async function readPackage(archive: Archive): Promise<Package> {
     spine,
     navigation: [
       ...items.filter((item) => words(item.element, 'properties').includes('nav')),
-      ...items.filter((item) => item.mediaType === NCX_TYPE),
+      ...items.filter(isNcx),
     ],
   };
 }

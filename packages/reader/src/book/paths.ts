@@ -8,13 +8,15 @@ export function isExternal(href: string): boolean {
   return /^\s*(?:[a-z][a-z\d+.-]*:|\/\/)/i.test(href);
 }
 
+/** Each escape by itself, since a bare percent sign, as in "100%", may stand beside them. */
 export function decode(text: string): string {
-  try {
-    return decodeURIComponent(text);
-  } catch {
-    // A bare percent sign, as in "100%.xhtml".
-    return text;
-  }
+  return text.replace(/(?:%[\da-f]{2})+/gi, (escaped) => {
+    try {
+      return decodeURIComponent(escaped);
+    } catch {
+      return escaped;
+    }
+  });
 }
 
 /** Resolves `href` against the file that holds it. */

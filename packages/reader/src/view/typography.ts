@@ -3,6 +3,8 @@ import { pageColours, type Settings } from '../settings';
 const MAX_LINE_EMS = 38;
 const MIN_COLUMN_EMS = 19;
 const EDGE = 10;
+/** Below a scrolled chapter, for the app's button to the next one. */
+const FOOT = 80;
 const BLOCKS = `div, section, article, aside, main, nav, header, footer, figure, figcaption, table, p, pre, blockquote,
   ul, ol, li, dl, dt, dd, h1, h2, h3, h4, h5, h6`;
 const FAMILIES = { serif: 'Literata, serif', sans: 'system-ui, Roboto, sans-serif' };
@@ -62,13 +64,13 @@ export function markStyles({ theme }: Settings): string {
 function colourStyles({ theme }: Settings): string {
   const { paper, ink, link, highlights } = pageColours[theme];
   // Line art is often black on nothing, so in the dark it keeps a sheet of paper behind it.
-  const dark = `html, body, :not(svg *) { ${important('background-image: none;')} }
-    img, svg:not(:has(image)) { ${important(`background-color: ${pageColours.light.paper}; color: black;`)} }`;
+  const dark = `img, svg:not(:has(image)) { ${important(`background-color: ${pageColours.light.paper}; color: black;`)} }`;
   return `html { ${important(`color: ${ink}; background: ${paper};`)} }
     :where(html :not(svg *)), ::before, ::after, ::first-letter, ::first-line {
       ${important('color: inherit; background-color: transparent; -webkit-text-fill-color: currentcolor;')}
       ${important('text-shadow: none; border-color: color-mix(in srgb, currentcolor 45%, transparent);')}
     }
+    :not(:empty, svg *) { ${important('background-image: none;')} }
     a[href] { ${important(`color: ${link};`)} }
     ::selection { background: ${highlights.blue}; }
     ${theme === 'dark' ? dark : ''}`;
@@ -93,6 +95,7 @@ export function typography(settings: Settings, writing: Writing | null, browserH
   const { typeface, fontSize, lineHeight } = settings;
   const box = pageBox(settings, writing ?? { mode: '', direction: '' });
   const [width, height] = box.vertical ? [box.block, box.inline] : [box.inline, box.block];
+  const hasFoot = settings.flow === 'scroll' && !box.vertical;
   const face = typeface === 'original' ? '' : important(`font-family: ${FAMILIES[typeface]};`);
   return `@layer reader {
     html {
@@ -109,6 +112,7 @@ export function typography(settings: Settings, writing: Writing | null, browserH
       ${important(`margin: 0; padding: 0; width: auto; height: auto; min-width: 0; min-height: 0;
         max-width: none; max-height: none; overflow: visible; columns: auto; position: static; font-size: 1rem;`)}
     }
+    body:not([data-picture]) { ${important(`padding-bottom: ${hasFoot ? FOOT : 0}px;`)} }
     body, body :not(pre, code, kbd, samp, pre *, code *, math, math *, svg *) { ${face} }
     body, p, li, dd, blockquote, div { ${important(`line-height: ${lineHeight};`)} }
     body { -webkit-hyphens: auto; hyphens: auto; }
