@@ -246,7 +246,7 @@ test('a damaged or oversized book is refused, and a damaged chapter is only skip
   expect(await reader.turn()).toMatchObject({ layout: 'reflowable', excerpt: 'Kolm' });
 });
 
-test('a 200 MB picture book opens by reading only the page that is shown', async ({ page }, testInfo) => {
+test('a 200 MB picture book opens by reading only what is shown or near', async ({ page }, testInfo) => {
   const picture = Buffer.concat([PIXEL, randomBytes(4 * MEGABYTE)]);
   const numbers = Array.from({ length: 50 }, (_, index) => index);
   const path = testInfo.outputPath('pictures.epub');
@@ -256,8 +256,14 @@ test('a 200 MB picture book opens by reading only the page that is shown', async
     head: '<link rel="stylesheet" href="../book.css"/>',
     body: `<div id="page${number}"><img src="../${number}.gif" alt="Pilt ${number}"/></div>`,
   }));
+  const album = numbers.map(
+    (number) => `<img src="../${number}.gif" alt="Pilt ${number}" style="width: 100%; height: 90vh"/>`,
+  );
   const files = Object.fromEntries(numbers.map((number) => [`OEBPS/${number}.gif`, picture]));
-  writeFileSync(path, await makeEpub({ chapters, files: { ...files, 'OEBPS/book.css': sheet } }));
+  writeFileSync(
+    path,
+    await makeEpub({ chapters: [...chapters, album.join('')], files: { ...files, 'OEBPS/book.css': sheet } }),
+  );
 
   const reader = await PageDriver.load(page, path);
   await reader.open({ cfi: 'epubcfi(/6/80!/4/2)' });
@@ -266,4 +272,14 @@ test('a 200 MB picture book opens by reading only the page that is shown', async
   expect(await drawn).toMatch(/^url\("blob:/);
   expect(await page.evaluate(() => window.host.bytesRead)).toBeLessThan(5 * MEGABYTE);
   expect(await page.evaluate(() => window.host.longestMessage)).toBeLessThan(MEGABYTE);
+
+  // The last chapter holds every picture.
+  for (const [flow, megabytes] of [
+    ['pages', 30],
+    ['scroll', 70],
+  ] as const) {
+    await reader.open({ cfi: 'epubcfi(/6/102!/4/52)', settings: { flow } });
+    await expect(reader.text.getByRole('img', { name: 'Pilt 25' })).toBeInViewport({ ratio: 0.9 });
+    expect(await page.evaluate(() => window.host.bytesRead)).toBeLessThan(megabytes * MEGABYTE);
+  }
 });

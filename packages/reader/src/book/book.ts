@@ -4,7 +4,7 @@ import { likelyLanguage } from './language';
 import { parseContent } from './markup';
 import { readObfuscations } from './obfuscation';
 import { type Package, readPackage, type SpineItem } from './package';
-import { decode, type Link } from './paths';
+import { decode, isExternal, type Link, resolveLink } from './paths';
 import { Resources } from './resources';
 import { Section } from './section';
 import { Styles } from './styles';
@@ -66,14 +66,16 @@ export class Book {
   async readSection(index: number): Promise<Section> {
     const item = this.spine[index];
     if (!item) throw new RangeError(`No section ${index}`);
+    const bytesAt = (href: string): number =>
+      isExternal(href) ? 0 : this.archive.sizeOf(resolveLink(href, item.path).path);
     try {
       const isBitmap = /^image\/(?!svg)/.test(item.mediaType);
       const markup = isBitmap
         ? `<img alt="" src="/${item.path.replaceAll('"', '%22')}">`
         : await this.archive.text(item.path);
-      return new Section(index, item, parseContent(markup));
+      return new Section(index, item, parseContent(markup), bytesAt);
     } catch {
-      return new Section(index, { ...item, fixed: false }, parseContent(''), true);
+      return new Section(index, { ...item, fixed: false }, parseContent(''), bytesAt, true);
     }
   }
 

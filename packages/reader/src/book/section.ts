@@ -19,6 +19,8 @@ const ATOM_LENGTHS = new Map([
   ['script', 0],
   ['style', 0],
 ]);
+/** A heavy picture counts as more, which bounds the bytes that a few screens of the section can ask for. */
+const BYTES_A_CHARACTER = 1000;
 const SPACED = new Set('br p div li dt dd td th h1 h2 h3 h4 h5 h6'.split(' '));
 const OBJECT = '\uFFFC';
 
@@ -51,8 +53,13 @@ export class Section {
     readonly index: number,
     readonly item: SpineItem,
     readonly document: Document,
+    bytesAt: (href: string) => number,
     readonly unreadable = false,
   ) {
+    const lengthOf = (atom: Element): number => {
+      const bytes = atom.localName === 'img' ? bytesAt(atom.getAttribute('src') ?? '') : 0;
+      return Math.max(ATOM_LENGTHS.get(atom.localName) ?? 0, Math.floor(bytes / BYTES_A_CHARACTER));
+    };
     let text = '';
     const measure = (node: Node): void => {
       const start = text.length;
@@ -62,7 +69,7 @@ export class Section {
         if (SPACED.has(node.localName)) text += '\n';
       } else {
         if (isText(node)) text += node.data;
-        else if (isElement(node)) text += OBJECT.repeat(ATOM_LENGTHS.get(node.localName) ?? 0);
+        else if (isElement(node)) text += OBJECT.repeat(lengthOf(node));
         if (text.length > start) this.leaves.push(node);
       }
       this.spans.set(node, { start, end: text.length });

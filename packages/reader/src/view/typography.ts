@@ -134,7 +134,7 @@ export function typography(settings: Settings, writing: Writing | null, browserH
       ${important(`min-inline-size: 0; max-inline-size: -webkit-fill-available; min-block-size: min-content; max-block-size: none;
         overflow: visible;`)}
     }
-    :is(${BLOCKS}), td, th, code, pre * { ${important('text-wrap: wrap;')} }
+    :is(${BLOCKS}), td, th, code, pre * { ${important('text-wrap-mode: wrap;')} }
     table { ${important('table-layout: auto;')} }
     tr { break-inside: avoid; }
     font[size] { font-size: inherit; }
