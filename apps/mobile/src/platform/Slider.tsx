@@ -1,5 +1,5 @@
 import NativeSlider from '@react-native-community/slider';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 
 import { useTheme } from '@/theme/theme';
 import { TARGET } from '@/theme/tokens';
@@ -10,6 +10,8 @@ export function Slider({ label, value, valueText, inverted, onSlide, onRelease }
   const { colors } = useTheme();
   // A new `value` moves the native thumb, which would fight the finger that is dragging it.
   const [grabbedAt, setGrabbedAt] = useState<number | null>(null);
+  // A tap's three events can all arrive before the next render.
+  const isHeld = useRef(false);
   return (
     <NativeSlider
       accessibilityLabel={label}
@@ -17,9 +19,14 @@ export function Slider({ label, value, valueText, inverted, onSlide, onRelease }
       value={grabbedAt ?? value}
       inverted={inverted}
       tapToSeek
-      onValueChange={onSlide}
-      onSlidingStart={setGrabbedAt}
+      // A screen reader or a keyboard moves the thumb without grabbing it or letting go.
+      onValueChange={(moved) => (isHeld.current ? onSlide : onRelease)(moved)}
+      onSlidingStart={(grabbed) => {
+        isHeld.current = true;
+        setGrabbedAt(grabbed);
+      }}
       onSlidingComplete={(released) => {
+        isHeld.current = false;
         setGrabbedAt(null);
         onRelease(released);
       }}

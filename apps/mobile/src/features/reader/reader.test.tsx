@@ -179,6 +179,13 @@ test('the slider previews while it is dragged, and jumps when it is let go', asy
   expect(sentToPage().at(-1)).toEqual({ type: 'go', target: { progress: 0.45 } });
 });
 
+test('the slider jumps at once when a screen reader moves it', async () => {
+  await openBook();
+  await pageSays({ type: 'location', cause: 'layout', location: locationAt(10) });
+  act(() => screen.UNSAFE_getByType(Slider).props.onValueChange(0.15));
+  expect(sentToPage().at(-1)).toEqual({ type: 'go', target: { progress: 0.15 } });
+});
+
 test('a screen reader gets unbroken, scrolling text', async () => {
   jest.spyOn(AccessibilityInfo, 'isScreenReaderEnabled').mockResolvedValue(true);
   expect(await openBook()).toMatchObject({ settings: { flow: 'scroll', hyphenate: false } });
