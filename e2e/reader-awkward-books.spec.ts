@@ -91,7 +91,7 @@ test('the theme and font size win over the book’s, and pictures keep their col
   await expect(zoomed).toBeVisible();
 });
 
-test('an EPUB 2 book and its sample open with their contents, however the paths are spelt', async ({
+test('an EPUB 2 book and its sample open with their contents, however paths and labels are spelt', async ({
   page,
 }) => {
   const point = (label: string, src: string, inside = '') =>
@@ -102,7 +102,7 @@ test('an EPUB 2 book and its sample open with their contents, however the paths 
     '100%/book.opf': `<package version="2.0"><manifest><item id="ncx" href="toc.ncx" media-type="text/xml"/>
       <item id="a" href="%C3%BCks%201.html" media-type="application/xhtml+xml"/></manifest>
       <spine toc="ncx"><itemref idref="a"/></spine></package>`,
-    '100%/toc.ncx': `<ncx><navMap>${point('Üks', '%C3%BCks%201.html', point('Kaks', '%C3%BCks%201.html#p2'))}</navMap></ncx>`,
+    '100%/toc.ncx': `<ncx><navMap>${point('&Uuml;ks & pool', '%C3%BCks%201.html', point('<![CDATA[Kaks & pool]]>', '%C3%BCks%201.html#p2'))}</navMap></ncx>`,
     '100%/üks 1.html': xhtml(paragraphs(40)),
   };
   const book = Buffer.from(await makeEpub({ chapters: [], files }));
@@ -112,8 +112,8 @@ test('an EPUB 2 book and its sample open with their contents, however the paths 
     expect(await reader.words()).toMatch(/^Lõik 1:/);
     const contents = await reader.contents();
     expect(contents).toMatchObject([
-      { label: 'Üks', depth: 0 },
-      { label: 'Kaks', depth: 1 },
+      { label: 'Üks & pool', depth: 0 },
+      { label: 'Kaks & pool', depth: 1 },
     ]);
     expect(await reader.go({ href: contents[1]!.href! })).toMatchObject({ chapter: 1 });
   }

@@ -1,15 +1,22 @@
 import { BookError } from '../failure';
 
 const SELF_CLOSED = /<(?!(?:area|br|col|hr|img|link|meta|wbr)\b)([a-z][\w:-]*)(\s[^<>]*?)?\/>/gi;
-const BARE_AMPERSAND = /&(?!(?:amp|lt|gt|quot|apos|#\d+|#x[\da-f]+);)/gi;
+/** A bare ampersand or one of HTML's entities, which XML refuses. CDATA is matched so as to be passed over. */
+const NOT_XML = /<!\[CDATA\[.*?(?:\]\]>|$)|(&(?!(?:amp|lt|gt|quot|apos|#\d+|#x[\da-fA-F]+);)(?:\w+;)?)/gs;
 
 function parseStrictly(text: string, type: DOMParserSupportedType): Document | null {
   const parsed = new DOMParser().parseFromString(text.trimStart(), type);
   return parsed.getElementsByTagName('parsererror').length > 0 ? null : parsed;
 }
 
+function asXml(entity: string): string {
+  const { body } = new DOMParser().parseFromString(entity, 'text/html');
+  return Array.from(body.textContent, (character) => `&#${character.codePointAt(0)};`).join('');
+}
+
 export function parseXml(text: string): Document {
-  const parsed = parseStrictly(text.replace(BARE_AMPERSAND, '&amp;'), 'application/xml');
+  const mended = text.replace(NOT_XML, (whole, entity?: string) => (entity ? asXml(entity) : whole));
+  const parsed = parseStrictly(mended, 'application/xml');
   if (!parsed) throw new BookError('damaged', 'Malformed XML');
   return parsed;
 }
