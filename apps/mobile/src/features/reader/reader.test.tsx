@@ -15,6 +15,7 @@ import { goBack, open } from '@/navigation/navigate';
 
 import type * as KeepAwakeMock from '../../../test/__mocks__/expo-keep-awake';
 import type * as WebViewMock from '../../../test/__mocks__/react-native-webview';
+import { choose } from './preferences';
 import { addMark, editMark, receiveMarks, unsentMarks } from './sync/marks';
 import { placeToOpen, receivePositions, stampPosition } from './sync/positions';
 import { hasUnsentReading, sync } from './sync/sync';
@@ -184,6 +185,24 @@ test('the slider jumps at once when a screen reader moves it', async () => {
   await pageSays({ type: 'location', cause: 'layout', location: locationAt(10) });
   act(() => screen.UNSAFE_getByType(Slider).props.onValueChange(0.15));
   expect(sentToPage().at(-1)).toEqual({ type: 'go', target: { progress: 0.15 } });
+});
+
+test('a screen reader says a new text size, and how a search ended', async () => {
+  await openBook();
+  act(() => choose({ fontSize: 18 }));
+  await pageSays({ type: 'location', cause: 'layout', location: locationAt(10) });
+  const said = AccessibilityInfo.announceForAccessibility;
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Appearance' }));
+  fireEvent.press(await screen.findByRole('button', { name: 'Larger text' }));
+  expect(said).toHaveBeenLastCalledWith('19 pt');
+  fireEvent.press(screen.getByRole('button', { name: 'Close' }));
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Search in the book' }));
+  fireEvent.changeText(await screen.findByLabelText('A word or a phrase'), 'Toots');
+  await waitFor(() => expect(sentToPage().at(-1)).toEqual({ type: 'search', query: 'Toots' }));
+  await pageSays({ type: 'hits', query: 'Toots', hits: [], state: 'complete' });
+  expect(said).toHaveBeenLastCalledWith('Not in this book. Try a shorter word.');
 });
 
 test('a screen reader gets unbroken, scrolling text', async () => {

@@ -1,5 +1,6 @@
 import { pageColours, THEME_NAMES, TYPEFACES, type Settings } from '@bookstore/reader/settings';
 import type { ReactNode } from 'react';
+import { AccessibilityInfo } from 'react-native';
 
 import { useI18n } from '@/i18n/use-i18n';
 import { makeStyles } from '@/theme/theme';
@@ -26,7 +27,10 @@ function FontSize({ fontSize }: { fontSize: number }): ReactNode {
       <Touchable
         aria-label={label}
         disabled={next === fontSize}
-        onPress={() => choose({ fontSize: next })}
+        onPress={() => {
+          choose({ fontSize: next });
+          AccessibilityInfo.announceForAccessibility(t('reader.appearance.size', { size: next }));
+        }}
         style={styles.tile}
       >
         <Text preset="prose" color={next === fontSize ? 'muted' : 'text'} style={{ fontSize: letterSize }}>

@@ -9,6 +9,7 @@ import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
 import { TextField } from '@/ui/TextField';
 import { Touchable } from '@/ui/Touchable';
+import { useAnnouncement } from '@/ui/use-announcement';
 
 import { useHighlightColours } from '../controls/ColourChoice';
 import { useReader, useSession } from '../session-context';
@@ -34,6 +35,7 @@ export function SearchPanel({ onClose }: { onClose: () => void }): ReactNode {
   const count = hits.length;
   const summary =
     state === 'complete' && count === 0 ? t('reader.search.none') : t(`reader.search.${state}`, { count });
+  useAnnouncement(query && state !== 'searching' ? summary : undefined);
 
   return (
     <Sheet open scroll={false} title={t('reader.search.title')} onClose={onClose}>
@@ -51,7 +53,7 @@ export function SearchPanel({ onClose }: { onClose: () => void }): ReactNode {
           value={typed}
           onChangeText={setTyped}
         />
-        <Text role="status" aria-live="polite" preset="caption" color="muted">
+        <Text role="status" preset="caption" color="muted">
           {query && summary}
         </Text>
       </Inset>
