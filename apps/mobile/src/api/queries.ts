@@ -14,6 +14,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { use, useEffect } from 'react';
+import { Platform } from 'react-native';
 import { z } from 'zod';
 
 import { currentAccount, useAccount } from '@/session/account';
@@ -41,7 +42,9 @@ function keyOf(endpoint: Endpoint, input: unknown): QueryKey {
   return [owner, endpoint.method, endpoint.path, input];
 }
 
-function call<E extends Endpoint>(endpoint: E, input: RequestOf<E>): Promise<ReplyOf<E>> {
+async function call<E extends Endpoint>(endpoint: E, input: RequestOf<E>): Promise<ReplyOf<E>> {
+  // A browser starts a request on the thread that draws, so the tapped screen's first frame goes first.
+  if (Platform.OS === 'web') await new Promise((resume) => setTimeout(resume));
   return api(endpoint, ...([input] as InputArgument<E>));
 }
 

@@ -27,7 +27,8 @@ export function SearchScreen({ params }: ScreenProps<{ q?: string } | undefined>
   const [refinement, setRefinement] = useState<Refinement>({});
   const box = useRef<TextInput>(null);
   const isDrawn = useIsDrawn();
-  const isTooLong = [...q].length > MAX_QUERY_LENGTH;
+  // Reading the limit builds the search's schemas, which the first frame can do without.
+  const isTooLong = isDrawn && [...q].length > MAX_QUERY_LENGTH;
 
   function search(query: string): void {
     setText(query);
